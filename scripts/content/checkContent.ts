@@ -1,0 +1,67 @@
+import path from 'node:path';
+
+import { BUNDLE_FILE, createBundle, readBundle } from './bundle';
+import { findSimilarColorOptions } from './colorOptions';
+import { findDuplicateChoices, findDuplicateStems } from './duplicates';
+import { readTextFile } from './files';
+import { findMissingFileGlyphs, findMissingItemGlyphs, type FontCoverage } from './glyphs';
+import { findLengthBias } from './lengthBias';
+import type { Problem } from './problems';
+import { loadSources, type Sources } from './sources';
+import { listLocaleFiles } from '../fonts/characterSet';
+
+function findSourceProblems(sources: Sources, coverage: FontCoverage): Problem[] {
+  const { areas, questions, flashcards } = sources;
+  return [
+    ...sources.problems,
+    ...findDuplicateStems(questions),
+    ...questions.flatMap(findDuplicateChoices),
+    ...questions.flatMap(findSimilarColorOptions),
+    ...findLengthBias(questions),
+    ...[...areas, ...questions, ...flashcards].flatMap((entry) =>
+      findMissingItemGlyphs(entry, coverage),
+    ),
+  ];
+}
+
+function findStaleBundle(root: string, sources: Sources): Problem[] {
+  // Invalid sources cannot be built, so there is no output to compare.
+  if (sources.problems.length > 0) return [];
+  const bundle = readBundle(root);
+  if (createBundle(sources, bundle) === bundle) return [];
+  return [{ file: BUNDLE_FILE, message: 'bundle is stale; run npm run content:build' }];
+}
+
+/** Runs every check on the project at `root`. */
+export function checkAllContent(root: string, coverage: FontCoverage): Problem[] {
+  const sources = loadSources(root);
+  return [
+    ...sources.missingFiles.map((file) => ({ file, message: 'file is missing' })),
+    ...findSourceProblems(sources, coverage),
+    ...listLocaleFiles(root).flatMap((file) =>
+      findMissingFileGlyphs(file, readTextFile(path.join(root, file)), coverage),
+    ),
+    ...findStaleBundle(root, sources),
+  ];
+}
+
+/** Returns the problems of the existing source files whose path contains one of `pathFragments`. */
+export function checkMatchingFiles(
+  root: string,
+  coverage: FontCoverage,
+  pathFragments: readonly string[],
+): Problem[] {
+  const sources = loadSources(root);
+  const unmatchedFragments = pathFragments.filter(
+    (fragment) => !sources.existingFiles.some((file) => file.includes(fragment)),
+  );
+  return [
+    ...unmatchedFragments.map((file) => ({
+      file,
+      message: 'path fragment matches no source file',
+    })),
+    ...findSourceProblems(sources, coverage).filter(({ file }) =>
+      pathFragments.some((fragment) => file.includes(fragment)),
+    ),
+  ];
+}
