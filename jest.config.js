@@ -8,6 +8,7 @@ const ESM_PACKAGES = [
   '@?expo',
   '@reduxjs',
   '@?firebase',
+  'd3-(path|shape)',
   'immer',
   'lucide-react-native',
   'react-error-boundary',

@@ -10,6 +10,8 @@ const UNICODE_RANGES = {
   greek: [0x391, 0x3c9],
   generalPunctuation: [0x2010, 0x203b],
   arrows: [0x2190, 0x2194],
+  mathematicalOperators: [0x2200, 0x22ff],
+  circledNumbers: [0x2460, 0x2473],
   cjkPunctuationAndKana: [0x3000, 0x30ff],
   fullWidthAndHalfWidthForms: [0xff01, 0xff9f],
   fullWidthSigns: [0xffe0, 0xffe6],

@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import type { Size } from './geometry';
+import type { Figure } from '../../content/figureTypes';
+import type { Language } from '../../domain/language';
+
+const DEFAULT_MAX_HEIGHT = 232;
+const DEFAULT_MAX_SCALE = 1.1;
+
+export type FigureProps<Kind extends Figure = Figure> = Readonly<{
+  figure: Kind;
+  language: Language;
+  /** The maximum height of the drawing in points, without its legend and caption. */
+  maxHeight?: number;
+}>;
+
+type Props = Readonly<{ size: Size; maxHeight?: number; children: ReactNode }>;
+
+/** Scales a viewBox of `size` to the available width, up to `maxHeight`. */
+export function FigureCanvas({
+  size,
+  maxHeight = Math.min(DEFAULT_MAX_HEIGHT, size.height * DEFAULT_MAX_SCALE),
+  children,
+}: Props): ReactElement {
+  const aspectRatio = size.width / size.height;
+  return (
+    <View style={[styles.canvas, { maxWidth: maxHeight * aspectRatio }]}>
+      <View style={{ aspectRatio }}>
+        <Svg width="100%" height="100%" viewBox={`0 0 ${size.width} ${size.height}`}>
+          {children}
+        </Svg>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { width: '100%', alignSelf: 'center' },
+});

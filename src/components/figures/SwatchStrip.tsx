@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { isNearBackground } from './swatchContrast';
+import { figureColors, radius } from '../../theme/tokens';
+
+type Props = Readonly<{
+  colors: readonly string[];
+  /** Gives the size, and may override the frame's `padding` and `borderRadius`. */
+  style?: StyleProp<ViewStyle>;
+}>;
+
+/** Joined colors of equal width, framed by the figure background. */
+export function SwatchStrip({ colors, style }: Props): ReactElement {
+  return (
+    <View style={[styles.frame, style]} accessibilityIgnoresInvertColors>
+      {colors.map((color, index) => (
+        <View
+          key={index}
+          style={[
+            styles.swatch,
+            { backgroundColor: color },
+            isNearBackground(color) && styles.hairline,
+          ]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flexDirection: 'row',
+    padding: 6,
+    borderRadius: radius.badge,
+    backgroundColor: figureColors.background,
+  },
+  swatch: { flex: 1 },
+  hairline: { borderWidth: StyleSheet.hairlineWidth, borderColor: figureColors.hairline },
+});

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { FigureCanvas, type FigureProps } from './FigureCanvas';
+import { layOutRow } from './rowLayout';
+import { SvgLabel } from './SvgLabel';
+import { SwatchLegend } from './SwatchLegend';
+import { SwatchRect } from './SwatchRect';
+import type { SwatchesFigure } from '../../content/figureTypes';
+
+const ROW_DIMENSIONS = {
+  joined: { gap: 0, cellHeight: 72, maxCellWidth: 120 },
+  separate: { gap: 10, cellHeight: 64, maxCellWidth: 112 },
+} as const;
+
+export function Swatches({
+  figure,
+  language,
+  maxHeight,
+}: FigureProps<SwatchesFigure>): ReactElement {
+  const { size, cells, labelLines, needsLegend } = layOutRow(figure.colors, {
+    language,
+    ...ROW_DIMENSIONS[figure.layout],
+  });
+  return (
+    <>
+      <FigureCanvas size={size} maxHeight={maxHeight}>
+        {cells.map(({ item, box }, index) => (
+          <SwatchRect key={index} box={box} color={item.color} />
+        ))}
+        {labelLines.map((line, index) => (
+          <SvgLabel key={index} {...line} />
+        ))}
+      </FigureCanvas>
+      {needsLegend && (
+        <SwatchLegend
+          entries={figure.colors.map(({ label, color }) => ({
+            text: label?.[language],
+            colors: [color],
+          }))}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+export type Point = Readonly<{ x: number; y: number }>;
+export type Size = Readonly<{ width: number; height: number }>;
+/** `x` and `y` are the top left corner. */
+export type Box = Point & Size;
+
+/** `angle` is in radians, clockwise from the top. */
+export function getPolarPoint(center: Point, radius: number, angle: number): Point {
+  return { x: center.x + radius * Math.sin(angle), y: center.y - radius * Math.cos(angle) };
+}
+
+export function createCenteredBox(center: Point, { width, height }: Size): Box {
+  return { x: center.x - width / 2, y: center.y - height / 2, width, height };
+}
+
+export function getBoxCenter({ x, y, width, height }: Box): Point {
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Returns a box of `size` in the direction `angle`, just outside the circle of `radius`. */
+export function createOuterBox(center: Point, radius: number, angle: number, size: Size): Box {
+  const x = center.x + (radius + size.width / 2) * Math.sin(angle);
+  const y = center.y - (radius + size.height / 2) * Math.cos(angle);
+  return createCenteredBox({ x, y }, size);
+}
+
+export function getOverlapArea(a: Box, b: Box): number {
+  const width = Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x);
+  const height = Math.min(a.y + a.height, b.y + b.height) - Math.max(a.y, b.y);
+  return Math.max(0, width) * Math.max(0, height);
+}
+
+export function createPolylinePath(points: readonly Point[]): string {
+  return `M${points.map(({ x, y }) => `${x.toFixed(2)},${y.toFixed(2)}`).join('L')}`;
+}
+
+export function createPolygonPath(points: readonly Point[]): string {
+  return `${createPolylinePath(points)}Z`;
+}
+
+export function createBoxesPath(boxes: readonly Box[]): string {
+  return boxes
+    .map(({ x, y, width, height }) => `M${x},${y}h${width}v${height}h${-width}Z`)
+    .join('');
+}
