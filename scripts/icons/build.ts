@@ -1,0 +1,50 @@
+import { writeFileSync } from 'node:fs';
+
+import { Resvg } from '@resvg/resvg-js';
+
+import { brandColors, palettes } from '../../src/theme/tokens';
+
+const OUTPUT_DIRECTORY = 'assets/icons';
+const GRID_SIZE = 48;
+const MARK_LAYERS = [
+  { color: brandColors.top, path: 'M24 4 L43 15.5 L24 27 L5 15.5 Z' },
+  { color: brandColors.middle, path: 'M5 24 L9.5 21.3 L24 30 L38.5 21.3 L43 24 L24 35.5 Z' },
+  { color: brandColors.bottom, path: 'M5 32.5 L9.5 29.8 L24 38.5 L38.5 29.8 L43 32.5 L24 44 Z' },
+];
+
+type Icon = Readonly<{
+  name: string;
+  pixelSize: number;
+  /** The width of the mark's grid as a fraction of the image width. */
+  markScale: number;
+  /** Transparent when omitted. */
+  background?: string;
+  /** Replaces the color of every layer. */
+  tint?: string;
+}>;
+
+/** Keeps the mark inside Android's safe zone, a 66 dp circle on a 108 dp canvas. */
+const ADAPTIVE_ICON = { pixelSize: 1024, markScale: 0.52 };
+
+const ICONS: readonly Icon[] = [
+  { name: 'icon', pixelSize: 1024, markScale: 0.8, background: palettes.light.surface },
+  { name: 'icon-dark', pixelSize: 1024, markScale: 0.8 },
+  { name: 'adaptive-foreground', ...ADAPTIVE_ICON },
+  { name: 'adaptive-monochrome', ...ADAPTIVE_ICON, tint: brandColors.onBrand },
+  { name: 'notification', pixelSize: 96, markScale: 1, tint: brandColors.onBrand },
+  { name: 'splash', pixelSize: 1024, markScale: 1 },
+];
+
+function renderIcon({ pixelSize, markScale, background, tint }: Icon): Buffer {
+  const viewSize = GRID_SIZE / markScale;
+  const origin = (GRID_SIZE - viewSize) / 2;
+  const viewBox = `${origin} ${origin} ${viewSize} ${viewSize}`;
+  const paths = MARK_LAYERS.map(({ color, path }) => `<path d="${path}" fill="${tint ?? color}"/>`);
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${paths.join('')}</svg>`;
+  const renderer = new Resvg(svg, { background, fitTo: { mode: 'width', value: pixelSize } });
+  return renderer.render().asPng();
+}
+
+for (const icon of ICONS) {
+  writeFileSync(`${OUTPUT_DIRECTORY}/${icon.name}.png`, renderIcon(icon));
+}
