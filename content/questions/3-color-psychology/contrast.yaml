@@ -53,8 +53,8 @@
     ja: 縁辺対比
     en: Edge contrast (border contrast)
   explanation:
-    ja: 対比は2色が接する部分で最も強い。そのため各帯は、暗い帯に接する側が明るく、明るい帯に接する側が暗く見える。帯どうしを離すと、この濃淡は目立たなくなる。
-    en: Contrast is strongest where two colors touch. Each band therefore looks lighter beside its darker neighbor and darker beside its lighter one. The shading fades when the bands are moved apart.
+    ja: 対比は2色が接する部分で最も強い。そのため各帯は、暗い帯に接する側が明るく、明るい帯に接する側が暗く見える。帯どうしを離すと、この濃淡は目立たなくなる。明暗がなだらかに変わる部分の両端に現れるマッハバンドも、近縁の現象である。
+    en: Contrast is strongest where two colors touch. Each band therefore looks lighter beside its darker neighbor and darker beside its lighter one. The shading fades when the bands are moved apart. Mach bands, seen at the ends of a smooth ramp of light, are a close relative.
   basis:
     ja: 同時対比の原理（縁辺対比）
     en: Principle of simultaneous contrast (edge contrast)
