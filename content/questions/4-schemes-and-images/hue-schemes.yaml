@@ -452,8 +452,8 @@
       en: Its two colors differ more in lightness than P's do
     - ja: 2色の彩度差が、Pよりも大きくなっているから
       en: Its two colors differ more in saturation than P's do
-    - ja: 彩度が低いと、色相差の効果が弱まるから
-      en: Low saturation weakens the effect of hue
+    - ja: 彩度が低いと、色相の違いが印象に与える影響が弱まるから
+      en: Low saturation weakens the impact of a difference in hue
   answerIndex: 3
   explanation:
     ja: 高彩度では色相の関係が印象を左右するが、低彩度では色みが弱く、トーンの印象が前に出る。彩度が変わっても、色相差による分類は補色色相配色のままである。PもQも、2色の間に明度差や彩度差はほとんどない。
