@@ -424,7 +424,10 @@
   explanationFigure:
     kind: hueCircle
     system: munsell
-    marked: [5RP, 10RP, 5R, 10R, 5YR]
+    marked: [10RP, 5R, 10R]
+    caption:
+      ja: RPとYRの間にあるRの10目盛り
+      en: The ten steps of R between RP and YR
   basis:
     ja: JIS Z 8721（三属性による色の表示）
     en: JIS Z 8721 (color specification by three attributes)
