@@ -46,14 +46,14 @@
 - id: q6-004
   type: recall
   stem:
-    ja: 屈折率が非常に高く下地を隠す力に優れ、塗料やプラスチックで最も広く使われている白色顔料は何か。
-    en: Which white pigment, with a very high refractive index and excellent hiding power, is the most widely used in paints and plastics?
+    ja: 白色顔料の酸化チタンには主に二つの結晶形がある。塗膜を劣化させにくく、屋外用の塗料に使われるのは何形か。
+    en: The white pigment titanium dioxide is made in two main crystal forms. Which one degrades the paint film less and is used in exterior paints?
   recallAnswer:
-    ja: 酸化チタン（二酸化チタン）
-    en: Titanium dioxide
+    ja: ルチル形
+    en: Rutile
   explanation:
-    ja: 酸化チタンは可視光をほとんど吸収せず、強く散乱するため、薄い塗膜でも白く下地を隠す。屋外用の塗料には、アナターゼ形より塗膜を劣化させにくいルチル形が使われる。
-    en: Titanium dioxide absorbs almost no visible light and scatters it strongly, so even a thin film hides the substrate. Exterior paints use the rutile form, which degrades the film less than anatase does.
+    ja: 酸化チタンは屈折率が高く、光を強く散乱して下地を隠す。もう一方のアナターゼ形は、紫外線を受けると周囲の樹脂を分解しやすく、表面が粉状になるため、主に屋内用に使われる。
+    en: Titanium dioxide has a high refractive index and hides the substrate by scattering light strongly. The other form, anatase, more readily breaks down the surrounding resin under ultraviolet light and chalks, so it is used mainly indoors.
   basis:
     ja: 無機顔料の性質
     en: Properties of inorganic pigments
@@ -282,8 +282,8 @@
   choices:
     - ja: 酸化チタンの微粒子
       en: Titanium dioxide particles
-    - ja: アルミニウムの薄片
-      en: Aluminum flakes
+    - ja: アルミニウムの細かな薄片
+      en: Thin flakes of aluminum metal
     - ja: つや消し用のシリカ粉
       en: Silica matting powder
     - ja: 蛍光顔料
