@@ -286,8 +286,8 @@
   choices:
     - ja: 左右の生地が条件等色の関係にある
       en: The two panels are a metameric pair
-    - ja: 左右で毛並みの向きが逆になっている
-      en: The nap runs in opposite directions
+    - ja: 左右の生地で毛並みの向きが逆になっている
+      en: The nap runs in opposite directions on the two panels
     - ja: 片方の生地だけが光で退色している
       en: Only one panel has faded in the light
     - ja: 反物の端と中央で染めむらがある
@@ -458,11 +458,11 @@
       - label: Q
         points:
           - [380, 0.16]
-          - [440, 0.23]
+          - [440, 0.22]
           - [490, 0.32]
-          - [530, 0.25]
-          - [580, 0.19]
-          - [620, 0.29]
+          - [530, 0.27]
+          - [580, 0.18]
+          - [620, 0.27]
           - [670, 0.52]
           - [780, 0.7]
   choices:
