@@ -166,3 +166,8 @@ export const figureSchema: z.ZodType<Figure> = z.discriminatedUnion('kind', [
   spectrumSchema,
   chromaticitySchema,
 ]);
+
+/** A figure shown before the answer, which the color regions of an xy diagram could reveal. */
+export const stemFigureSchema = figureSchema.transform((figure): Figure =>
+  figure.kind === 'chromaticity' ? { ...figure, isMonochrome: true } : figure,
+);

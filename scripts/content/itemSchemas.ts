@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { colorSchema, hexColorSchema, labelSchema, stringSchema, textSchema } from './fieldSchemas';
-import { figureSchema } from './figureSchema';
+import { figureSchema, stemFigureSchema } from './figureSchema';
 import type { ChoiceQuestion, Flashcard, RecallQuestion } from '../../src/content/types';
 import { DECK_IDS, type DeckId } from '../../src/domain/items';
 
@@ -36,7 +36,7 @@ export function createQuestionSchema(areaId: number, subtopic: string): z.ZodTyp
   const sharedFields = {
     id: createIdSchema(`q${areaId}`),
     stem: textSchema,
-    figure: figureSchema.optional(),
+    figure: stemFigureSchema.optional(),
     explanation: textSchema,
     explanationFigure: figureSchema.optional(),
     basis: textSchema,

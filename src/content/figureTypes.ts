@@ -94,6 +94,8 @@ export type ChromaticityFigure = FigureOf<
     lines: readonly (readonly [number, number])[];
     gamuts: readonly Labeled<{ name: GamutName }>[];
     blackbodyLocus: boolean;
+    /** Omits the color regions, which would show what color each point has. */
+    isMonochrome?: boolean;
   }
 >;
 

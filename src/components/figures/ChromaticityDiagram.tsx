@@ -34,7 +34,7 @@ export function ChromaticityDiagram({
             />
           </Fragment>
         ))}
-        <SpectralLocus />
+        <SpectralLocus isMonochrome={figure.isMonochrome} />
         {layout.gamuts.map((gamut, index) => (
           <SeriesLine
             key={index}
@@ -57,7 +57,7 @@ export function ChromaticityDiagram({
               <Path
                 d={createPolylinePath(leader)}
                 stroke={figureColors.secondaryText}
-                strokeWidth={0.6}
+                strokeWidth={0.8}
               />
             )}
             <SvgLabel {...getBoxCenter(box)} text={text} />

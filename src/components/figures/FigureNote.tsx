@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { figureColors, MAX_FONT_SCALE, typography } from '../../theme/tokens';
+import { Text } from '../Text';
 
 type Props = Readonly<{ text: string }>;
 
 /** Wrapping text below a drawing: a caption or a legend entry. */
 export function FigureNote({ text }: Props): ReactElement {
   return (
-    <Text style={styles.note} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+    <Text variant="label" color="figureText" centered style={styles.note}>
       {text}
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  note: { ...typography.label, color: figureColors.text, flexShrink: 1, textAlign: 'center' },
+  note: { flexShrink: 1 },
 });

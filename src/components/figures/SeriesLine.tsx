@@ -24,7 +24,7 @@ export function SeriesLine({
       strokeLinejoin="round"
     >
       {needsOutline(color) && (
-        <Path d={path} stroke={figureColors.secondaryText} strokeWidth={strokeWidth + 1} />
+        <Path d={path} stroke={figureColors.secondaryText} strokeWidth={strokeWidth + 0.7} />
       )}
       <Path d={path} stroke={color} strokeWidth={strokeWidth} />
     </G>

@@ -18,18 +18,19 @@ const TICKS_PATH = WAVELENGTH_TICKS.map((tick) => createPolylinePath(tick.line))
 // They are illustrative: most of the diagram lies outside sRGB.
 const BASE_COLOR = '#5FD37C';
 const COLOR_REGIONS = [
-  { x: 0.08, y: 0.3, radius: 0.3, color: '#4FD5E6' },
-  { x: 0.48, y: 0.5, radius: 0.25, color: '#F7EA55' },
-  { x: 0.39, y: 0.13, radius: 0.29, color: '#F07BDC' },
-  { x: 0.59, y: 0.39, radius: 0.17, color: '#FF9F4A' },
-  { x: 0.69, y: 0.26, radius: 0.22, color: '#FA5F5F' },
-  { x: 0.13, y: 0.06, radius: 0.21, color: '#628BF7' },
-  { x: 0.21, y: 0, radius: 0.13, color: '#9470F0' },
-  { x: 0.32, y: 0.33, radius: 0.18, color: '#FFFFFF' },
+  { x: 0.11, y: 0.28, radius: 0.25, color: '#4FD5E6' },
+  { x: 0.47, y: 0.5, radius: 0.24, color: '#F7EA55' },
+  { x: 0.56, y: 0.36, radius: 0.19, color: '#FF9F4A' },
+  { x: 0.37, y: 0.15, radius: 0.3, color: '#F07BDC' },
+  { x: 0.48, y: 0.28, radius: 0.15, color: '#FF7C9C' },
+  { x: 0.66, y: 0.27, radius: 0.23, color: '#FA5656' },
+  { x: 0.16, y: 0.19, radius: 0.14, color: '#58B4F5' },
+  { x: 0.14, y: 0.07, radius: 0.17, color: '#6283F7' },
+  { x: 0.22, y: 0.02, radius: 0.13, color: '#9470F0' },
+  { x: 0.32, y: 0.33, radius: 0.17, color: '#FFFFFF' },
 ];
 
-/** The area enclosed by the spectral locus and the purple boundary. */
-export function SpectralLocus(): ReactElement {
+function ColorRegions(): ReactElement {
   const idPrefix = useId();
   return (
     <>
@@ -57,6 +58,17 @@ export function SpectralLocus(): ReactElement {
       {COLOR_REGIONS.map((_, index) => (
         <Path key={index} d={LOCUS_PATH} fill={`url(#${idPrefix}${index})`} />
       ))}
+    </>
+  );
+}
+
+type Props = Readonly<{ isMonochrome?: boolean }>;
+
+/** The area enclosed by the spectral locus and the purple boundary. */
+export function SpectralLocus({ isMonochrome }: Props): ReactElement {
+  return (
+    <>
+      {isMonochrome ? <Path d={LOCUS_PATH} fill="white" fillOpacity={0.6} /> : <ColorRegions />}
       <Path
         d={LOCUS_PATH + TICKS_PATH}
         fill="none"

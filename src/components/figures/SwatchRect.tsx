@@ -5,10 +5,15 @@ import type { Box } from './geometry';
 import { isNearBackground } from './swatchContrast';
 import { figureColors } from '../../theme/tokens';
 
-type Props = Readonly<{ box: Box; color: string; cornerRadius?: number }>;
+type Props = Readonly<{ box: Box; color: string; cornerRadius?: number; hasHairline?: boolean }>;
 
-export function SwatchRect({ box, color, cornerRadius = 0 }: Props): ReactElement {
+export function SwatchRect({
+  box,
+  color,
+  cornerRadius = 0,
+  hasHairline = isNearBackground(color),
+}: Props): ReactElement {
   // A stroke in the fill color covers the antialiasing seam between adjacent swatches.
-  const stroke = isNearBackground(color) ? figureColors.hairline : color;
+  const stroke = hasHairline ? figureColors.hairline : color;
   return <Rect {...box} rx={cornerRadius} fill={color} stroke={stroke} strokeWidth={0.75} />;
 }

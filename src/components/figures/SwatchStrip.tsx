@@ -14,27 +14,22 @@ type Props = Readonly<{
 export function SwatchStrip({ colors, style }: Props): ReactElement {
   return (
     <View style={[styles.frame, style]} accessibilityIgnoresInvertColors>
-      {colors.map((color, index) => (
-        <View
-          key={index}
-          style={[
-            styles.swatch,
-            { backgroundColor: color },
-            isNearBackground(color) && styles.hairline,
-          ]}
-        />
-      ))}
+      <View style={[styles.row, colors.some(isNearBackground) && styles.hairline]}>
+        {colors.map((color, index) => (
+          <View key={index} style={[styles.swatch, { backgroundColor: color }]} />
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: {
-    flexDirection: 'row',
     padding: 6,
     borderRadius: radius.badge,
     backgroundColor: figureColors.background,
   },
+  row: { flex: 1, flexDirection: 'row' },
   swatch: { flex: 1 },
   hairline: { borderWidth: StyleSheet.hairlineWidth, borderColor: figureColors.hairline },
 });

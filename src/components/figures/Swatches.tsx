@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { FigureCanvas, type FigureProps } from './FigureCanvas';
 import { layOutRow } from './rowLayout';
 import { SvgLabel } from './SvgLabel';
+import { isNearBackground } from './swatchContrast';
 import { SwatchLegend } from './SwatchLegend';
 import { SwatchRect } from './SwatchRect';
 import type { SwatchesFigure } from '../../content/figureTypes';
@@ -17,16 +18,25 @@ export function Swatches({
   language,
   maxHeight,
 }: FigureProps<SwatchesFigure>): ReactElement {
-  const { size, cells, labelLines, needsLegend } = layOutRow(figure.colors, {
+  const { size, rowBox, cells, labelLines, needsLegend } = layOutRow(figure.colors, {
     language,
     ...ROW_DIMENSIONS[figure.layout],
   });
+  // A hairline between joined colors would read as a separation color, so it surrounds the row.
+  const hasRowHairline =
+    figure.layout === 'joined' && figure.colors.some(({ color }) => isNearBackground(color));
   return (
     <>
       <FigureCanvas size={size} maxHeight={maxHeight}>
         {cells.map(({ item, box }, index) => (
-          <SwatchRect key={index} box={box} color={item.color} />
+          <SwatchRect
+            key={index}
+            box={box}
+            color={item.color}
+            hasHairline={!hasRowHairline && isNearBackground(item.color)}
+          />
         ))}
+        {hasRowHairline && <SwatchRect box={rowBox} color="none" hasHairline />}
         {labelLines.map((line, index) => (
           <SvgLabel key={index} {...line} />
         ))}

@@ -3,6 +3,10 @@ export type Size = Readonly<{ width: number; height: number }>;
 /** `x` and `y` are the top left corner. */
 export type Box = Point & Size;
 
+export function getDistance(a: Point, b: Point): number {
+  return Math.hypot(a.x - b.x, a.y - b.y);
+}
+
 /** `angle` is in radians, clockwise from the top. */
 export function getPolarPoint(center: Point, radius: number, angle: number): Point {
   return { x: center.x + radius * Math.sin(angle), y: center.y - radius * Math.cos(angle) };

@@ -4,22 +4,27 @@ import {
   type Box,
   createCenteredBox,
   createOuterBox,
+  getBoxCenter,
+  getDistance,
   getOverlapArea,
   getPolarPoint,
   type Point,
 } from './geometry';
 import { estimateTextSize } from './textLayout';
 
-/** Clockwise from the upper right, which is the preferred direction. */
+/** Clockwise from the upper right. The first of several candidates with equal cost is used. */
 const CANDIDATE_ANGLES = range(1, 9).map((index) => (index * Math.PI) / 4);
-const ADJACENT_DISTANCE = 7;
-const CANDIDATE_DISTANCES = [ADJACENT_DISTANCE, 20, 36];
-const MARKER_SIZE = { width: 9, height: 9 };
+const MAX_ADJACENT_DISTANCE = 9;
+const CANDIDATE_DISTANCES = [5, MAX_ADJACENT_DISTANCE, 20, 36];
+const MARKER_SIZE = { width: 7, height: 7 };
 const LINE_SAMPLE_SIZE = { width: 3, height: 3 };
 const LABEL_MARGIN = 2;
 /** The cost of covering text or a marker, relative to covering the same area of a line. */
 const COLLISION_WEIGHT = 50;
-const DISTANCE_WEIGHT = 2;
+const DISTANCE_WEIGHT = 4;
+/** A label is ambiguous if another point is within this multiple of the distance to its own. */
+const AMBIGUITY_RATIO = 1.2;
+const AMBIGUITY_COST = 60;
 
 export type LabeledPoint = Point & Readonly<{ text: string | undefined }>;
 
@@ -40,9 +45,7 @@ function getMarkerBox(point: Point): Box {
 function samplePolyline(polyline: readonly Point[]): Box[] {
   return windowed(polyline, 2).flatMap(([start, end]) => {
     if (!start || !end) return [];
-    const sampleCount = Math.ceil(
-      Math.hypot(end.x - start.x, end.y - start.y) / LINE_SAMPLE_SIZE.width,
-    );
+    const sampleCount = Math.ceil(getDistance(start, end) / LINE_SAMPLE_SIZE.width);
     return range(sampleCount).map((index) => {
       const x = start.x + ((end.x - start.x) * index) / sampleCount;
       const y = start.y + ((end.y - start.y) * index) / sampleCount;
@@ -53,12 +56,12 @@ function samplePolyline(polyline: readonly Point[]): Box[] {
 
 function getCandidates(point: Point, text: string): Candidate[] {
   const { width, height } = estimateTextSize(text);
-  const size = { width: width + LABEL_MARGIN, height: height + LABEL_MARGIN };
+  const size = { width: width + 2 * LABEL_MARGIN, height: height + 2 * LABEL_MARGIN };
   return CANDIDATE_DISTANCES.flatMap((distance) =>
     CANDIDATE_ANGLES.map((angle) => {
       const box = createOuterBox(point, distance, angle, size);
       const leader =
-        distance > ADJACENT_DISTANCE
+        distance > MAX_ADJACENT_DISTANCE
           ? [point, getPolarPoint(point, distance - LABEL_MARGIN, angle)]
           : undefined;
       return { label: { text, box, leader }, distance };
@@ -80,11 +83,15 @@ export function layOutPointLabels(
   const occupiedBoxes = points.map(getMarkerBox);
   const labels: PointLabel[] = [];
 
-  function getCost({ label: { box }, distance }: Candidate): number {
+  function getCost(point: Point, { label: { box }, distance }: Candidate): number {
     const outsideArea = box.width * box.height - getOverlapArea(box, bounds);
     const collisionArea = outsideArea + getTotalOverlapArea(box, occupiedBoxes);
+    const center = getBoxCenter(box);
+    const clearance = AMBIGUITY_RATIO * getDistance(point, center);
+    const isAmbiguous = points.filter((other) => getDistance(other, center) < clearance).length > 1;
     return Math.round(
-      COLLISION_WEIGHT * collisionArea +
+      (isAmbiguous ? AMBIGUITY_COST : 0) +
+        COLLISION_WEIGHT * collisionArea +
         getTotalOverlapArea(box, lineBoxes) +
         DISTANCE_WEIGHT * distance,
     );
@@ -93,7 +100,7 @@ export function layOutPointLabels(
   for (const { text, ...point } of points) {
     if (text === undefined) continue;
     const { label } = getCandidates(point, text)
-      .map((candidate) => ({ ...candidate, cost: getCost(candidate) }))
+      .map((candidate) => ({ ...candidate, cost: getCost(point, candidate) }))
       .reduce((best, candidate) => (candidate.cost < best.cost ? candidate : best));
     labels.push(label);
     occupiedBoxes.push(label.box, ...samplePolyline(label.leader ?? []));

@@ -21,6 +21,7 @@ type RowOptions = Readonly<{
 
 export type RowLayout<Item> = Readonly<{
   size: Size;
+  rowBox: Box;
   cells: readonly Readonly<{ item: Item; box: Box }>[];
   /** The center of each line of text below the cells. Empty if `needsLegend`. */
   labelLines: readonly (Point & Readonly<{ text: string }>)[];
@@ -61,6 +62,7 @@ export function layOutRow<Item extends RowItem>(
   const lineCount = Math.max(0, ...labeledCells.map(({ lines }) => lines.length));
   return {
     size: { width: CANVAS_WIDTH, height: cellHeight + 2 * PADDING + lineCount * LINE_HEIGHT },
+    rowBox: { x: left, y: PADDING, width: totalCellWidth + totalGap, height: cellHeight },
     cells,
     labelLines: labeledCells.flatMap(({ box, lines }) =>
       lines.map((text, index) => ({

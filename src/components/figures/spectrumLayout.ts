@@ -8,7 +8,7 @@ import type { SpectrumCurve, SpectrumFigure, SpectrumSample } from '../../conten
 
 export const PLOT_BOX: Box = { x: 38, y: 32, width: 268, height: 116 };
 
-type Scale = Readonly<{ max: number; step: number }>;
+type Scale = Readonly<{ max: number; intervalCount: number }>;
 
 export type SpectrumLayout = Readonly<{
   series: readonly Readonly<{ color: string | undefined; points: readonly Point[] }>[];
@@ -38,12 +38,15 @@ function isIlluminant(curve: SpectrumCurve): boolean {
   return 'kelvin' in curve || ('standard' in curve && ['d65', 'a'].includes(curve.standard));
 }
 
-/** Returns a scale with a round `step` and a `max` of at least 1 that contains `curves`. */
+/** Returns a scale with round ticks that contains `curves`. */
 function createScale(curves: readonly SpectrumCurve[]): Scale {
-  const maxValue = Math.max(1, ...curves.flatMap(getSamples).map(([, value]) => value));
+  const maxValue = Math.max(...curves.flatMap(getSamples).map(([, value]) => value));
+  if (maxValue <= 1) return { max: 1, intervalCount: 5 };
+
   const magnitude = 10 ** Math.floor(Math.log10(maxValue));
   const step = maxValue / magnitude <= 2.5 ? magnitude / 2 : magnitude;
-  return { max: Math.ceil(maxValue / step) * step, step };
+  const intervalCount = Math.ceil(maxValue / step);
+  return { max: intervalCount * step, intervalCount };
 }
 
 /**
@@ -64,10 +67,10 @@ export function layOutSpectrum({ yAxis, curves }: SpectrumFigure): SpectrumLayou
         y: getValueY(value, isIlluminant(curve) ? illuminantScale : unitScale),
       })),
     })),
-    yTicks: range(axisScale.max / axisScale.step + 1).map((index) => ({
-      y: getValueY(index * axisScale.step, axisScale),
-      text: String(index * axisScale.step * tickFactor),
-    })),
+    yTicks: range(axisScale.intervalCount + 1).map((index) => {
+      const value = (index * axisScale.max) / axisScale.intervalCount;
+      return { y: getValueY(value, axisScale), text: String(value * tickFactor) };
+    }),
   };
 }
 
