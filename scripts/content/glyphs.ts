@@ -36,13 +36,11 @@ export function findMissingFileGlyphs(
   text: string,
   coverage: FontCoverage,
 ): Problem[] {
-  return text
-    .split('\n')
-    .flatMap((line, index) =>
-      describeMissingGlyphs(line, coverage).map((message) => ({
-        file,
-        field: `line ${index + 1}`,
-        message,
-      })),
-    );
+  return text.split('\n').flatMap((line, index) =>
+    describeMissingGlyphs(line, coverage).map((message) => ({
+      file,
+      field: `line ${index + 1}`,
+      message,
+    })),
+  );
 }

@@ -30,8 +30,12 @@ function getJisCharacters(): string {
   return new TextDecoder('euc-jp').decode(Uint8Array.from(bytes)).replaceAll('\uFFFD', '');
 }
 
+/** Returns the files that hold the text of the interface. */
 export function listLocaleFiles(root: string): string[] {
-  return listFiles(root, 'src/locales', /(?<!\.test)\.(ts|json)$/);
+  return [
+    ...listFiles(root, 'src/locales', /(?<!\.test)\.(ts|json)$/),
+    ...listFiles(root, 'src/components/figures', /figureText\.ts$/),
+  ];
 }
 
 /** Returns the characters to keep in the shipped font, each once. */
