@@ -257,7 +257,7 @@
   back: { ja: つよい黄赤, en: Strong yellow-red }
   color: 10R 6/12
   description:
-    ja: 皇太子の袍に用いられ、ほかの者には禁じられた色である。
+    ja: 皇太子の袍（ほう）に用いられ、ほかの者には禁じられた色である。
     en: The color of the crown prince's ceremonial robe, forbidden to everyone else.
 
 - id: c1-029
@@ -334,8 +334,8 @@
   back: { ja: 暗い黄みの赤, en: Dark yellowish red }
   color: 8R 3/4.5
   description:
-    ja: 伊勢海老の殻を思わせる色で、明治の女学生の袴に流行した。
-    en: A spiny-lobster brown, fashionable for schoolgirls' hakama in the Meiji era.
+    ja: もとは山葡萄にちなんで葡萄茶と書いた色で、明治の女学生の袴に流行した。
+    en: First written 葡萄茶, after wild grapes, and fashionable for schoolgirls' hakama in the Meiji era.
 
 - id: c1-037
   front: { ja: シャトルーズグリーン, en: Chartreuse green }
@@ -483,7 +483,7 @@
   back: { ja: ごく暗い黄赤, en: Very dark yellow-red }
   color: 10R 2.5/2.5
   description:
-    ja: カカオ豆からつくるチョコレートのような、黒に近い茶色である。
+    ja: ビターチョコレートのような、黒に近い茶色である。
     en: A brown close to black, like dark chocolate.
 
 - id: c1-053
@@ -696,7 +696,7 @@
   back: { ja: くすんだ青, en: Dull blue }
   color: 1PB 5/4.5
   description:
-    ja: 名は「ザクセンの青」を意味し、楽器のサックスとは関係がない。
+    ja: 名はドイツの地方名にちなみ、「ザクセンの青」を意味する。
     en: The name means blue of Saxony, a region of Germany.
 
 - id: c1-076
@@ -844,7 +844,7 @@
   color: 2.5R 6.5/7.5
   description:
     ja: 早春に咲く紅梅の花の色で、かさねの色目にも名が見える。
-    en: Named for the pink plum blossoms of early spring, a theme of layered court robes.
+    en: The color of pink plum blossoms in early spring, and the name of a court robe combination (kasane no irome).
 
 - id: c1-092
   front: { ja: アンバー, en: Amber }
@@ -852,7 +852,7 @@
   back: { ja: くすんだ赤みの黄, en: Dull reddish yellow }
   color: 8YR 5.5/6.5
   description:
-    ja: 宝石の琥珀の色である。ローアンバーなどの土の顔料とは別の語である。
+    ja: 樹脂の化石、琥珀の色である。土の顔料のアンバー（umber）とは別の語である。
     en: The color of fossil resin. In katakana it is spelled like umber, an unrelated earth pigment.
 
 - id: c1-093
@@ -1151,7 +1151,7 @@
   back: { ja: 明るい灰みの赤みを帯びた黄, en: Light grayish reddish yellow }
   color: 10YR 7/2.5
   description:
-    ja: 染めも漂白もしていない羊毛の色を指す、フランス語に由来する。
+    ja: 染めも漂白もしていない羊毛を指すフランス語に由来する。
     en: From the French word for wool that is neither dyed nor bleached.
 
 - id: c1-125
@@ -1179,8 +1179,8 @@
   back: { ja: こい紫みの青, en: Deep purplish blue }
   color: 7.5PB 3.5/11
   description:
-    ja: 青い鉱物を砕いてつくる、日本画の岩絵の具に由来する色である。
-    en: Named for a Japanese painting pigment made by crushing a blue mineral.
+    ja: 青い鉱物の藍銅鉱を砕いてつくる、日本画の岩絵の具に由来する色である。
+    en: Named for a Japanese painting pigment made by crushing azurite, a blue mineral.
 
 - id: c1-128
   front: { ja: ランプブラック, en: Lamp black }
@@ -1213,7 +1213,7 @@
 - id: c1-131
   front: 抹茶色
   reading: { ja: まっちゃいろ, en: matcha-iro }
-  back: { ja: 緑系の色, en: A shade of green }
+  back: { ja: 黄緑系の色, en: A shade of yellow-green }
   color: 2GY 7.5/4
   description:
     ja: 点てた抹茶の泡のような、穏やかな色である。
@@ -1249,7 +1249,7 @@
 - id: c1-135
   front: 藤納戸
   reading: { ja: ふじなんど, en: fuji-nando }
-  back: { ja: 紫系の色, en: A shade of purple }
+  back: { ja: 青紫系の色, en: A shade of purple-blue }
   color: 9PB 4.5/7.5
   description:
     ja: 藤色と納戸色の名を合わせた色で、藤色より暗く青みに寄る。
@@ -1304,7 +1304,7 @@
 - id: c1-141
   front: 黄緑
   reading: { ja: きみどり, en: kimidori }
-  back: { ja: 緑系の色, en: A shade of green }
+  back: { ja: 黄緑系の色, en: A shade of yellow-green }
   color: 2.5GY 7.5/11
   description:
     ja: 黄と緑の間の色で、JISの基本色名の一つでもある。
@@ -1331,7 +1331,7 @@
 - id: c1-144
   front: 紺藍
   reading: { ja: こんあい, en: kon-ai }
-  back: { ja: 紫系の色, en: A shade of purple }
+  back: { ja: 青紫系の色, en: A shade of purple-blue }
   color: 9PB 2.5/9.5
   description:
     ja: 紺と藍の名を重ねた色で、そのどちらよりも紫に寄る。
@@ -1358,7 +1358,7 @@
 - id: c1-147
   front: { ja: オリーブドラブ, en: Olive drab }
   reading: { ja: Olive drab, en: オリーブドラブ }
-  back: { ja: 緑系の色, en: A shade of green }
+  back: { ja: オリーブ系の色, en: A shade of olive }
   color: 7.5Y 4/2
   description:
     ja: オリーブをさらにくすませた色で、軍用の服や車両に多い。
@@ -1430,7 +1430,7 @@
 - id: c1-155
   front: 苔色
   reading: { ja: こけいろ, en: koke-iro }
-  back: { ja: 緑系の色, en: A shade of green }
+  back: { ja: 黄緑系の色, en: A shade of yellow-green }
   color: 2.5GY 5/5
   description:
     ja: 庭石や古木をおおうコケのような、渋い緑である。
@@ -1448,7 +1448,7 @@
 - id: c1-157
   front: 藤紫
   reading: { ja: ふじむらさき, en: fuji-murasaki }
-  back: { ja: 紫系の色, en: A shade of purple }
+  back: { ja: 青紫系の色, en: A shade of purple-blue }
   color: 0.5P 6/9
   description:
     ja: 藤色の紫みを強め、ひときわはっきりさせた色である。
@@ -1470,7 +1470,7 @@
   color: 2.5R 7/7
   description:
     ja: 赤に白を混ぜたような色で、英語ではナデシコ類の花の名でもある。
-    en: Red lightened with white. The word also names the flowers of the dianthus family.
+    en: Red lightened with white. The word also names flowers of the genus Dianthus.
 
 - id: c1-160
   front: 墨
@@ -1511,7 +1511,7 @@
 - id: c1-164
   front: { ja: シーグリーン, en: Sea green }
   reading: { ja: Sea green, en: シーグリーン }
-  back: { ja: 緑系の色, en: A shade of green }
+  back: { ja: 黄緑系の色, en: A shade of yellow-green }
   color: 6GY 7/8
   description:
     ja: 海にちなむ名だが、JISの色は青緑ではなく若葉の色に近い。
@@ -1539,7 +1539,7 @@
 - id: c1-167
   front: { ja: パンジー, en: Pansy }
   reading: { ja: Pansy, en: パンジー }
-  back: { ja: 紫系の色, en: A shade of purple }
+  back: { ja: 青紫系の色, en: A shade of purple-blue }
   color: 1P 2.5/10
   description:
     ja: パンジーの花びらの、ビロードのような濃い紫である。
@@ -1569,8 +1569,8 @@
   back: { ja: オレンジ系の色, en: A shade of orange }
   color: 10R 4.5/11
   description:
-    ja: 樺の樹皮の色とも、ガマの穂の色ともいわれる、茶みの橙である。
-    en: A brownish orange, traced either to tree bark or to the heads of cattails.
+    ja: カバザクラの樹皮の色とも、ガマの穂の色ともいわれる、茶みの橙である。
+    en: A brownish orange, traced either to wild cherry bark or to the heads of cattails.
 
 - id: c1-171
   front: 向日葵色
@@ -1585,7 +1585,7 @@
 - id: c1-172
   front: 若草色
   reading: { ja: わかくさいろ, en: wakakusa-iro }
-  back: { ja: 緑系の色, en: A shade of green }
+  back: { ja: 黄緑系の色, en: A shade of yellow-green }
   color: 3GY 7/10
   description:
     ja: 早春に芽を出したばかりの草の色で、草色より明るくさえている。
@@ -1659,7 +1659,7 @@
 - id: c1-180
   front: 青紫
   reading: { ja: あおむらさき, en: aomurasaki }
-  back: { ja: 紫系の色, en: A shade of purple }
+  back: { ja: 青紫系の色, en: A shade of purple-blue }
   color: 2.5P 4/14
   description:
     ja: 青と紫の間の基本色名で、スペクトルの短波長の端の色に近い。
@@ -1668,7 +1668,7 @@
 - id: c1-181
   front: 草色
   reading: { ja: くさいろ, en: kusa-iro }
-  back: { ja: 緑系の色, en: A shade of green }
+  back: { ja: 黄緑系の色, en: A shade of yellow-green }
   color: 5GY 5/5
   description:
     ja: 夏に向かって茂り、色を深めた草の色である。
@@ -1732,7 +1732,7 @@
 - id: c1-188
   front: { ja: アイビーグリーン, en: Ivy green }
   reading: { ja: Ivy green, en: アイビーグリーン }
-  back: { ja: 緑系の色, en: A shade of green }
+  back: { ja: 黄緑系の色, en: A shade of yellow-green }
   color: 7.5GY 4/5
   description:
     ja: 壁をはうキヅタの葉のような、深い緑である。
@@ -1750,7 +1750,7 @@
 - id: c1-190
   front: 菫色
   reading: { ja: すみれいろ, en: sumire-iro }
-  back: { ja: 紫系の色, en: A shade of purple }
+  back: { ja: 青紫系の色, en: A shade of purple-blue }
   color: 2.5P 4/11
   description:
     ja: 春の道端に咲くスミレの花の色で、マンセル値はバイオレットと同じである。
@@ -1813,7 +1813,7 @@
 - id: c1-197
   front: 若葉色
   reading: { ja: わかばいろ, en: wakaba-iro }
-  back: { ja: 緑系の色, en: A shade of green }
+  back: { ja: 黄緑系の色, en: A shade of yellow-green }
   color: 7GY 7.5/4.5
   description:
     ja: 初夏の木々の、開いて間もない葉の色である。
@@ -1849,7 +1849,7 @@
 - id: c1-201
   front: 鳩羽色
   reading: { ja: はとばいろ, en: hatoba-iro }
-  back: { ja: 紫系の色, en: A shade of purple }
+  back: { ja: 青紫系の色, en: A shade of purple-blue }
   color: 2.5P 4/3.5
   description:
     ja: ハトの羽に見られるような、灰色がかった紫である。
@@ -1977,7 +1977,7 @@
 - id: c1-215
   front: { ja: ヘリオトロープ, en: Heliotrope }
   reading: { ja: Heliotrope, en: ヘリオトロープ }
-  back: { ja: 紫系の色, en: A shade of purple }
+  back: { ja: 青紫系の色, en: A shade of purple-blue }
   color: 2P 5/10.5
   description:
     ja: 甘い香りで知られる、ヘリオトロープの花の色である。
@@ -2142,7 +2142,7 @@
 - id: c1-233
   front: 象牙色
   reading: { ja: ぞうげいろ, en: zoge-iro }
-  back: { ja: 白系の色, en: A shade of white }
+  back: { ja: オフホワイト系の色, en: A shade of off-white }
   color: 2.5Y 8.5/1.5
   description:
     ja: 象牙のような温かみのある色で、マンセル値はアイボリーと同じである。
@@ -2210,7 +2210,7 @@
   color: 6PB 2.5/4
   description:
     ja: ごく濃い藍染めの色で、染物屋を指す「紺屋」にも名が残る。
-    en: A very dense indigo, so common that dyers were called kon-ya, or navy shops.
+    en: A very deep indigo. Its name survives in koya (紺屋), a word for a dyer's shop.
 
 - id: c1-241
   front: 杏色
@@ -2279,7 +2279,7 @@
 - id: c1-248
   front: 赤紫
   reading: { ja: あかむらさき, en: akamurasaki }
-  back: { ja: 紫系の色, en: A shade of purple }
+  back: { ja: 赤紫系の色, en: A shade of red-purple }
   color: 5RP 5.5/13
   description:
     ja: 赤と紫の間の基本色名で、スペクトルには現れない色相である。
@@ -2291,8 +2291,8 @@
   back: { ja: 黄系の色, en: A shade of yellow }
   color: 7Y 8.5/11
   description:
-    ja: 印刷インキのイエローを思わせる、赤みのない黄である。
-    en: A yellow with no trace of red, much like yellow printing ink.
+    ja: 赤みのない黄で、JISでは黄色よりわずかに緑みに寄る。
+    en: A yellow with no trace of red. JIS sets it slightly greener than ki-iro (黄色).
 
 - id: c1-250
   front: 蜜柑色

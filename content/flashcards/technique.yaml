@@ -77,7 +77,7 @@
     en: Lightness stays close and hue supplies the variety. Some texts limit it to similar hues, while others leave hue free.
   figure:
     kind: swatches
-    colors: [{ color: sf10, label: sf10 }, { color: sf12, label: sf12 }, { color: d10, label: d10 }]
+    colors: [{ color: sf8, label: sf8 }, { color: sf10, label: sf10 }, { color: sf12, label: sf12 }]
 
 - id: c3-008
   front: { ja: セパレーション, en: Separation }
@@ -89,9 +89,9 @@
   figure:
     kind: swatches
     colors:
-      - { color: v2, label: v2, ratio: 42 }
-      - { color: W, label: W, ratio: 12 }
-      - { color: v12, label: v12, ratio: 42 }
+      - { color: v2, label: v2, ratio: 48 }
+      - { color: W, label: W, ratio: 4 }
+      - { color: v12, label: v12, ratio: 48 }
 
 - id: c3-009
   front: { ja: アクセントカラー, en: Accent color }
@@ -106,9 +106,9 @@
   figure:
     kind: swatches
     colors:
-      - { color: ltg18, label: ltg18, ratio: 55 }
-      - { color: g18, label: g18, ratio: 33 }
-      - { color: v6, label: v6, ratio: 12 }
+      - { color: ltg18, label: ltg18, ratio: 65 }
+      - { color: g18, label: g18, ratio: 29 }
+      - { color: v6, label: v6, ratio: 6 }
 
 - id: c3-010
   front: { ja: トライアド, en: Triad }
@@ -172,8 +172,8 @@
   reading: { ja: Dominant color, en: ドミナントカラー配色 }
   back: { ja: 一つの色みで全体を支配する多色配色, en: A multicolor scheme ruled by one hue family }
   description:
-    ja: 色相をそろえ、トーンは自由に選ぶ。その色相のもつイメージが前面に出る。
-    en: Hue is held together and tone is free, so the image of that hue comes to the fore.
+    ja: 色相を同一から類似の範囲にそろえ、トーンは自由に選ぶ。その色相のもつイメージが前面に出る。
+    en: Hues stay the same or similar and tone is free, so the image of that hue comes to the fore.
   figure:
     kind: swatches
     colors:
@@ -279,7 +279,7 @@
     en: It reverses the light-dark order of natural harmony, for an unfamiliar, surprising effect.
   figure:
     kind: swatches
-    colors: [{ color: dk8, label: dk8 }, { color: lt20, label: lt20 }]
+    colors: [{ color: dp10, label: dp10 }, { color: lt12, label: lt12 }]
 
 - id: c3-023
   front: { ja: ビコロール配色, en: Bicolore }
@@ -299,7 +299,7 @@
   back: { ja: 対比のはっきりした3色の配色, en: 'A crisp, contrasting three-color scheme' }
   description:
     ja: フランス国旗の青・白・赤が代表例である。トライアドと違い、色相環を等分する必要はない。
-    en: The French flag is the classic example. Unlike a triad, it need not divide the hue circle equally.
+    en: The blue, white and red French flag is the classic example. Unlike a triad, it need not divide the hue circle equally.
   figure:
     kind: swatches
     colors: [{ color: v18, label: v18 }, { color: W, label: W }, { color: v2, label: v2 }]
@@ -395,10 +395,10 @@
   figure:
     kind: swatches
     colors:
+      - { color: Gy-4.5, label: Gy-4.5 }
       - { color: g2, label: g2 }
       - { color: d2, label: d2 }
       - { color: s2, label: s2 }
-      - { color: v2, label: v2 }
 
 - id: c3-032
   front: { ja: ペンタード, en: Pentad }

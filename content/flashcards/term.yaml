@@ -34,7 +34,7 @@
   figure:
     kind: contrastComparison
     pattern: patch
-    panels: [{ ground: N2, figure: N6 }, { ground: N9, figure: N6 }]
+    panels: [{ ground: N2, figure: N6 }, { ground: N9.5, figure: N6 }]
 
 - id: c4-004
   front: { ja: ベースカラー, en: Base color }
@@ -106,7 +106,7 @@
   reading: { ja: めいど, en: 明度 }
   back:
     ja: 色の明るさの度合いを表す属性
-    en: The attribute that places a color between black and white
+    en: The attribute that tells how light or dark a color is
   description:
     ja: 三属性のうち、無彩色にもある唯一の属性である。マンセル表色系ではバリューと呼び、理想の黒を0、理想の白を10とする。
     en: It is the only attribute that neutrals have. Munsell calls it value, from ideal black at 0 to ideal white at 10.
@@ -240,8 +240,8 @@
     ja: CMYKの4色のインキでフルカラーを再現する方法
     en: Reproducing full color with the four CMYK inks
   description:
-    ja: CMYだけでは締まった黒が出ないため、Kを加える。Kは「黒」ではなくキープレートの頭文字である。
-    en: C, M and Y alone give only a dark gray, so black is added. K stands for key plate, not kuro.
+    ja: CMYだけでは締まった黒が出ないため、Kを加える。Kは「くろ」ではなくキープレートの頭文字である。
+    en: C, M and Y alone give only a dark gray, so black is added. K stands for key plate, not kuro (Japanese for black).
 
 - id: c4-021
   front: { ja: 安全色, en: Safety colors }
@@ -256,6 +256,7 @@
     kind: swatches
     layout: separate
     colors: [8.75R 5/12, 5YR 6.5/14, 7.5Y 8/12, 5G 5.5/10, 2.5PB 4.5/10, 10P 4/10]
+    caption: { ja: 参考マンセル値による近似色, en: Approximated from the reference Munsell values }
 
 - id: c4-022
   front: { ja: 錐体, en: Cones }
@@ -270,6 +271,7 @@
 - id: c4-023
   front: { ja: インターカラー, en: Intercolor }
   reading: { ja: Intercolor, en: インターカラー }
+  aliases: [国際流行色委員会]
   back:
     ja: シーズンの約2年前に流行色を選定する国際組織
     en: The international body that selects trend colors about two years ahead
@@ -365,7 +367,7 @@
   reading: { ja: まんせるひょうしょくけい, en: マンセル表色系 }
   back:
     ja: 色相・明度・彩度を「H V/C」の形で表す色の体系
-    en: A color order that writes hue, value and chroma as H V/C
+    en: A color order system that writes hue, value and chroma as H V/C
   description:
     ja: 5R 4/14は色相5R、明度4、彩度14で、無彩色はN5のように書く。JIS Z 8721に採用されている。
     en: 5R 4/14 means hue 5R, value 4 and chroma 14, and a neutral is written like N5. JIS Z 8721 adopts it.
@@ -393,14 +395,14 @@
     en: The organization that selects and issues trend colors for Japan
   description:
     ja: 日本流行色協会の略称である。日本代表としてインターカラーに参加し、シーズンの約1年半前に国内向けの色を発表する。
-    en: It represents Japan at Intercolor and announces domestic colors about 18 months ahead.
+    en: Short for Japan Fashion Color Association. It represents Japan at Intercolor and announces domestic colors about 18 months ahead.
 
 - id: c4-034
   front: { ja: 冠位十二階, en: Twelve cap ranks }
   reading: { ja: かんいじゅうにかい, en: 冠位十二階 }
   back:
-    ja: 603年に定められた、かぶり物の色で位を示す制度
-    en: A system of 603 that showed court status by the color of headwear
+    ja: 603年に定められた、冠の色で位を示す制度
+    en: A system, established in 603, that showed court rank by cap color
   description:
     ja: 最上位は紫とされることが多い。ただし、位ごとの色は後世の推定である。
     en: Purple is traditionally placed highest, but the color of each rank is a later inference.
@@ -447,7 +449,7 @@
   reading: { ja: しんしゅつしょく, en: 進出色 }
   back: { ja: 実際の位置より手前にあるように見える色, en: Colors that seem nearer than they are }
   description:
-    ja: 主に色相で決まり、赤や橙などの暖色があたる。青などの寒色は遠くに見える後退色である。
+    ja: 主に色相で決まり、赤や橙などの暖色がこれにあたる。青などの寒色は遠くに見える後退色である。
     en: The effect depends mainly on hue. Warm reds and oranges come forward, while cool blues recede.
 
 - id: c4-039
@@ -508,7 +510,7 @@
     colors:
       - { color: 2.5R 6.5/7.5, label: { ja: 表：紅梅, en: 'Face: kobai' } }
       - { color: 4R 4/7, label: { ja: 裏：蘇芳, en: 'Lining: suo' } }
-    caption: { ja: 「紅梅」の一例, en: One version of the red plum combination }
+    caption: { ja: 紅梅にちなむ色目の一例, en: One of the red plum combinations }
 
 - id: c4-044
   front: { ja: 分光反射率, en: Spectral reflectance }
@@ -587,8 +589,8 @@
     ja: 良好な景観づくりのために、区域や行為の制限などを定めるもの
     en: A local document that sets an area and its rules for good scenery
   description:
-    ja: 景観行政団体が定めることができ、策定は義務ではない。区域内の建築や外観の色の変更には、許可ではなく事前の届出が要る。
-    en: A landscape administrative body may adopt one but is not obliged to. Building or changing exterior colors there requires prior notification, not a permit.
+    ja: 景観行政団体が定めることができ、策定は義務ではない。区域内の建築や外観の色の変更には、原則として事前の届出が要る（許可制ではない）。
+    en: A landscape administrative body may adopt one but is not obliged to. Building or changing exterior colors there generally requires prior notification, not a permit.
 
 - id: c4-050
   front: { ja: メラニン, en: Melanin }
@@ -621,10 +623,10 @@
   reading: { ja: きんじき, en: 禁色 }
   back:
     ja: 朝廷で、身分によって着用を制限された色
-    en: Colors whose wear the court restricted by status
+    en: Colors that only certain ranks could wear at court
   description:
-    ja: 位に応じて定められた色は当色、誰でも着られる色はゆるし色という。
-    en: The color assigned to one's rank was 当色, and colors open to everyone were ゆるし色.
+    ja: 位に応じて定められた色は当色（とうじき）、誰でも着られる色はゆるし色という。
+    en: The color assigned to one's rank was tojiki (当色), and colors open to everyone were yurushi-iro (ゆるし色).
 
 - id: c4-053
   front: { ja: 誘目性, en: Conspicuity }
@@ -714,8 +716,8 @@
   front: { ja: 四十八茶百鼠, en: 48 browns and 100 grays }
   reading: { ja: しじゅうはっちゃひゃくねずみ, en: 四十八茶百鼠 }
   back:
-    ja: 江戸の町人が生み出した、茶と灰色の多彩な色合い
-    en: The wealth of subdued shades created by Edo townspeople
+    ja: 江戸の町人が生み出した、茶色と鼠色の多彩な色合い
+    en: The wealth of browns and grays created by Edo townspeople
   description:
     ja: ぜいたくを禁じられた中で、地味な色の微妙な違いを楽しんだ。数字は実数ではなく、多いことのたとえである。
     en: Under sumptuary rules, people enjoyed fine distinctions among sober colors. The numbers simply mean many.
@@ -724,10 +726,10 @@
   front: { ja: 中間色, en: Grayed colors }
   reading: { ja: ちゅうかんしょく, en: 中間色 }
   aliases: [濁色]
-  back: { ja: 純色に灰色を混ぜた、濁りのある色, en: Pure colors muted with both white and black }
+  back: { ja: 純色に灰色を混ぜた、濁りのある色, en: Pure colors muted with gray }
   description:
     ja: 濁色ともいい、PCCSではs、sf、d、ltg、gがあたる。暖色でも寒色でもない中性色とは別の語である。
-    en: In PCCS they are s, sf, d, ltg and g. Don't confuse the term with 中性色, hues that are neither warm nor cool.
+    en: They are also called 濁色, and in PCCS they are s, sf, d, ltg and g. Don't confuse the term with 中性色, hues that are neither warm nor cool.
   figure:
     kind: toneMap
     hue: 4
@@ -805,7 +807,7 @@
 
 - id: c4-070
   front: CMF
-  reading: { ja: しーえむえふ, en: 色・素材・仕上げ }
+  reading: { ja: しーえむえふ, en: シーエムエフ }
   back:
     ja: 製品の表面を構成する、色・素材・仕上げの3要素
     en: "Color, material and finish: the three elements of a product's surface"
@@ -1119,8 +1121,8 @@
     ja: よく知っている物と結びつけて覚えている色
     en: The color people associate with a familiar object
   description:
-    ja: 特徴が強調され、実物より鮮やかになることが多い。見た色をあとで思い出す色記憶とは区別する。
-    en: It tends to be exaggerated, often more vivid than the real thing. Color memory (色記憶), the recall of a color once seen, is a different term.
+    ja: 特徴が強調され、実物より鮮やかになることが多い。ただし、肌の色は実際より明るく低彩度に記憶されやすい。見た色をあとで思い出す色記憶とは区別する。
+    en: It tends to be exaggerated, often more vivid than the real thing, though skin tends to be remembered as lighter and less saturated. Color memory (色記憶), the recall of a color once seen, is a different term.
 
 - id: c4-101
   front: { ja: シネモード, en: Cine-mode }
@@ -1191,8 +1193,8 @@
     ja: 主にポリエステルを染める、水に溶けにくい色材
     en: A barely water-soluble colorant used mainly on polyester
   description:
-    ja: 繊維との対応が問われる。羊毛、絹、ナイロンには酸性染料を、アクリルにはカチオン染料を使う。
-    en: 'Know the pairings with fibers: wool, silk and nylon take acid dyes, and acrylic takes cationic dyes.'
+    ja: 染料は繊維に応じて使い分ける。羊毛、絹、ナイロンには酸性染料を、アクリルにはカチオン染料を使う。
+    en: 'Other fibers take other dyes: wool, silk and nylon take acid dyes, and acrylic takes cationic dyes.'
 
 - id: c4-108
   front: { ja: 色陰現象, en: Colored shadow effect }
@@ -1402,8 +1404,8 @@
     ja: 男性の服装に華やかな色を取り入れようとした動き
     en: A movement to bring showy color into menswear
   description:
-    ja: 日本では1967年に提唱された。名は、雄のほうが華やかなクジャクにちなむ。
-    en: It was promoted in Japan in 1967. The name refers to the bird whose male is the more colorful sex.
+    ja: 1967年にアメリカのディヒターが提唱したとされ、日本にも広まった。名は、雄のほうが華やかなクジャクにちなむ。
+    en: It is credited to Dichter in the United States in 1967, and it spread to Japan. The name refers to the bird whose male is the more colorful sex.
 
 - id: c4-127
   front: { ja: ハーマングリッド, en: Hermann grid }
@@ -1450,11 +1452,11 @@
     en: It is Prussian blue, and bero is a corruption of Berlin. Hokusai's Thirty-six Views of Mount Fuji made it famous.
 
 - id: c4-131
-  front: { ja: 空気遠近, en: Aerial perspective }
-  reading: { ja: くうきえんきん, en: 空気遠近 }
+  front: { ja: 空気遠近法, en: Aerial perspective }
+  reading: { ja: くうきえんきんほう, en: 空気遠近法 }
   back:
-    ja: 遠くの物ほどかすみ、青みを帯びて見えること
-    en: Distant things looking hazier and bluer
+    ja: 遠くの物ほどかすみ、青みを帯びることによる奥行きの表現
+    en: Depth conveyed by distant things looking hazier and bluer
   description:
     ja: 近景から遠景へ移るにつれ、彩度と明暗の差が小さくなる。景観の色は、見る距離ごとに検討する。
     en: Chroma and contrast fall from foreground to distance, so landscape colors are studied at each viewing distance.
@@ -1593,7 +1595,7 @@
   front: { ja: アーツ・アンド・クラフツ運動, en: Arts and Crafts movement }
   reading: { ja: あーつ・あんど・くらふつうんどう, en: アーツ・アンド・クラフツ運動 }
   back:
-    ja: 19世紀のイギリスで、手仕事の復興を目指した活動
+    ja: 19世紀のイギリスで、手仕事の復興を目指した運動
     en: A 19th-century British campaign to revive handwork
   description:
     ja: 粗悪な量産品を批判したウィリアム・モリスが主導した。モリスは植物文様とインジゴ染めを好んだ。
@@ -1606,22 +1608,22 @@
     ja: 各波長の単色光と同じ色をつくるのに必要な、三つの原刺激の量
     en: The amounts of three primaries equivalent to each wavelength
   description:
-    ja: 標準的な観測者の色覚を表す。XYZ表色系のyの曲線は、明所視の分光視感効率と一致する。
-    en: They represent a standard observer's color vision. In the XYZ system, the y curve equals photopic luminous efficiency.
+    ja: 標準的な観測者の色覚を表す。XYZ表色系でYを求める等色関数は、明所視の分光視感効率と一致する。
+    en: They represent a standard observer's color vision. In the XYZ system, the function for Y equals photopic luminous efficiency.
   figure:
     kind: spectrum
     yAxis: sensitivity
     curves:
-      - { standard: xBar, label: x, color: v2 }
-      - { standard: yBar, label: y, color: v12 }
-      - { standard: zBar, label: z, color: b18 }
+      - { standard: xBar, label: { ja: Xの等色関数, en: For X }, color: v2 }
+      - { standard: yBar, label: { ja: Yの等色関数, en: For Y }, color: v12 }
+      - { standard: zBar, label: { ja: Zの等色関数, en: For Z }, color: b18 }
 
 - id: c4-147
   front: { ja: レイリー散乱, en: Rayleigh scattering }
   reading: { ja: れいりーさんらん, en: レイリー散乱 }
   back:
     ja: 波長よりずっと小さい粒子が、短波長の光ほど強く散らす現象
-    en: Very small particles deflecting short wavelengths the most
+    en: Particles far smaller than the wavelength scattering short waves the most
   description:
     ja: 青空と夕焼けの原因である。雲が白いのは、大きな水滴がどの波長もほぼ等しく散らすミー散乱による。
     en: It causes blue skies and red sunsets. Clouds are white because of Mie scattering, in which large droplets scatter all wavelengths about equally.
@@ -1670,8 +1672,8 @@
   front: { ja: 体質顔料, en: Extender pigment }
   reading: { ja: たいしつがんりょう, en: 体質顔料 }
   back:
-    ja: 着色ではなく、のびや感触を整えるために配合する粉体
-    en: A powder added for spread and feel rather than for color
+    ja: 着色ではなく、増量や、のび・感触の調整のために配合する粉体
+    en: A powder added for bulk, spread and feel rather than for color
   description:
     ja: タルク、マイカ、カオリンが代表である。ファンデーションなどの基材になる。
     en: Talc, mica and kaolin are typical. They form the body of products such as foundation.
@@ -1681,10 +1683,10 @@
   reading: { ja: しゅはちょう, en: 主波長 }
   back:
     ja: 白色光と混ぜると試料の色に一致する、単色光の波長
-    en: The spectral light that matches a sample when mixed with white
+    en: The wavelength of the spectral light that matches a sample when mixed with white
   description:
-    ja: 色相におおむね対応し、色度図で白色点Wから試料Pへ引いた線の延長上に読む。赤紫の領域では補色主波長を使う。
-    en: It roughly corresponds to hue and is read by extending a line from the white point W through the sample P. Purples take a complementary wavelength instead.
+    ja: 色相におおむね対応し、色度図で白色点Wから試料Pへ引いた線を延ばし、スペクトル軌跡との交点で読む。赤紫の領域では補色主波長を使う。
+    en: It roughly corresponds to hue and is read by extending a line from the white point W through the sample P to the spectrum locus. Purples take a complementary wavelength instead.
   figure:
     kind: chromaticity
     points:
@@ -1728,7 +1730,7 @@
   reading: { ja: しきさいのみからなるしょうひょう, en: 色彩のみからなる商標 }
   back:
     ja: 文字や図形を伴わず、色だけで商品やサービスの出所を示す標識
-    en: A mark that identifies a source with no words or shapes
+    en: A mark that identifies the source of goods or services by color alone, with no words or shapes
   description:
     ja: 日本では2015年4月に出願の受付が始まった。2017年に、トンボ鉛筆の消しゴムとセブン-イレブンの配色が初めて認められた。
     en: Japan began accepting applications in April 2015. The first two, allowed in 2017, were the stripes of Tombow's eraser and of Seven-Eleven.
@@ -1960,7 +1962,7 @@
     ja: 航空機から見つけやすいよう、高い煙突や鉄塔などに施す塗り分け
     en: Paintwork that makes tall chimneys and towers visible to aircraft
   description:
-    ja: 航空法に基づき、高さ60m以上の対象を赤または黄赤と白で塗る。所定の白色の航空障害灯を設ければ省略できる。
+    ja: 航空法に基づき、高さ60m以上の煙突や鉄塔などを赤または黄赤と白で塗る。所定の白色の航空障害灯を設ければ省略できる。
     en: Under the Civil Aeronautics Act, such structures of 60 m or more are painted red or yellow-red and white. Qualifying white obstacle lights can replace it.
 
 - id: c4-178
@@ -1976,6 +1978,7 @@
 - id: c4-179
   front: { ja: クルーゾフ効果, en: Kruithof effect }
   reading: { ja: くるーぞふこうか, en: クルーゾフ効果 }
+  aliases: [クルイトフ効果]
   back:
     ja: 照明の快適さが、照度と色温度の組み合わせで変わるとする説
     en: The idea that comfort depends on pairing illuminance with color temperature

@@ -68,7 +68,7 @@
   front: d
   back: { ja: ダル, en: Dull }
   description:
-    ja: sfより暗い中彩度の中間色（5s）で、トーナル配色の中心になる。「鈍い」「くすんだ」という印象を与える。
+    ja: sfのすぐ下にある中彩度の中間色（5s）で、トーナル配色の中心になる。「鈍い」「くすんだ」という印象を与える。
     en: A grayed tone at medium saturation (5s), just below sf, and the core of tonal schemes. It feels dull and muted.
   figure:
     kind: toneMap
@@ -94,7 +94,7 @@
     en: Low-saturation tints (2s), at the top left next to white. They feel faint, weightless, gentle and cute.
   figure:
     kind: toneMap
-    hue: 22
+    hue: 14
     marked: [p]
 
 - id: c2-010
