@@ -1,8 +1,8 @@
 - id: q1-089
   type: recall
   stem:
-    ja: 舞台で複数の色のスポットライトを同じ場所に重ねて当てるときのように、色光そのものを同時に重ね合わせる混色を何というか。
-    en: Several colored spotlights shine on the same spot of a stage at once. What is this specific type of color mixing called?
+    ja: 加法混色のうち、舞台で複数の色のスポットライトを同じ場所に当てるときのように、色光そのものを重ね合わせるものを特に何というか。
+    en: Several colored spotlights overlap on one spot of a stage. What is this type of additive mixing, in which the lights themselves are combined, called?
   recallAnswer: { ja: 同時加法混色, en: Simultaneous additive mixing }
   explanation:
     ja: 色光を重ねると光のエネルギーが足し合わされ、結果はもとのどの光よりも明るくなる。併置加法混色や継時加法混色も加法混色の仲間だが、それらは眼が見分けられないために混ざって見えるもので、明るさは平均になる。
@@ -65,8 +65,8 @@
 - id: q1-093
   type: recall
   stem:
-    ja: 回転混色と併置混色は、結果の明るさがもとの色の平均になる。このことから、二つをまとめて何と呼ぶか。
-    en: Spinning-disk and juxtaposed mixing both give a brightness that is the average of the original colors. What collective name do they have for that reason?
+    ja: 回転混色と併置混色は、色光を重ねたときのように明るくならず、フィルターを重ねたときのように暗くもならない。この性質から、二つをまとめて何と呼ぶか。
+    en: Spinning-disk and juxtaposed mixing neither brighten like overlapping lights nor darken like stacked filters. What collective name do they have for that reason?
   recallAnswer: { ja: 中間混色（平均混色）, en: Intermediate (averaging) mixing }
   explanation:
     ja: どちらも加法混色の一種だが、各色が時間や面積を分け合うため、明るさは足し算ではなく面積比に応じた平均になる。色光を重ねる同時加法混色ではもとの色より明るく、フィルターを重ねる減法混色では暗くなる。
@@ -236,7 +236,7 @@
   choiceSwatches: [[7.5R 5/16], [7.5PB 4/16], [7.5Y 9/11], [10GY 7/12]]
   answerIndex: 3
   explanation:
-    ja: 図のマゼンタの光は赤と青の成分からなるので、足りない緑を加えると三原色がそろって白になる。赤や青を加えても、すでにある成分が増えるだけである。イエローの光で白になるのは、青の光である。
+    ja: 図のマゼンタの光は赤と青の成分からなるので、足りない緑を加えると三原色がそろって白になる。赤や青を加えても、すでにある成分が増えるだけである。イエローを加えて白になるのは、もとの光が青の場合である。
     en: The magenta light shown consists of red and blue, so adding the missing green completes the three primaries and gives white. More red or blue only increases what is already there. Yellow is the light that turns blue into white.
   basis:
     ja: 加法混色における補色
@@ -444,7 +444,7 @@
     yAxis: relativePower
     curves:
       - { points: [[380, 0], [570, 0], [580, 1], [590, 0], [780, 0]], label: P }
-      - points: [[380, 0], [535, 0], [545, 0.62], [555, 0], [620, 0], [630, 1], [640, 0], [780, 0]]
+      - points: [[380, 0], [535, 0], [545, 0.53], [555, 0], [620, 0], [630, 1], [640, 0], [780, 0]]
         label: Q
   choices:
     - ja: PもQも、黄のままで分かれない

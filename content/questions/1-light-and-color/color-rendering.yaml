@@ -42,8 +42,8 @@
       - { standard: a }
   recallAnswer: { ja: 標準イルミナントA, en: Standard illuminant A }
   explanation:
-    ja: 長波長ほど強いなめらかな分布は、白熱電球の光を代表する標準イルミナントAで、約2856Kの黒体の放射にあたる。もう一つの標準イルミナントD65は昼光を代表し、460nm付近が最も高く、細かな凹凸をもつ。
-    en: A smooth curve that rises with wavelength is illuminant A, which represents incandescent light and corresponds to a blackbody at about 2856 K. The other standard illuminant, D65, represents daylight and has a jagged curve that is highest near 460 nm.
+    ja: 長波長ほど強いなめらかな分布は、白熱電球の光を代表する標準イルミナントAで、約2856Kの黒体の放射にあたる。標準イルミナントD65は昼光を代表し、460nm付近が最も高く、細かな凹凸をもつ。
+    en: A smooth curve that rises with wavelength is illuminant A, which represents incandescent light and corresponds to a blackbody at about 2856 K. Standard illuminant D65 represents daylight and has a jagged curve that is highest near 460 nm.
   explanationFigure:
     kind: spectrum
     yAxis: relativePower
@@ -258,8 +258,8 @@
 - id: q1-080
   type: choice
   stem:
-    ja: 図は、相関色温度がともに5000Kで、白い紙を照らすと同じ色に見えるランプP、Qの分光分布である。色のついた商品を照らした場合について、正しいものはどれか。
-    en: Lamps P and Q, with the spectra shown, are both 5000 K and look the same on white paper. What happens when they light colored merchandise?
+    ja: 図は、白い紙を照らすと同じ色に見えるランプP、Qの分光分布である。二つのランプで、ほぼ等しいと判断できるものはどれか。
+    en: Lamps P and Q, with the spectra shown, look the same color on white paper. What can you conclude is about the same for both?
   figure:
     kind: spectrum
     yAxis: relativePower
@@ -281,21 +281,21 @@
           ]
         label: Q
   choices:
-    - ja: 相関色温度が同じなので、どの商品も同じ色に見える
-      en: Every item looks the same, since the color temperatures match
-    - ja: 照度をそろえれば、どの商品も同じ色に見える
-      en: Every item looks the same once the illuminance is equalized
-    - ja: 分光分布が違うので、商品によっては違う色に見える
-      en: Some items look different, since the spectra differ
-    - ja: Qは波長が欠けているので、どの商品も無彩色に見える
-      en: Every item looks gray under Q, since it lacks some wavelengths
+    - ja: 平均演色評価数
+      en: General color rendering index
+    - ja: 発光効率
+      en: Luminous efficacy
+    - ja: 相関色温度
+      en: Correlated color temperature
+    - ja: 照らされた赤い布の色度
+      en: Chromaticity of a red cloth under each lamp
   answerIndex: 2
   explanation:
-    ja: 眼に届く光は、光源の分光分布と物体の分光反射率の積で決まる。どの波長も均等に返す白い紙では差が出なくても、特定の波長域を返す物では、その波長域の光の多少が色の差になる。Qも青・緑・赤の成分をもつので、色みが失われるわけではない。
-    en: The light reaching the eye is the source's spectrum multiplied by the object's reflectance. White paper returns all wavelengths evenly and hides the difference, but a selective reflector reveals how much power each lamp has in its band. Q still has blue, green and red components, so objects do not turn gray.
+    ja: どの波長も均等に返す白い紙が同じ色に見えるので、二つの光は色度が等しく、色度から決まる相関色温度も等しい。一方、色のついた物から返る光は分光分布と分光反射率の積で決まるため、赤い布の色度や演色評価数は等しいとは限らない。発光効率は、消費電力がわからなければ比べられない。
+    en: White paper returns all wavelengths evenly, so the two lights have the same chromaticity and hence the same correlated color temperature. Light from a colored object is the lamp's spectrum times its reflectance, so the red cloth and the rendering index need not agree. Efficacy cannot be compared without knowing the power consumed.
   basis:
-    ja: JIS Z 8726:1990
-    en: JIS Z 8726:1990
+    ja: JIS Z 8725、JIS Z 8726:1990
+    en: JIS Z 8725; JIS Z 8726:1990
 
 - id: q1-081
   type: choice
@@ -333,10 +333,10 @@
     ja: 精肉売場の照明を選ぶ。肉の鮮やかな赤を基準の光に忠実に見せることを最優先するとき、最も適したランプはどれか。相関色温度は同じとする。
     en: You are choosing lighting for a meat counter, and the top priority is rendering the vivid red faithfully. All four lamps have the same color temperature. Which is best?
   choices:
-    - { ja: Ra92、R9＝45、R12＝90, en: 'Ra 92, R9 = 45, R12 = 90' }
-    - { ja: Ra85、R9＝20、R12＝92, en: 'Ra 85, R9 = 20, R12 = 92' }
-    - { ja: Ra88、R9＝55、R12＝80, en: 'Ra 88, R9 = 55, R12 = 80' }
-    - { ja: Ra90、R9＝92、R12＝70, en: 'Ra 90, R9 = 92, R12 = 70' }
+    - { ja: Ra＝92、R9＝45、R12＝90, en: 'Ra = 92, R9 = 45, R12 = 90' }
+    - { ja: Ra＝85、R9＝20、R12＝92, en: 'Ra = 85, R9 = 20, R12 = 92' }
+    - { ja: Ra＝88、R9＝55、R12＝80, en: 'Ra = 88, R9 = 55, R12 = 80' }
+    - { ja: Ra＝90、R9＝92、R12＝70, en: 'Ra = 90, R9 = 92, R12 = 70' }
   answerIndex: 3
   explanation:
     ja: 鮮やかな赤の忠実さはR9で判断するので、R9が92のランプが適する。Raは中程度の彩度の8色の平均であり、Raが最も高いランプでも赤の再現がよいとは限らない。R12は鮮やかな青の評価数である。

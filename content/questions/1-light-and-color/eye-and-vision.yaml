@@ -239,8 +239,8 @@
 - id: q1-037
   type: choice
   stem:
-    ja: 図は3種類の錐体の分光感度の概形である。2型色覚で、欠けている、または感度がずれている錐体はどれか。
-    en: The figure sketches the spectral sensitivities of the three cone types. Which is missing or shifted in type 2 (deutan) color vision?
+    ja: 図は3種類の錐体の分光感度の概形である。1型色覚と2型色覚で、欠けているか感度がずれている錐体の組合せとして正しいものはどれか。
+    en: The figure sketches the spectral sensitivities of the three cone types. Which cone is missing or shifted in type 1 (protan) color vision, and which in type 2 (deutan)?
   figure:
     kind: spectrum
     yAxis: sensitivity
@@ -256,7 +256,7 @@
             [580, 0],
             [780, 0],
           ]
-        label: '1'
+        label: P
       - points:
           [
             [380, 0],
@@ -270,7 +270,7 @@
             [700, 0.01],
             [780, 0],
           ]
-        label: '2'
+        label: Q
       - points:
           [
             [380, 0],
@@ -284,16 +284,20 @@
             [700, 0],
             [780, 0],
           ]
-        label: '3'
+        label: R
   choices:
-    - { ja: 曲線1の錐体, en: The cone of curve 1 }
-    - { ja: 曲線2の錐体, en: The cone of curve 2 }
-    - { ja: 曲線3の錐体, en: The cone of curve 3 }
-    - { ja: 曲線1と2の錐体, en: The cones of curves 1 and 2 }
+    - ja: 1型はP、2型はR
+      en: P in type 1, R in type 2
+    - ja: 1型はR、2型はQ
+      en: R in type 1, Q in type 2
+    - ja: 1型はQ、2型はR
+      en: Q in type 1, R in type 2
+    - ja: 1型はQ、2型はP
+      en: Q in type 1, P in type 2
   answerIndex: 2
   explanation:
-    ja: 2型色覚に関わるのは、頂点が3本の中で中間の波長にあるM錐体で、図の曲線3である。最も長波長側の曲線2はL錐体で1型色覚に、短波長側の曲線1はS錐体で3型色覚に関わる。先天的な色覚の型では2型が最も多い。
-    en: 'Type 2 involves the M cone, whose peak lies between the other two: curve 3 here. Curve 2, at the longest wavelengths, is the L cone, involved in type 1, and curve 1 is the S cone, involved in type 3. Type 2 is the most common of the congenital types.'
+    ja: 1型色覚には最も長波長側に頂点をもつL錐体（Q）が、2型色覚には中間のM錐体（R）が関わる。短波長側のPはS錐体で、3型色覚に関わる。先天的な色覚異常の中では2型が最も多い。
+    en: Type 1 involves the L cone (Q), which peaks at the longest wavelength, and type 2 the M cone (R), which peaks in the middle. P, at short wavelengths, is the S cone, involved in type 3. Type 2 is the most common congenital color deficiency.
   basis:
     ja: 色覚の型の眼科学的分類
     en: Ophthalmological classification of color vision
@@ -301,9 +305,19 @@
 - id: q1-038
   type: choice
   stem:
-    ja: 図は3種類の錐体の分光感度の概形である。L錐体とM錐体がともに強く応答し、S錐体がほとんど応答しない単色光の色に、最も近いものはどれか。
-    en: The figure sketches the three cone sensitivities. A monochromatic light excites both L and M cones strongly and S cones hardly at all. Which color is closest to it?
-  figure:
+    ja: L錐体とM錐体がともに強く応答し、S錐体がほとんど応答しない単色光の色に、最も近いものはどれか。
+    en: A monochromatic light excites both L and M cones strongly and S cones hardly at all. Which color is closest to it?
+  choices:
+    - { ja: 黄, en: Yellow }
+    - { ja: 赤, en: Red }
+    - { ja: 青, en: Blue }
+    - { ja: 青紫, en: Violet }
+  choiceSwatches: [[v8], [v2], [v17], [10PB 3/12]]
+  answerIndex: 0
+  explanation:
+    ja: L錐体とM錐体の感度は大きく重なっており、570〜580nm付近の黄の光は両方を強く刺激する。赤に見える長波長の光では、M錐体の応答がL錐体よりずっと小さくなる。青や青紫の光ではS錐体が強く応答する。
+    en: The L and M curves overlap widely, and yellow light near 570 to 580 nm stimulates both strongly. At the long wavelengths that look red, the M response falls far below the L response. Blue and violet light drive the S cones.
+  explanationFigure:
     kind: spectrum
     yAxis: sensitivity
     curves:
@@ -347,16 +361,6 @@
             [780, 0],
           ]
         label: L
-  choices:
-    - { ja: 黄, en: Yellow }
-    - { ja: 赤, en: Red }
-    - { ja: 青, en: Blue }
-    - { ja: 青紫, en: Violet }
-  choiceSwatches: [[v8], [v2], [v17], [10PB 3/12]]
-  answerIndex: 0
-  explanation:
-    ja: L錐体とM錐体の感度は大きく重なっており、570〜580nm付近の黄の光は両方を強く刺激する。赤に見える長波長の光では、M錐体の応答がL錐体よりずっと小さくなる。青や青紫の光ではS錐体が強く応答する。
-    en: The L and M curves overlap widely, and yellow light near 570 to 580 nm stimulates both strongly. At the long wavelengths that look red, the M response falls far below the L response. Blue and violet light drive the S cones.
   basis:
     ja: 錐体の分光感度、三色説
     en: Cone sensitivities; trichromatic theory
@@ -386,16 +390,8 @@
 - id: q1-040
   type: choice
   stem:
-    ja: 図は、若年者と高齢者の水晶体の分光透過率の概形である。この変化によって、高齢者の網膜に届く光が最も大きな割合で減る表示灯の色はどれか。
-    en: The figure sketches the spectral transmittance of a young and an old lens. Which indicator light loses the largest share of its light on the way to an older person's retina?
-  figure:
-    kind: spectrum
-    yAxis: transmittance
-    curves:
-      - points: [[380, 0.03], [410, 0.35], [450, 0.75], [520, 0.9], [780, 0.95]]
-        label: { ja: 若年者, en: Young }
-      - points: [[380, 0], [410, 0.05], [450, 0.28], [520, 0.66], [600, 0.83], [780, 0.88]]
-        label: { ja: 高齢者, en: Old }
+    ja: 加齢による水晶体の変化で、網膜に届く光が最も大きな割合で減る表示灯の色はどれか。
+    en: As the lens of the eye ages, which indicator light loses the largest share of its light on the way to the retina?
   choices:
     - { ja: 赤, en: Red }
     - { ja: 青, en: Blue }
@@ -406,6 +402,17 @@
   explanation:
     ja: 水晶体は加齢とともに黄変し、短波長の光ほど通しにくくなる。そのため青は暗く見え、黒との区別がつきにくくなる。黄や赤の光は中波長から長波長にあるので、減り方は小さい。
     en: The lens yellows with age and passes less and less short-wavelength light. Blue therefore looks darker and is harder to tell from black. Yellow and red light, at middle and long wavelengths, are reduced much less.
+  explanationFigure:
+    kind: spectrum
+    yAxis: transmittance
+    curves:
+      - points: [[380, 0.03], [410, 0.35], [450, 0.75], [520, 0.9], [780, 0.95]]
+        label: { ja: 若年者, en: Young }
+      - points: [[380, 0], [410, 0.05], [450, 0.28], [520, 0.66], [600, 0.83], [780, 0.88]]
+        label: { ja: 高齢者, en: Old }
+    caption:
+      ja: 水晶体の分光透過率
+      en: Spectral transmittance of the lens
   basis:
     ja: 加齢による水晶体の黄変
     en: Age-related yellowing of the lens
@@ -462,30 +469,31 @@
 - id: q1-043
   type: choice
   stem:
-    ja: 図は明所視と暗所視の分光視感効率である。エネルギーの等しい510nmと610nmの単色光について、視感効率の関係を正しく述べたものはどれか。
-    en: The figure shows photopic and scotopic luminous efficiency. How do equal-energy lights of 510 nm and 610 nm compare?
-  figure:
+    ja: 次の4枚の色票は、マンセル明度がすべて等しい。照明の色を変えずに、主に杆体が働く明るさまで暗くしたとき、最も暗く沈んで見えるものはどれか。
+    en: These four chips have the same Munsell value. The light is dimmed, without changing its color, until vision relies mainly on rods. Which chip looks the darkest?
+  choices:
+    - ja: 青
+      en: Blue
+    - ja: 赤
+      en: Red
+    - ja: 緑
+      en: Green
+    - ja: 灰色
+      en: Gray
+  choiceSwatches: [[2.5PB 5/10], [5R 5/12], [5G 5/8], [N5]]
+  answerIndex: 1
+  explanation:
+    ja: 働く視細胞が錐体から杆体へ移ると、感度の頂点は555nmから507nmへずれ、長波長の光はほとんど感じられなくなる。そのため赤は同じ明度の灰色より暗く沈み、青や緑は相対的に明るく見える。これをプルキンエ現象という。
+    en: As rods take over from cones, peak sensitivity moves from 555 to 507 nm, and long wavelengths are barely seen. Red therefore looks darker than a gray of the same value, while blue and green look relatively light. This is the Purkinje shift.
+  explanationFigure:
     kind: spectrum
     yAxis: sensitivity
     curves:
       - { standard: photopic, label: { ja: 明所視, en: Photopic } }
       - { standard: scotopic, label: { ja: 暗所視, en: Scotopic } }
-  choices:
-    - ja: 明所視ではほぼ等しく、暗所視では610nmが高い
-      en: About equal in photopic vision; 610 nm is higher in scotopic
-    - ja: 明所視ではほぼ等しく、暗所視では510nmが高い
-      en: About equal in photopic vision; 510 nm is higher in scotopic
-    - ja: 暗所視ではほぼ等しく、明所視では610nmが高い
-      en: About equal in scotopic vision; 610 nm is higher in photopic
-    - ja: 暗所視ではほぼ等しく、明所視では510nmが高い
-      en: About equal in scotopic vision; 510 nm is higher in photopic
-  answerIndex: 1
-  explanation:
-    ja: 明所視の視感効率は、510nmでも610nmでも約0.5である。暗所視では510nmがほぼ1.0になる一方、610nmは0.02に満たない。暗くなると赤が先に沈み、青や緑が相対的に明るく見えるプルキンエ現象は、この違いから生じる。
-    en: Photopic efficiency is about 0.5 at both wavelengths. Scotopic efficiency is almost 1.0 at 510 nm but under 0.02 at 610 nm. This difference produces the Purkinje shift, in which reds darken first at dusk while blues and greens stay relatively bright.
   basis:
-    ja: CIE標準分光視感効率（1924年、1951年）
-    en: CIE luminous efficiency functions (1924, 1951)
+    ja: プルキンエ現象、CIE標準分光視感効率
+    en: Purkinje shift; CIE luminous efficiency functions
 
 - id: q1-044
   type: choice

@@ -263,25 +263,28 @@
 - id: q1-060
   type: choice
   stem:
-    ja: 図のxy色度図には、電球色、白色、昼白色、昼光色の4種類のランプの代表的な色度が示してある。昼白色はどれか。
-    en: 'The xy diagram plots typical lamps of four JIS classes: incandescent color (L), white (W), neutral white (N) and daylight (D). Which point is neutral white?'
+    ja: 図のxy色度図の点P、Q、Rは、JISの光源色が異なる3種類のランプの色度である。光源色をP、Q、Rの順に並べたものはどれか。
+    en: Points P, Q and R on this xy diagram are lamps of three different JIS color classes. Which lists their classes in the order P, Q, R?
   figure:
     kind: chromaticity
     blackbodyLocus: true
     points:
-      - { x: 0.313, y: 0.329, label: '1' }
-      - { x: 0.346, y: 0.359, label: '2' }
-      - { x: 0.38, y: 0.38, label: '3' }
-      - { x: 0.46, y: 0.411, label: '4' }
+      - { x: 0.313, y: 0.329, label: P }
+      - { x: 0.346, y: 0.359, label: Q }
+      - { x: 0.46, y: 0.411, label: R }
   choices:
-    - { ja: 点1, en: Point 1 }
-    - { ja: 点2, en: Point 2 }
-    - { ja: 点3, en: Point 3 }
-    - { ja: 点4, en: Point 4 }
+    - ja: 昼白色、昼光色、電球色
+      en: Neutral white (N), daylight (D), incandescent color (L)
+    - ja: 昼光色、昼白色、電球色
+      en: Daylight (D), neutral white (N), incandescent color (L)
+    - ja: 電球色、昼白色、昼光色
+      en: Incandescent color (L), neutral white (N), daylight (D)
+    - ja: 電球色、昼光色、昼白色
+      en: Incandescent color (L), daylight (D), neutral white (N)
   answerIndex: 1
   explanation:
-    ja: 黒体軌跡に沿って左下へ進むほど相関色温度は高く、青みが増す。最も高い点1が昼光色（約6500K）、次の点2が昼白色（約5000K）である。点3は白色、橙の領域に近い点4は電球色にあたる。
-    en: Correlated color temperature rises, and the light grows bluer, toward the lower left of the blackbody locus. Point 1 is the highest, daylight at about 6500 K, and point 2 is neutral white at about 5000 K. Point 3 is white, and point 4, toward orange, is incandescent color.
+    ja: 黒体軌跡に沿って左下へ進むほど相関色温度は高く、青みが増す。最も高いPが昼光色（約6500K）、次のQが昼白色（約5000K）で、橙の領域に近いRが電球色である。名前の似た昼光色と昼白色では、昼光色のほうが青みが強い。
+    en: Correlated color temperature rises, and the light grows bluer, toward the lower left of the blackbody locus. P is the highest, daylight at about 6500 K; Q is neutral white at about 5000 K; and R, toward orange, is incandescent color. Daylight and neutral white have similar Japanese names, but daylight is the bluer.
   basis:
     ja: JIS Z 9112:2019
     en: JIS Z 9112:2019

@@ -366,8 +366,8 @@
 - id: q1-018
   type: choice
   stem:
-    ja: 図の分光透過率をもつ色ガラスがある。反射率がどの波長でも10%であるとき、450nmの光の吸収率はおよそいくらか。なお、450nmでの透過率は20%、650nmでは85%である。
-    en: A colored glass transmits 20% at 450 nm and 85% at 650 nm, as shown, and reflects 10% at every wavelength. About how much of the light at 450 nm does it absorb?
+    ja: 図の分光透過率をもつ色ガラスがある。反射率がどの波長でも10%であるとき、450nmの光の吸収率はおよそいくらか。
+    en: A colored glass has the spectral transmittance shown and reflects 10% at every wavelength. About how much of the light at 450 nm does it absorb?
   figure:
     kind: spectrum
     yAxis: transmittance
@@ -377,8 +377,8 @@
   choices: [5%, 30%, 70%, 80%]
   answerIndex: 2
   explanation:
-    ja: 物体に当たった光は反射、透過、吸収のいずれかに分かれ、合計は100%になる。450nmでは100−10−20＝70%が吸収される。80%は反射の分を引き忘れた値、5%は650nmでの吸収率である。
-    en: Light striking an object is reflected, transmitted or absorbed, and the three shares add up to 100%. At 450 nm, 100 − 10 − 20 = 70% is absorbed. Forgetting the reflection gives 80%, and 5% is the absorption at 650 nm.
+    ja: 物体に当たった光は反射、透過、吸収のいずれかに分かれ、合計は100%になる。450nmの透過率は図から20%と読めるので、100−10−20＝70%が吸収される。80%は反射の分を引き忘れた値、5%は650nmでの吸収率である。
+    en: Light striking an object is reflected, transmitted or absorbed, and the three shares add up to 100%. The curve gives a transmittance of 20% at 450 nm, so 100 − 10 − 20 = 70% is absorbed. Forgetting the reflection gives 80%, and 5% is the absorption at 650 nm.
   basis:
     ja: エネルギー保存則（反射・透過・吸収）
     en: Conservation of energy (reflection, transmission, absorption)

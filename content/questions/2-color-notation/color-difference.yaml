@@ -165,14 +165,18 @@
     kind: swatches
     colors: [2.5R 8/6]
   choices:
-    - { ja: L*＝81、a*＝23、b*＝8, en: 'L* = 81, a* = 23, b* = 8' }
-    - { ja: L*＝81、a*＝−23、b*＝8, en: 'L* = 81, a* = −23, b* = 8' }
-    - { ja: L*＝31、a*＝23、b*＝8, en: 'L* = 31, a* = 23, b* = 8' }
-    - { ja: L*＝81、a*＝2、b*＝45, en: 'L* = 81, a* = 2, b* = 45' }
+    - ja: L*＝80、a*＝24、b*＝9
+      en: L* = 80, a* = 24, b* = 9
+    - ja: L*＝80、a*＝−24、b*＝9
+      en: L* = 80, a* = −24, b* = 9
+    - ja: L*＝40、a*＝24、b*＝9
+      en: L* = 40, a* = 24, b* = 9
+    - ja: L*＝40、a*＝−24、b*＝9
+      en: L* = 40, a* = −24, b* = 9
   answerIndex: 0
   explanation:
-    ja: 図は明るいピンクなので、L*が高く、a*が中程度の正の値になる。a*が−23ならうすい緑、L*が31なら暗い赤である。a*がほぼ0でb*が大きい色は黄になる。
-    en: The color is a light pink, so L* is high and a* moderately positive. With an a* of −23 it would be a pale green, and with an L* of 31 a dark red. An a* near zero with a large b* is a yellow.
+    ja: 図は明るいピンクなので、L*が高く、a*が中程度の正の値になる。L*が40なら暗い灰みの赤である。a*が負の色は緑の側にあり、L*が80ならうすい緑、40なら暗い緑になる。
+    en: The color is a light pink, so L* is high and a* moderately positive. With an L* of 40 it would be a dark grayish red. A negative a* lies on the green side, giving a pale green at an L* of 80 and a dark green at 40.
   basis:
     ja: JIS Z 8781-4
     en: JIS Z 8781-4
@@ -272,28 +276,31 @@
 - id: q2-106
   type: choice
   stem:
-    ja: 図のように、同じ試料を色の違う三つの背景に置いた。試料と標準色を目視で比較する色比較用ブースの背景について、適切な判断はどれか。
-    en: The figure shows one sample on three backgrounds. Which is the right choice of background for a booth used to compare samples with a standard by eye?
-  figure:
+    ja: 試料と標準色を目視で比べる色比較用ブースを、さまざまな色に使う一般用として用意する。内側の仕上げとして最も適切なものはどれか。
+    en: You are setting up a general-purpose booth for comparing samples of many colors with their standards by eye. Which interior finish is best?
+  choices:
+    - ja: 光沢のある、明度9以上の白
+      en: Glossy white of value 9 or more
+    - ja: つやのない、明度9以上の白
+      en: Matte white of value 9 or more
+    - ja: 光沢のある、明度5前後の灰色
+      en: Glossy gray of value 5 or so
+    - ja: つやのない、明度5前後の灰色
+      en: Matte gray of value 5 or so
+  answerIndex: 3
+  explanation:
+    ja: 一般用のブースの内側は、L*が45〜55程度のつやのない無彩色とする。光沢があると光源が映り込み、色みがあると対比や反射光で試料の見え方が変わる。内側をこれより明るくするのは、白に近い色や明るい色を主に比べる場合である。
+    en: A general-purpose booth is finished in a matte neutral with an L* of about 45 to 55. Gloss would mirror the lamps, and any hue would alter the sample through contrast and reflected light. A lighter interior is for work mainly on light and near-white colors.
+  explanationFigure:
     kind: contrastComparison
     pattern: patch
     panels:
-      - { ground: 5YR 6/12, figure: 5YR 6/4, label: P }
-      - { ground: 5B 5/8, figure: 5YR 6/4, label: Q }
-      - { ground: N5, figure: 5YR 6/4, label: R }
-  choices:
-    - ja: 試料となじんで見やすいので、Pを使う
-      en: Use P, because it blends with the sample
-    - ja: 試料の色みが引き立つので、Qを使う
-      en: Use Q, because it brings out the sample's hue
-    - ja: 照明が同じなら、どの背景を使ってもよい
-      en: Use any of them, as long as the light is the same
-    - ja: 試料の色みに影響しにくいので、Rを使う
-      en: Use R, because it affects the sample's hue least
-  answerIndex: 3
-  explanation:
-    ja: 鮮やかな背景は、対比や色順応、背景からの反射光によって試料の見え方を変えてしまう。そのため、ブースの内側はつやのない無彩色とし、一般には中明度の灰色を使う。観察者も、鮮やかな色の衣服を避ける。
-    en: A vivid background changes how the sample looks through contrast, adaptation and reflected light. A booth is therefore finished in a matte neutral, normally a medium gray. Observers should avoid brightly colored clothing as well.
+      - { ground: 5YR 6/12, figure: 5YR 6/4, label: { ja: 橙, en: Orange } }
+      - { ground: 5B 5/8, figure: 5YR 6/4, label: { ja: 青, en: Blue } }
+      - { ground: N5, figure: 5YR 6/4, label: { ja: 灰色, en: Gray } }
+    caption:
+      ja: 同じ試料でも、背景によって見え方が変わる
+      en: One sample looks different on each background
   basis:
     ja: JIS Z 8723（表面色の視感比較方法）、ISO 3668
     en: JIS Z 8723 (visual comparison of surface colors); ISO 3668

@@ -212,7 +212,7 @@
   choiceSwatches: [[5PB 4/8], [5BG 8/4], [5RP 8/4], [5PB 8/4]]
   answerIndex: 3
   explanation:
-    ja: 5PBは青から青紫にかけての色相で、明度8は高く、彩度4は低めなので、うすい青になる。濃い青は明度と彩度を逆にした5PB 4/8である。うすい青緑は5BG、うすいピンクは5RPで、色相が異なる。
+    ja: 5PBは紫みの青の色相で、明度8は高く、彩度4は低めなので、うすい青になる。濃い青は明度と彩度を逆にした5PB 4/8である。うすい青緑は5BG、うすいピンクは5RPで、色相が異なる。
     en: 5PB is a purplish blue hue, and with a high value of 8 and a modest chroma of 4 it makes a pale blue. The deep blue is 5PB 4/8, with value and chroma swapped. The pale blue-green and pale pink have other hues, 5BG and 5RP.
   basis:
     ja: JIS Z 8721（三属性による色の表示）

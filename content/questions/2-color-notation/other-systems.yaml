@@ -167,7 +167,7 @@
     kind: chromaticity
     points:
       - { x: 0.3127, y: 0.329, label: W }
-      - { x: 0.49, y: 0.39, label: P }
+      - { x: 0.487, y: 0.401, label: P }
   choices:
     - { ja: うすいベージュ, en: Pale beige }
     - { ja: 茶, en: Brown }

@@ -56,7 +56,7 @@
   stem:
     ja: PCCSの色相記号「4:rO」の色相名は何か。
     en: What is the name of the PCCS hue written 4:rO?
-  recallAnswer: { ja: 赤みの橙, en: Reddish orange }
+  recallAnswer: { ja: 赤みの橙（だいだい）, en: Reddish orange }
   explanation:
     ja: 略記号の大文字は中心となる色相を、前につく小文字は色みの偏りを表す。rはreddish（赤みの）、Oはorange（橙）である。隣の3:yRは「黄みの赤」で、こちらは赤の仲間になる。
     en: In a PCCS hue symbol, the capital is the main hue and the lowercase letter before it is the tinge. Here r means reddish and O orange. The neighboring 3:yR is yellowish red, which counts as a red.
@@ -109,11 +109,11 @@
 - id: q2-029
   type: recall
   stem:
-    ja: PCCSの色相番号20は「青紫」である。その略記号は何か。
+    ja: PCCSの色相番号20は、紫みの青と青みの紫の間にある。その略記号は何か。
     en: PCCS hue 20 lies between purplish blue and bluish purple. What is its letter symbol?
   recallAnswer: V
   explanation:
-    ja: PCCSの青紫は、violetの頭文字をとって20:Vと書く。両隣は19:pB（紫みの青）と21:bP（青みの紫）である。PBはマンセル表色系の記号で、小文字のvはビビッドトーンを表す。
+    ja: この色相は青紫で、violetの頭文字をとって20:Vと書く。両隣は19:pB（紫みの青）と21:bP（青みの紫）である。PBはマンセル表色系の記号で、小文字のvはビビッドトーンを表す。
     en: PCCS writes this hue 20:V, for violet. Its neighbors are 19:pB and 21:bP. PB is the Munsell symbol, and a lowercase v means the vivid tone.
   explanationFigure:
     kind: swatches
@@ -173,8 +173,8 @@
     connect: true
   recallAnswer: { ja: 色料（減法混色）の三原色, en: The colorant (subtractive) primaries }
   explanation:
-    ja: 8:Yはイエロー、16:gBはシアン、24:RPはマゼンタに近く、色相環を3等分する位置にある。色光の三原色に近いのは、3:yR、12:G、19:pBである。
-    en: 8:Y is close to yellow, 16:gB to cyan and 24:RP to magenta, and they divide the circle into thirds. The hues closest to the primaries of light are 3:yR, 12:G and 19:pB.
+    ja: 8:Yはイエロー、16:gBはシアン、24:RPはマゼンタに近く、色相環を3等分する位置にある。色光の三原色は赤・緑・青で、それぞれこの3色相の間に位置する。
+    en: 8:Y is close to yellow, 16:gB to cyan and 24:RP to magenta, and they divide the circle into thirds. The primaries of light, red, green and blue, fall in the gaps between these three hues.
   basis:
     ja: PCCS（日本色研配色体系）
     en: PCCS (Practical Color Co-ordinate System)
@@ -182,14 +182,14 @@
 - id: q2-033
   type: choice
   stem:
-    ja: PCCSの色相記号「22:P」にあたる色はどれか。色はすべてビビッドトーンで示してある。
-    en: Which of these vivid colors has the PCCS hue 22:P?
+    ja: PCCSの色相番号22にあたる色はどれか。色はすべてビビッドトーンで示してある。
+    en: Which of these vivid colors has PCCS hue number 22?
   choices: [18:B, 22:P, 1:pR, 14:BG]
   choiceSwatches: [[v18], [v22], [v1], [v14]]
   answerIndex: 1
   explanation:
-    ja: Pはpurple（紫）の略で、22:Pは青紫の20:Vと赤紫の24:RPの中間にある。1:pRの小文字のpは「紫みの」という偏りを示すだけで、色相としては赤の仲間である。
-    en: P stands for purple, and 22:P lies midway between violet, 20:V, and red purple, 24:RP. In 1:pR the lowercase p marks only a purplish tinge, and the hue is a red.
+    ja: 22番は紫（22:P）で、青紫の20:Vと赤紫の24:RPの中間にある。青は18:B、青緑は14:BGである。紫みの赤は、24番を過ぎて番号が最初に戻った1:pRである。
+    en: Hue 22 is purple, 22:P, midway between violet, 20:V, and red purple, 24:RP. The blue is 18:B and the blue green 14:BG. The purplish red is 1:pR, where the numbering restarts after 24.
   explanationFigure:
     kind: hueCircle
     system: pccs
@@ -201,21 +201,21 @@
 - id: q2-034
   type: choice
   stem:
-    ja: PCCSの色相名「青みの緑」を表す色相記号はどれか。
-    en: Which PCCS hue symbol stands for bluish green?
-  choices: [16:gB, 14:BG, 11:yG, 13:bG]
+    ja: PCCSの色相番号と略記号の組合せとして、誤っているものはどれか。
+    en: Which PCCS hue number is paired with the wrong letter symbol?
+  choices: [7:rY, 21:bP, 11:yG, 16:bG]
   answerIndex: 3
   explanation:
-    ja: 「青みの」は小文字のb、「緑」は大文字のGで表すので、13:bGである。大文字と小文字が入れ替わった16:gBは「緑みの青」、両方が大文字の14:BGは「青緑」を表す。
-    en: Bluish is a lowercase b and green a capital G, which gives 13:bG. With the roles reversed, 16:gB is greenish blue, and 14:BG, in two capitals, is blue green.
+    ja: 16番は青緑と青の間にある「緑みの青」で、16:gBと書く。大文字と小文字が入れ替わったbGは「青みの緑」で、13番である。7:rY（赤みの黄）、11:yG（黄みの緑）、21:bP（青みの紫）は正しい。
+    en: Hue 16 is greenish blue, between blue green and blue, and is written 16:gB. With the roles of the letters reversed, bG is bluish green, hue 13. The pairs 7:rY (reddish yellow), 11:yG (yellowish green) and 21:bP (bluish purple) are correct.
   explanationFigure:
     kind: swatches
     layout: separate
     colors:
-      - { color: v11, label: 11:yG }
       - { color: v13, label: 13:bG }
       - { color: v14, label: 14:BG }
       - { color: v16, label: 16:gB }
+      - { color: v18, label: 18:B }
   basis:
     ja: PCCS（日本色研配色体系）
     en: PCCS (Practical Color Co-ordinate System)

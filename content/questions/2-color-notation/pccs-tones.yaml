@@ -59,7 +59,7 @@
     en: These five colors differ in hue but belong to one PCCS tone. Which tone?
   figure:
     kind: swatches
-    colors: [p2, p8, p12, p18, p22]
+    colors: [p2, p6, p8, p10, p14]
   recallAnswer: { ja: ペールトーン（p）, en: Pale (p) }
   explanation:
     ja: どの色も白に近いほど明度が高く、彩度は低いので、ペールトーンである。「薄い」「軽い」「優しい」といった印象が色相を超えて共通する。ライトトーンは色みがもっとはっきりし、ライトグレイッシュトーンはもう少し暗く灰みを帯びる。
@@ -79,7 +79,7 @@
     en: The three tones marked on this PCCS tone map form one class, defined by what is mixed into the pure color. What is the class called?
   figure:
     kind: toneMap
-    hue: 18
+    hue: 4
     marked: [b, lt, p]
   recallAnswer: { ja: 明清色, en: Tints (light clear colors) }
   explanation:
@@ -92,7 +92,7 @@
 - id: q2-050
   type: recall
   stem:
-    ja: PCCSで、純色に灰色を加えたような濁りのある色を、清色に対して何というか。
+    ja: PCCSで、純色に灰色を加えたような色を、清色に対して何というか。
     en: In PCCS, what is the term for colors that look like a pure color mixed with gray, as opposed to clear colors?
   recallAnswer: { ja: 中間色（濁色）, en: Intermediate (muddy) colors }
   explanation:
@@ -252,22 +252,21 @@
 - id: q2-059
   type: choice
   stem:
-    ja: 図のPCCSトーン図で印をつけた四つのトーンに共通することはどれか。
-    en: What do the four tones marked on this PCCS tone map have in common?
-  figure:
-    kind: toneMap
-    hue: 24
-    marked: [lt, sf, d, dk]
-    labels: none
+    ja: PCCSで中彩度とされる彩度の範囲と、そこに属するトーンの組合せとして正しいものはどれか。
+    en: Which correctly gives the medium saturation band of PCCS and two tones that belong to it?
   choices:
-    - { ja: 低彩度である, en: All have low saturation }
-    - { ja: 中明度である, en: All have medium lightness }
-    - { ja: 中彩度である, en: All have medium saturation }
-    - { ja: 中間色である, en: All are intermediate (muddy) colors }
+    - ja: 3s〜5sで、ltやdkが属する
+      en: 3s to 5s, including lt and dk
+    - ja: 3s〜5sで、ltgやgが属する
+      en: 3s to 5s, including ltg and g
+    - ja: 4s〜6sで、ltやdkが属する
+      en: 4s to 6s, including lt and dk
+    - ja: 4s〜6sで、ltgやgが属する
+      en: 4s to 6s, including ltg and g
   answerIndex: 2
   explanation:
-    ja: トーン図で縦に並ぶトーンは彩度が等しく、lt、sf、d、dkはいずれも中彩度の5sである。明度は上から下へ大きく変わる。中間色はこのうちsfとdだけで、ltは明清色、dkは暗清色である。
-    en: Tones in one column share a saturation, and lt, sf, d and dk are all 5s, in the medium band. Their lightness changes greatly from top to bottom. Only sf and d are intermediate colors; lt is a tint and dk a shade.
+    ja: PCCSの彩度は、1s〜3sが低彩度、4s〜6sが中彩度、7s〜9sが高彩度である。中彩度のトーンは、トーン図で縦に並ぶlt、sf、d、dkの四つである。ltgとgは中間色だが、彩度は2sで低彩度に属する。
+    en: PCCS counts 1s to 3s as low saturation, 4s to 6s as medium and 7s to 9s as high. The medium tones are lt, sf, d and dk, which form one column of the tone map. Tones ltg and g are intermediate colors, but at 2s their saturation is low.
   explanationFigure:
     kind: toneMap
     hue: 24
@@ -342,7 +341,7 @@
 - id: q2-063
   type: choice
   stem:
-    ja: PCCSのトーンと、それを表す日本語の形容詞の組合せとして、誤っているものはどれか。
+    ja: PCCSのトーンと、それを表す日本語の形容語の組合せとして、誤っているものはどれか。
     en: Which PCCS tone is paired with the wrong Japanese descriptor?
   choices:
     - { ja: ビビッド：さえた, en: 'Vivid: saeta (brilliant)' }
@@ -351,7 +350,7 @@
     - { ja: ダル：鈍い, en: 'Dull: nibui (muted)' }
   answerIndex: 2
   explanation:
-    ja: PCCSでライトトーンを表す形容詞は「浅い」であり、「明るい」はブライトトーンの形容詞である。JISの系統色名では「明るい」の略号がltなので、二つの体系を混同しやすい。
+    ja: PCCSでライトトーンを表す形容語は「浅い」であり、「明るい」はブライトトーンの形容語である。JISの系統色名では「明るい」の略号がltなので、二つの体系を混同しやすい。
     en: In PCCS the light tone is asai, literally shallow, and akarui belongs to the bright tone. The two are easily confused because JIS systematic color names use lt as the abbreviation for akarui.
   explanationFigure:
     kind: toneMap
@@ -364,23 +363,28 @@
 - id: q2-064
   type: choice
   stem:
-    ja: 次の4色は、いずれもPCCSのビビッドトーンである。明度が最も低い色はどれか。
-    en: All four colors are in the PCCS vivid tone. Which has the lowest lightness?
+    ja: PCCSのビビッドトーンの3色を、明度の高い順に並べたものはどれか。
+    en: Which lists three PCCS vivid colors from the highest lightness to the lowest?
   choices:
-    - { ja: v4（赤みの橙）, en: v4 (reddish orange) }
-    - { ja: v20（青紫）, en: v20 (violet) }
-    - { ja: v8（黄）, en: v8 (yellow) }
-    - { ja: v12（緑）, en: v12 (green) }
-  choiceSwatches: [[v4], [v20], [v8], [v12]]
+    - ja: v8、v20、v4
+      en: v8, v20, v4
+    - ja: v8、v4、v20
+      en: v8, v4, v20
+    - ja: v4、v8、v20
+      en: v4, v8, v20
+    - ja: v4、v20、v8
+      en: v4, v20, v8
   answerIndex: 1
   explanation:
-    ja: 同じトーンでも明度は色相によって異なり、その差は高彩度のトーンほど大きい。ビビッドトーンでは黄のv8が8.0で最も高く、青紫のv20は3.5と低い。v4とv12はどちらも5.5である。
-    en: Lightness varies with hue inside a tone, most of all in the saturated tones. Among the vivids, yellow v8 is the highest at 8.0, while violet v20 is only 3.5. Both v4 and v12 are 5.5.
+    ja: 同じトーンでも明度は色相によって異なり、その差は高彩度のトーンほど大きい。ビビッドトーンでは黄のv8が8.0で最も高く、赤みの橙のv4は5.5、青紫のv20は3.5である。
+    en: Lightness varies with hue inside a tone, most of all in the saturated tones. Among the vivids, yellow v8 is the highest at 8.0, reddish orange v4 is 5.5, and violet v20 is only 3.5.
   explanationFigure:
     kind: swatches
     colors:
       - { color: v8, label: v8 }
       - { color: N8, label: '8.0' }
+      - { color: v4, label: v4 }
+      - { color: N5.5, label: '5.5' }
       - { color: v20, label: v20 }
       - { color: N3.5, label: '3.5' }
     caption:
