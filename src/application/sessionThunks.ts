@@ -1,0 +1,106 @@
+import { canReveal } from '../domain/allowance';
+import {
+  createSession,
+  discardSession,
+  isPastRetention,
+  pauseSession,
+  type Session,
+  type SessionPlan,
+} from '../domain/session';
+import { applyStep, getNextStep, getPendingItems, type SessionStep } from '../domain/sessionStep';
+import { addTotals } from '../domain/statistics';
+import { addStudyTime, getStudySeconds } from '../domain/studyTime';
+import { MAIN_ID } from '../storage/collections';
+import { selectNow } from './deviceSlice';
+import { getEditTime, saveRecords, storeRecords } from './recordThunks';
+import { selectProgressById, selectRemainingAllowance, selectStats } from './selectors/records';
+import { selectSession, selectSessions, selectUnfinishedSession } from './selectors/sessions';
+import type { Services } from './services';
+import type { AppThunk, RootState } from './store';
+
+export function buildSession(plan: SessionPlan, state: RootState, services: Services): Session {
+  return createSession(plan, {
+    id: services.createId(),
+    contentVersion: state.catalog.contentVersion,
+    hasChoices: (itemId) => state.catalog.findQuestion(itemId)?.type === 'choice',
+    random: services.random,
+    time: getEditTime(state, services.clock),
+  });
+}
+
+/** Returns what a practice session shows next. */
+export function selectNextStep(
+  state: RootState,
+  sessionId: string,
+  now: number = selectNow(state),
+): SessionStep {
+  const session = selectSession(state, sessionId);
+  if (!session) return { type: 'complete' };
+  const itemKind = session.kind === 'flashcard' ? 'card' : 'question';
+  const remainingAllowance = selectRemainingAllowance(state, itemKind, now);
+  return getNextStep(getPendingItems(session, state.catalog.hasItem), (itemId) =>
+    canReveal(selectProgressById(state).get(itemId), remainingAllowance),
+  );
+}
+
+/**
+ * Starts a practice session and discards the unfinished one of the same kind. Returns `null` when
+ * the session cannot be saved.
+ */
+export function startSession(plan: SessionPlan): AppThunk<Session | null> {
+  return (dispatch, getState, services) => {
+    const session = buildSession(plan, getState(), services);
+    const sessions: Record<string, Session | null> = { [session.id]: session };
+    const previousSession = selectUnfinishedSession(getState(), plan.kind);
+    if (previousSession) sessions[previousSession.id] = discardSession(previousSession);
+    return dispatch(saveRecords({ sessions })) ? session : null;
+  };
+}
+
+/** Moves a practice session to its first unanswered item that the allowance permits. */
+export function advanceSession(sessionId: string): AppThunk<SessionStep> {
+  return (dispatch, getState, { clock }) => {
+    const session = selectSession(getState(), sessionId);
+    const step = selectNextStep(getState(), sessionId, clock.now());
+    if (!session || session.state === 'finished') return step;
+    const sessions = { [sessionId]: applyStep(session, step) };
+    // Another device derives the cursor from the answers, so only finishing is uploaded.
+    dispatch(step.type === 'complete' ? saveRecords({ sessions }) : storeRecords({ sessions }));
+    return step;
+  };
+}
+
+export function closeSession(sessionId: string): AppThunk {
+  return (dispatch, getState) => {
+    const session = selectSession(getState(), sessionId);
+    if (session?.state !== 'active') return;
+    dispatch(saveRecords({ sessions: { [sessionId]: pauseSession(session) } }));
+  };
+}
+
+/** At launch, pauses the sessions that a kill left active and removes those past retention. */
+export function recoverSessions(): AppThunk {
+  return (dispatch, getState, { clock }) => {
+    const sessions: Record<string, Session | null> = {};
+    for (const session of selectSessions(getState())) {
+      if (isPastRetention(session, clock.now())) sessions[session.id] = null;
+      else if (session.state === 'active') sessions[session.id] = pauseSession(session);
+    }
+    if (Object.keys(sessions).length > 0) dispatch(saveRecords({ sessions }));
+  };
+}
+
+export function recordStudyTime(sessionId: string, itemId: string, elapsedMs: number): AppThunk {
+  return (dispatch, getState, { deviceId }) => {
+    const session = selectSession(getState(), sessionId);
+    if (!session || elapsedMs <= 0) return;
+    const updatedSession = addStudyTime(session, itemId, elapsedMs);
+    const studySeconds = getStudySeconds(updatedSession) - getStudySeconds(session);
+    dispatch(
+      saveRecords({
+        sessions: { [sessionId]: updatedSession },
+        stats: { [MAIN_ID]: addTotals(selectStats(getState()), deviceId, { studySeconds }) },
+      }),
+    );
+  };
+}

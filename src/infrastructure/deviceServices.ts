@@ -1,0 +1,43 @@
+import NetInfo from '@react-native-community/netinfo';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import { AppState } from 'react-native';
+import { createMMKV } from 'react-native-mmkv';
+
+import type {
+  DeviceServices,
+  ForegroundMonitor,
+  NetworkMonitor,
+} from '../application/services/device';
+
+function createNetworkMonitor(): NetworkMonitor {
+  // The reachability check would send requests to a third-party host.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  return {
+    subscribe: (listener) => NetInfo.addEventListener(({ isConnected }) => listener(isConnected)),
+  };
+}
+
+const foregroundMonitor: ForegroundMonitor = {
+  subscribe(listener) {
+    const subscription = AppState.addEventListener('change', (status) =>
+      listener(status === 'active'),
+    );
+    return () => subscription.remove();
+  },
+};
+
+export function createDeviceServices(): Omit<DeviceServices, 'crashReporter' | 'deviceId'> {
+  return {
+    // The default recovery strategy discards the whole file when one part of it is corrupt.
+    keyValueStore: createMMKV({ id: 'kasane', recoveryStrategy: 'recover-on-error' }),
+    clock: { now: () => Date.now() },
+    networkMonitor: createNetworkMonitor(),
+    foregroundMonitor,
+    random: Math.random,
+    createId: randomUUID,
+    getDeviceLanguage: () => (getLocales()[0].languageCode === 'ja' ? 'ja' : 'en'),
+    appVersion: Constants.expoConfig?.version ?? 'unknown',
+  };
+}
