@@ -2,15 +2,10 @@ import { writeFileSync } from 'node:fs';
 
 import { Resvg } from '@resvg/resvg-js';
 
+import { MARK_GRID_SIZE, MARK_LAYERS } from '../../src/theme/brandMark';
 import { brandColors, palettes } from '../../src/theme/tokens';
 
 const OUTPUT_DIRECTORY = 'assets/icons';
-const GRID_SIZE = 48;
-const MARK_LAYERS = [
-  { color: brandColors.top, path: 'M24 4 L43 15.5 L24 27 L5 15.5 Z' },
-  { color: brandColors.middle, path: 'M5 24 L9.5 21.3 L24 30 L38.5 21.3 L43 24 L24 35.5 Z' },
-  { color: brandColors.bottom, path: 'M5 32.5 L9.5 29.8 L24 38.5 L38.5 29.8 L43 32.5 L24 44 Z' },
-];
 
 type Icon = Readonly<{
   name: string;
@@ -36,8 +31,8 @@ const ICONS: readonly Icon[] = [
 ];
 
 function renderIcon({ pixelSize, markScale, background, tint }: Icon): Buffer {
-  const viewSize = GRID_SIZE / markScale;
-  const origin = (GRID_SIZE - viewSize) / 2;
+  const viewSize = MARK_GRID_SIZE / markScale;
+  const origin = (MARK_GRID_SIZE - viewSize) / 2;
   const viewBox = `${origin} ${origin} ${viewSize} ${viewSize}`;
   const paths = MARK_LAYERS.map(({ color, path }) => `<path d="${path}" fill="${tint ?? color}"/>`);
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${paths.join('')}</svg>`;

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { useTapGuard } from './useTapGuard';
+
+type ConfirmSheetProps = Readonly<{
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+  loading?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+  /** Shown below the message. */
+  children?: ReactNode;
+}>;
+
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  destructive,
+  loading,
+  onConfirm,
+  onCancel,
+  children,
+}: ConfirmSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const guardTap = useTapGuard(title);
+  return (
+    <Sheet
+      onClose={onCancel}
+      footer={
+        <>
+          <Button
+            label={confirmLabel}
+            variant={destructive ? 'danger' : 'primary'}
+            loading={loading}
+            onPress={() => guardTap(onConfirm)}
+          />
+          <Button
+            label={cancelLabel ?? t('common.cancel')}
+            variant="text"
+            onPress={() => guardTap(onCancel)}
+          />
+        </>
+      }
+    >
+      <Text role="heading" variant="heading">
+        {title}
+      </Text>
+      <Text color="secondaryText">{message}</Text>
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,135 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { radius, sizes, spacing, type ColorRole } from '../../theme/tokens';
+import { usePalette } from '../../theme/usePalette';
+import { CorrectIcon } from '../CorrectIcon';
+import { SwatchStrip } from '../figures/SwatchStrip';
+import type { IconComponent } from '../iconType';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { OPTION_BADGE_SIZE, OPTION_BORDER_WIDTH, OPTION_PADDING } from './optionLayout';
+
+export type ChoiceState = 'idle' | 'selected' | 'correct' | 'wrong' | 'dimmed';
+
+type ChoiceAppearance = Readonly<{
+  background: ColorRole;
+  accent?: ColorRole;
+  icon?: IconComponent;
+}>;
+
+const APPEARANCES: Record<ChoiceState, ChoiceAppearance> = {
+  idle: { background: 'surfaceInset' },
+  dimmed: { background: 'surfaceInset' },
+  selected: { background: 'primaryContainer', accent: 'primary' },
+  correct: { background: 'successContainer', accent: 'success', icon: CorrectIcon },
+  wrong: { background: 'errorContainer', accent: 'error', icon: X },
+};
+
+type ChoiceButtonProps = Readonly<{
+  displayIndex: number;
+  label: string;
+  swatches?: readonly string[];
+  state: ChoiceState;
+  onPress?: () => void;
+}>;
+
+export function ChoiceButton({
+  displayIndex,
+  label,
+  swatches,
+  state,
+  onPress,
+}: ChoiceButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { background, accent, icon: Icon } = APPEARANCES[state];
+  const letter = 'ABCD'.charAt(displayIndex);
+  const revealed = state !== 'idle' && state !== 'selected';
+  const outcome =
+    state === 'correct' || state === 'wrong' ? [t(`question.choiceOutcome.${state}`)] : [];
+
+  return (
+    <Touchable
+      testID={`answer-option-${displayIndex}`}
+      aria-label={[letter, label, ...outcome].join(', ')}
+      aria-selected={state === 'selected'}
+      disabled={revealed}
+      onPress={onPress}
+      style={[
+        styles.button,
+        accent && styles.accentedButton,
+        { backgroundColor: palette[background], borderColor: palette[accent ?? 'outline'] },
+      ]}
+    >
+      <View
+        style={[
+          styles.badge,
+          {
+            backgroundColor: accent && palette[accent],
+            borderColor: palette[accent ?? 'outlineStrong'],
+          },
+        ]}
+      >
+        {Icon ? (
+          <Icon size={15} strokeWidth={3} color={palette.onPrimary} />
+        ) : (
+          <Text
+            variant="label"
+            bold
+            color={accent ? 'onPrimary' : 'secondaryText'}
+            allowFontScaling={false}
+          >
+            {letter}
+          </Text>
+        )}
+      </View>
+      <View style={[styles.content, swatches && styles.swatchContent]}>
+        {swatches && <SwatchStrip colors={swatches} style={styles.swatches} />}
+        {(!swatches || revealed) && (
+          <Text
+            variant={swatches ? 'label' : 'body'}
+            bold={state === 'correct'}
+            color={state === 'dimmed' ? 'mutedText' : 'text'}
+          >
+            {label}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: OPTION_PADDING,
+    minHeight: sizes.option,
+    borderRadius: radius.option,
+    // The padding absorbs the difference in border width, so that the label never moves.
+    borderWidth: OPTION_BORDER_WIDTH - 1,
+    paddingHorizontal: OPTION_PADDING + 1,
+    paddingVertical: spacing.xs + 1,
+  },
+  accentedButton: {
+    borderWidth: OPTION_BORDER_WIDTH,
+    paddingHorizontal: OPTION_PADDING,
+    paddingVertical: spacing.xs,
+  },
+  badge: {
+    width: OPTION_BADGE_SIZE,
+    height: OPTION_BADGE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.badge,
+    borderWidth: 1,
+  },
+  content: { flex: 1 },
+  // The swatches shrink to make room for their name, so that the options keep their positions.
+  swatchContent: { minHeight: 82, paddingVertical: 2 },
+  swatches: { flexGrow: 1, minHeight: 38, marginVertical: 2 },
+});

@@ -1,0 +1,41 @@
+import { range } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MASTERY_CORRECT_COUNT } from '../../domain/progress';
+import { createStylesHook } from '../../theme/createStylesHook';
+import { radius } from '../../theme/tokens';
+import { Row } from '../Row';
+
+export function MasteryDots({
+  consecutiveCorrect,
+}: Readonly<{ consecutiveCorrect: number }>): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const label =
+    consecutiveCorrect >= MASTERY_CORRECT_COUNT
+      ? t('question.mastered')
+      : t('question.consecutiveCorrect', {
+          value: consecutiveCorrect,
+          total: MASTERY_CORRECT_COUNT,
+        });
+  return (
+    <Row accessible role="img" aria-label={label} gap={4}>
+      {range(MASTERY_CORRECT_COUNT).map((index) => (
+        <View key={index} style={[styles.dot, index < consecutiveCorrect && styles.filledDot]} />
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  dot: {
+    width: 9,
+    height: 9,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: palette.outlineStrong,
+  },
+  filledDot: { backgroundColor: palette.success, borderColor: palette.success },
+}));

@@ -1,0 +1,7 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Speaks `message` through the screen reader on mount and whenever it changes. */
+export function useAnnouncement(message: string): void {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+}

@@ -1,0 +1,26 @@
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+
+import type { Appearance } from '../domain/settings';
+import { paperThemes } from './paperThemes';
+import { palettes } from './tokens';
+
+type ThemeProviderProps = Readonly<{ appearance: Appearance; children: ReactNode }>;
+
+export function ThemeProvider({ appearance, children }: ThemeProviderProps): ReactNode {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = appearance === 'system' ? systemScheme : appearance;
+  useEffect(() => {
+    void setBackgroundColorAsync(palettes[scheme].background);
+  }, [scheme]);
+
+  return (
+    <PaperProvider theme={paperThemes[scheme]}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      {children}
+    </PaperProvider>
+  );
+}
