@@ -1,0 +1,15 @@
+export const quiz = {
+  position: 'Question {{position}} of {{total}}',
+  notSure: 'I’m not sure',
+  next: 'Next',
+  showAnswer: 'Show answer',
+  knewIt: 'Knew it',
+  didNotKnow: 'Didn’t know',
+  recallHint: 'Think of the answer, then check it.',
+  correct: 'Correct',
+  wrong: 'Not quite',
+  nextReview: 'Next review in {{count}} days',
+  nextReviewTomorrow: 'Comes back tomorrow',
+  nextReviewIfKnown: 'Next review in {{count}} days if you knew it, tomorrow if not',
+  newlyMastered: 'Mastered: three in a row',
+};

@@ -1,0 +1,15 @@
+export const quiz = {
+  position: '{{total}}問中{{position}}問目',
+  notSure: 'わからない',
+  next: '次へ',
+  showAnswer: '答えを見る',
+  knewIt: 'できた',
+  didNotKnow: 'できなかった',
+  recallHint: '答えを思い浮かべてから確かめましょう。',
+  correct: '正解',
+  wrong: '不正解',
+  nextReview: '{{count}}日後に復習',
+  nextReviewTomorrow: '明日もう一度出題',
+  nextReviewIfKnown: 'できたら{{count}}日後、できなければ明日に復習',
+  newlyMastered: '3回連続正解で習得しました',
+};
