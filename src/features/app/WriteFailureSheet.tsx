@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { selectStorageStatus, storageStatusChanged } from '../../application/deviceSlice';
+import { useAppDispatch, useAppSelector } from '../../application/hooks';
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+
+export function WriteFailureSheet(): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  if (useAppSelector(selectStorageStatus) !== 'writeFailed') return null;
+
+  function dismissFailure(): void {
+    dispatch(storageStatusChanged('ready'));
+  }
+
+  return (
+    <Sheet
+      onClose={dismissFailure}
+      footer={<Button label={t('app.writeFailed.confirm')} onPress={dismissFailure} />}
+    >
+      <Text role="alert" variant="heading" color="error">
+        {t('app.writeFailed.title')}
+      </Text>
+      <Text color="secondaryText">{t('app.writeFailed.message')}</Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,24 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { toggleBookmark } from '../../application/answerThunks';
+import { useAppDispatch, useAppSelector } from '../../application/hooks';
+import { selectProgressById } from '../../application/selectors/records';
+import { IconButton } from '../../components/IconButton';
+
+export function BookmarkButton({ questionId }: Readonly<{ questionId: string }>): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const bookmarked = useAppSelector(
+    (state) => selectProgressById(state).get(questionId)?.bookmarked ?? false,
+  );
+  return (
+    <IconButton
+      icon={Bookmark}
+      label={t(bookmarked ? 'question.removeBookmark' : 'question.addBookmark')}
+      filled={bookmarked}
+      onPress={() => dispatch(toggleBookmark(questionId))}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppSelector } from '../../application/hooks';
+import { selectProgressById } from '../../application/selectors/records';
+import { MasteryDots } from '../../components/question/MasteryDots';
+import { TopicLine } from '../../components/question/TopicLine';
+import type { Question } from '../../content/types';
+import { useSourceName } from './useSourceName';
+
+/** A question's area and subtopic, and its progress toward mastery. */
+export function QuestionTopic({
+  question,
+  areaOnly,
+}: Readonly<{ question: Question; areaOnly?: boolean }>): ReactNode {
+  const { t } = useTranslation();
+  const { id, areaId, subtopic } = question;
+  const areaName = useSourceName({ type: 'topic', topic: { areaId, subtopic: null } });
+  const subtopicName = useSourceName({ type: 'topic', topic: { areaId, subtopic } });
+  const consecutiveCorrect = useAppSelector(
+    (state) => selectProgressById(state).get(id)?.consecutiveCorrect ?? 0,
+  );
+  return (
+    <TopicLine
+      areaId={areaId}
+      label={areaOnly ? areaName : t('common.pair', { first: areaName, second: subtopicName })}
+    >
+      <MasteryDots consecutiveCorrect={consecutiveCorrect} />
+    </TopicLine>
+  );
+}

@@ -1,0 +1,90 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppSelector } from '../../application/hooks';
+import { selectStudySettings } from '../../application/selectors/records';
+import { selectStreakDays, selectTodayAnswerCount } from '../../application/selectors/statistics';
+import { Card } from '../../components/Card';
+import { Celebration } from '../../components/Celebration';
+import { ProgressRing } from '../../components/ProgressRing';
+import { Text } from '../../components/Text';
+import { spacing } from '../../theme/tokens';
+import { DailyGoalMeter } from '../home/DailyGoalMeter';
+import { WeekStrip } from './WeekStrip';
+
+const RING_SIZE = 152;
+
+type SessionOverviewProps = Readonly<{
+  correctCount: number;
+  answerCount: number;
+  /** Names what `correctCount` counts, inside the ring. */
+  scoreCaption: string;
+  /** Replaced by the daily goal headline when this session reached the goal. */
+  headline: string;
+  detail: string;
+}>;
+
+/** The top of a quiz or flashcard summary: the score, the streak and the week. */
+export function SessionOverview({
+  correctCount,
+  answerCount,
+  scoreCaption,
+  headline,
+  detail,
+}: SessionOverviewProps): ReactNode {
+  const { t } = useTranslation();
+  const streakDays = useAppSelector(selectStreakDays);
+  const todayCount = useAppSelector(selectTodayAnswerCount);
+  const { dailyGoal } = useAppSelector(selectStudySettings);
+  const [reachedGoal] = useState(todayCount >= dailyGoal && todayCount - answerCount < dailyGoal);
+
+  return (
+    <>
+      <View style={styles.overview}>
+        <View
+          accessible
+          aria-label={t('summary.score', {
+            correct: correctCount,
+            total: answerCount,
+            caption: scoreCaption,
+          })}
+          style={styles.ring}
+        >
+          <ProgressRing fraction={correctCount / answerCount} size={RING_SIZE}>
+            <Text variant={answerCount > 99 ? 'title' : 'display'} allowFontScaling={false}>
+              {correctCount}
+              <Text
+                color="secondaryText"
+                allowFontScaling={false}
+                style={styles.total}
+              >{` / ${answerCount}`}</Text>
+            </Text>
+            <Text variant="detail" color="secondaryText" allowFontScaling={false}>
+              {scoreCaption}
+            </Text>
+          </ProgressRing>
+          {(reachedGoal || correctCount === answerCount) && (
+            <Celebration radius={RING_SIZE * 0.7} />
+          )}
+        </View>
+        <Text role="heading" variant="title" centered>
+          {reachedGoal ? t('summary.headline.goalReached') : headline}
+        </Text>
+        <Text color="secondaryText" centered>
+          {t('common.pair', { first: detail, second: t('summary.streak', { count: streakDays }) })}
+        </Text>
+      </View>
+      <Card>
+        <WeekStrip />
+        <DailyGoalMeter />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { alignItems: 'center', paddingTop: spacing.xxl },
+  ring: { marginBottom: spacing.md },
+  total: { fontSize: 18, lineHeight: undefined },
+});

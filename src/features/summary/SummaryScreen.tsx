@@ -1,0 +1,85 @@
+import type { TFunction } from 'i18next';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppSelector } from '../../application/hooks';
+import { selectFollowUpPlan } from '../../application/selectors/questions';
+import { selectCatalog } from '../../application/selectors/records';
+import { CorrectIcon } from '../../components/CorrectIcon';
+import { EmptyState } from '../../components/EmptyState';
+import { IconTile } from '../../components/IconTile';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { getStudySeconds } from '../../domain/studyTime';
+import type { StackScreenProps } from '../../navigation/routes';
+import { usePalette } from '../../theme/usePalette';
+import { useRouteSession } from '../session/useRouteSession';
+import { NewlyMasteredList } from './NewlyMasteredList';
+import { SessionOverview } from './SessionOverview';
+import { SummaryFooter } from './SummaryFooter';
+
+function getHeadline(correctCount: number, answerCount: number, t: TFunction): string {
+  if (correctCount === answerCount) return t('summary.headline.allCorrect');
+  return t(correctCount === 0 ? 'summary.headline.noneCorrect' : 'summary.headline.someCorrect');
+}
+
+function formatDuration(totalSeconds: number, t: TFunction): string {
+  const duration = { minutes: Math.floor(totalSeconds / 60), seconds: totalSeconds % 60 };
+  return t(duration.minutes > 0 ? 'summary.duration' : 'summary.shortDuration', duration);
+}
+
+export function SummaryScreen({ navigation, route }: StackScreenProps<'Summary'>): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const catalog = useAppSelector(selectCatalog);
+  const session = useRouteSession(route.params.sessionId);
+  const followUpPlan = useAppSelector((state) => session && selectFollowUpPlan(state, session));
+  if (!session || !followUpPlan) return null;
+
+  const answers = session.answers.filter(({ itemId }) => catalog.hasItem(itemId));
+  const correctCount = answers.filter(({ correct }) => correct).length;
+  const wrongCount = answers.length - correctCount;
+  const masteredQuestions = answers
+    .filter(({ newlyMastered }) => newlyMastered)
+    .map(({ itemId }) => catalog.getQuestion(itemId));
+
+  return (
+    <Screen
+      footer={
+        <SummaryFooter
+          followUpPlan={followUpPlan}
+          followUpLabel={t('summary.more', { count: followUpPlan.itemIds.length })}
+        />
+      }
+    >
+      {answers.length === 0 ? (
+        <EmptyState
+          icon={CorrectIcon}
+          title={t('summary.empty.title')}
+          message={t('summary.empty.message')}
+        />
+      ) : (
+        <SessionOverview
+          correctCount={correctCount}
+          answerCount={answers.length}
+          scoreCaption={t('summary.correct')}
+          headline={getHeadline(correctCount, answers.length, t)}
+          detail={formatDuration(getStudySeconds(session), t)}
+        />
+      )}
+      {masteredQuestions.length > 0 && <NewlyMasteredList questions={masteredQuestions} />}
+      {wrongCount > 0 && (
+        <ListGroup>
+          <ListRow
+            leading={<IconTile icon={CircleX} color={palette.error} />}
+            title={t('summary.wrongAnswers', { count: wrongCount })}
+            subtitle={t('summary.wrongAnswersHint')}
+            onPress={() => navigation.navigate('WrongAnswers', route.params)}
+          />
+        </ListGroup>
+      )}
+    </Screen>
+  );
+}
