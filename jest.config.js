@@ -41,7 +41,7 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'node',
-      testMatch: ['<rootDir>/{src,dev,scripts,functions}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{src,dev,config,scripts,functions}/**/*.test.ts'],
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),
