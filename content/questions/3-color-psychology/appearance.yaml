@@ -157,8 +157,8 @@
 - id: q3-033
   type: choice
   stem:
-    ja: 青空と芝生を測色的に正確に再現した写真が、「実物よりくすんでいる」と評された。記憶色の傾向を踏まえた補正として、最も適切なものはどれか。
-    en: A photo reproduces blue sky and grass with colorimetric accuracy, yet viewers call it duller than the real thing. Given how memory colors behave, which correction is best?
+    ja: 青空と芝生を測色的に正確に再現した写真がある。これを一般的な記憶色に近づける補正として、最も適切なものはどれか。
+    en: A photo reproduces blue sky and grass with colorimetric accuracy. Which correction best brings it closer to typical memory colors?
   choices:
     - ja: 空と芝生の彩度をやや低める
       en: Lower the saturation of sky and grass a little
@@ -260,29 +260,24 @@
 - id: q3-037
   type: choice
   stem:
-    ja: 図の4色は、マンセル明度がすべて5である。ヘルムホルツ・コールラウシュ効果から予測される見えはどれか。
-    en: All four colors shown have Munsell value 5. What does the Helmholtz-Kohlrausch effect predict?
-  figure:
+    ja: 色票N5、5RP 5/4、5RP 5/14を同じ照明の下に並べる。ヘルムホルツ・コールラウシュ効果から予測される見えはどれか。
+    en: Chips N5, 5RP 5/4 and 5RP 5/14 lie side by side under the same light. What does the Helmholtz-Kohlrausch effect predict?
+  choices:
+    - { ja: N5が最も明るく見える, en: N5 looks the brightest }
+    - { ja: 5RP 5/4が最も明るく見える, en: 5RP 5/4 looks the brightest }
+    - { ja: 3色とも同じ明るさに見える, en: All three look equally bright }
+    - { ja: 5RP 5/14が最も明るく見える, en: 5RP 5/14 looks the brightest }
+  answerIndex: 3
+  explanation:
+    ja: 3色はマンセル明度がすべて5で視感反射率も等しいが、彩度が高いほど明るく知覚される。したがって5RP 5/14が最も明るく、無彩色のN5が最も暗く見える。測色上の明度が同じでも、見えの明るさが同じとは限らない。
+    en: All three have Munsell value 5 and equal luminous reflectance, but the higher the chroma, the brighter a color is perceived. Chip 5RP 5/14 therefore looks brightest and the neutral N5 dimmest. Equal measured lightness does not guarantee equal perceived brightness.
+  explanationFigure:
     kind: swatches
     layout: separate
     colors:
-      - { color: 5RP 5/4, label: P }
-      - { color: N5, label: Q }
-      - { color: 5RP 5/14, label: R }
-      - { color: 5RP 5/8, label: S }
-  choices:
-    - ja: Qが最も明るく見える
-      en: Q looks the brightest
-    - ja: Pが最も明るく見える
-      en: P looks the brightest
-    - ja: 4色とも同じ明るさに見える
-      en: All four look equally bright
-    - ja: Rが最も明るく見える
-      en: R looks the brightest
-  answerIndex: 3
-  explanation:
-    ja: マンセル明度が等しい色は視感反射率も等しいが、彩度が高いほど明るく知覚される。したがって最も鮮やかなRが最も明るく見え、無彩色のQが最も暗く見える。測色上の明度が同じでも、見えの明るさが同じとは限らない。
-    en: Colors of equal Munsell value have equal luminous reflectance, but the higher the chroma, the brighter they are perceived. The most vivid sample, R, therefore looks brightest and the neutral Q dimmest. Equal measured lightness does not guarantee equal perceived brightness.
+      - { color: N5, label: N5 }
+      - { color: 5RP 5/4, label: 5RP 5/4 }
+      - { color: 5RP 5/14, label: 5RP 5/14 }
   basis:
     ja: ヘルムホルツ・コールラウシュ効果
     en: The Helmholtz-Kohlrausch effect

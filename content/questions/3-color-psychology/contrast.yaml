@@ -119,8 +119,8 @@
 - id: q3-007
   type: recall
   stem:
-    ja: 図のPとQの地は同じ色であるが、Pは暗く、Qは明るく見える。この現象は、研究者の名をとって何効果と呼ばれるか。
-    en: P and Q have the same ground color, yet P looks darker and Q lighter. This effect is named after which researcher?
+    ja: 図のPとQの地は同じ色であるが、Pの地は暗く、Qの地は明るく見える。この現象は、研究者の名をとって何効果と呼ばれるか。
+    en: P and Q have the same ground color, yet P's ground looks darker and Q's lighter. This effect is named after which researcher?
   figure:
     kind: contrastComparison
     pattern: stripes

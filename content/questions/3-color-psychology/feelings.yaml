@@ -83,25 +83,13 @@
 - id: q3-071
   type: recall
   stem:
-    ja: 図の色は、PからSへ向かうほど派手に感じられる。この印象の変化を生んでいるのは、色の三属性のうちどれか。
-    en: The colors shown feel showier from P to S. Which of the three attributes of color causes this change?
-  figure:
-    kind: swatches
-    layout: separate
-    colors:
-      - { color: 5RP 5/2, label: P }
-      - { color: 5RP 5/5, label: Q }
-      - { color: 5RP 5/8, label: R }
-      - { color: 5RP 5/12, label: S }
-  recallAnswer:
-    ja: 彩度
-    en: Saturation (chroma)
+    ja: 色の連想を二つに大別するとき、赤から「情熱」や「危険」を思い浮かべるような連想を何というか。
+    en: Color associations fall into two broad kinds. Which kind is it when red brings to mind "passion" or "danger"?
+  recallAnswer: { ja: 抽象的連想, en: Abstract association }
   explanation:
-    ja: 4色は色相が5RP、明度が5で共通し、彩度だけが2から12へ上がっている。派手・地味の印象は主に彩度で決まり、暖色でも彩度が低ければ地味に感じられる。
-    en: All four have hue 5RP and value 5; only chroma rises, from 2 to 12. Showiness depends mainly on saturation, so even a warm hue feels plain when it is weak.
-  basis:
-    ja: 色の感情効果と色の三属性の対応
-    en: Emotional effects of color in relation to its three attributes
+    ja: 抽象的連想は、色から感情や概念など形のないものを思い浮かべることをいう。赤から「リンゴ」や「炎」のように実在する事物を思い浮かべるものは、具体的連想である。
+    en: An abstract association links a color to something intangible, such as a feeling or concept. Linking red to real things such as an apple or a flame is concrete association.
+  basis: { ja: 色の連想（具体的連想と抽象的連想）, en: Color association (concrete and abstract) }
 
 - id: q3-072
   type: recall
@@ -208,24 +196,26 @@
 - id: q3-078
   type: choice
   stem:
-    ja: 青からの連想のうち、抽象的連想だけを挙げたものはどれか。
-    en: Which list of associations with blue contains only abstract associations?
+    ja: 色の印象と、それを最も強く左右する色の属性の組み合わせとして、正しいものはどれか。
+    en: Which correctly pairs an impression of a color with the attribute that most strongly governs it?
   choices:
-    - ja: 冷静・信頼・知性
-      en: Calm, trust, intellect
-    - ja: 海・空・サファイア
-      en: Sea, sky, sapphire
-    - ja: 誠実・湖・静寂
-      en: Sincerity, lake, stillness
-    - ja: 制服・水・清涼
-      en: Uniform, water, coolness
+    - { ja: 派手・地味：彩度, en: 'Showy or plain: saturation' }
+    - { ja: 暖かい・冷たい：明度, en: 'Warm or cool: lightness' }
+    - { ja: 硬い・柔らかい：色相, en: 'Hard or soft: hue' }
+    - { ja: 膨張・収縮：彩度, en: 'Expanding or contracting: saturation' }
   answerIndex: 0
   explanation:
-    ja: 抽象的連想は、色から感情や概念を思い浮かべるものである。海や湖、制服、水のように実在する事物を思い浮かべるものは具体的連想であり、一つでも含まれていれば抽象的連想だけとはいえない。
-    en: An abstract association links a color to a feeling or concept. Real things such as the sea, a lake, a uniform or water are concrete associations, so any list that includes one is not purely abstract.
+    ja: 派手・地味の印象は主に彩度で決まり、同じ色相と明度でも鮮やかな色ほど派手に感じられる。寒暖感を主に左右するのは色相、硬軟感と膨張・収縮を主に左右するのは明度である。
+    en: Showiness depends mainly on saturation, so at the same hue and lightness a more vivid color feels showier. Warmth depends mainly on hue, while hardness and apparent size depend mainly on lightness.
+  explanationFigure:
+    kind: swatches
+    layout: separate
+    colors:
+      - { color: 5RP 5/2, label: { ja: 地味, en: Plain } }
+      - { color: 5RP 5/12, label: { ja: 派手, en: Showy } }
   basis:
-    ja: 色の連想（具体的連想と抽象的連想）
-    en: Color association (concrete and abstract)
+    ja: 色の感情効果と色の三属性の対応
+    en: Emotional effects of color in relation to its three attributes
 
 - id: q3-079
   type: choice
@@ -278,28 +268,20 @@
 - id: q3-081
   type: choice
   stem:
-    ja: 図のP、Q、Rを、文字の可読性が高い順に並べたものはどれか。
-    en: Which order ranks P, Q and R from most to least legible?
-  figure:
+    ja: PCCSのv8の地に、W、b18、dk18の3色で文字を入れる。可読性が高い順に並べたものはどれか。
+    en: Letters in the PCCS colors W, b18 and dk18 are set on a ground of v8. Which order ranks them from most to least legible?
+  choices: [b18 → dk18 → W, dk18 → W → b18, W → b18 → dk18, dk18 → b18 → W]
+  answerIndex: 3
+  explanation:
+    ja: 可読性は主に文字と背景の明度差で決まる。明度8の黄（v8）に対し、暗い青（dk18）は約6、明るい青（b18）は約3、白（W）は約1.5の差である。b18はdk18より鮮やかであるが、彩度の高さは明度差の不足を補えない。
+    en: Legibility depends mainly on the lightness difference between letters and ground. Against yellow (v8) at lightness 8, dark blue (dk18) differs by about 6, bright blue (b18) by about 3 and white (W) by about 1.5. Color b18 is more vivid than dk18, but saturation does not make up for a smaller lightness difference.
+  explanationFigure:
     kind: contrastComparison
     pattern: text
     panels:
-      - { ground: v8, figure: W, label: P }
-      - { ground: v8, figure: dk18, label: Q }
-      - { ground: v8, figure: b18, label: R }
-  choices:
-    - ja: R、Q、P
-      en: R, Q, P
-    - ja: Q、P、R
-      en: Q, P, R
-    - ja: P、R、Q
-      en: P, R, Q
-    - ja: Q、R、P
-      en: Q, R, P
-  answerIndex: 3
-  explanation:
-    ja: 可読性は主に文字と背景の明度差で決まる。明度8の黄の背景に対し、Qの暗い青は約6、Rの明るい青は約3、Pの白は約1.5の差である。Rの文字はQより鮮やかであるが、彩度の高さは明度差の不足を補えない。
-    en: Legibility depends mainly on the lightness difference between letters and ground. Against a yellow of lightness 8, Q's dark blue differs by about 6, R's bright blue by about 3 and P's white by about 1.5. R's letters are more vivid than Q's, but saturation does not make up for a smaller lightness difference.
+      - { ground: v8, figure: dk18, label: dk18 }
+      - { ground: v8, figure: b18, label: b18 }
+      - { ground: v8, figure: W, label: W }
   basis:
     ja: 色の機能的効果（可読性）
     en: Functional effects of color (legibility)
@@ -307,13 +289,8 @@
 - id: q3-082
   type: choice
   stem:
-    ja: 工具箱を硬く頑丈そうに見せたい。図に示した同じ色相の4トーンのうち、最も適切なものはどれか。
-    en: A toolbox should look hard and rugged. Which of the four marked tones of this hue suits it best?
-  figure:
-    kind: toneMap
-    hue: 18
-    marked: [p, lt, ltg, dkg]
-    labels: marked
+    ja: 青い工具箱を硬く頑丈そうに見せたい。PCCSのトーンとして、最も適切なものはどれか。
+    en: A blue toolbox should look hard and rugged. Which PCCS tone suits it best?
   choices:
     - ja: ltgトーン
       en: The ltg tone
@@ -327,6 +304,11 @@
   explanation:
     ja: 硬軟感は主に明度で決まり、暗い色ほど硬く、明るい色ほど柔らかく感じられる。dkgは4トーンの中で最も明度が低い。ltgやpは彩度こそdkgと同程度であるが、明度が高いため柔らかい印象になる。
     en: 'Apparent hardness depends mainly on lightness: darker colors feel harder and lighter ones softer. Of the four, dkg is the darkest. The ltg and p tones are about as low in saturation as dkg, but they are light and so feel soft.'
+  explanationFigure:
+    kind: toneMap
+    hue: 18
+    marked: [p, lt, ltg, dkg]
+    labels: marked
   basis:
     ja: 色の感情効果と色の三属性の対応
     en: Emotional effects of color in relation to its three attributes
@@ -365,12 +347,11 @@
       en: Clarity of form (明視性)
     - ja: 恒常性
       en: Perceptual constancy (恒常性)
-    - ja: 演色性
-      en: Color rendering (演色性)
+    - { ja: 視認性, en: Visibility (視認性) }
   answerIndex: 1
   explanation:
-    ja: 発見した図形の形や意味の分かりやすさを明視性といい、図と地の明度差を大きくすると改善する。存在には気づかれているので、誘目性の不足ではない。恒常性は照明が変わっても見えが保たれる知覚の性質、演色性は光源の性質である。
-    en: Clarity of form is how easily a shape is understood once found, and it improves with a larger lightness difference between figure and ground. The sign is being noticed, so conspicuity is not the problem. Constancy is the stability of perception across lighting, and color rendering is a property of light sources.
+    ja: 発見した図形の形や意味の分かりやすさを明視性といい、図と地の明度差を大きくすると改善する。存在には遠くから気づかれているので、注意を引く誘目性や、見つけやすさを指す視認性の不足ではない。恒常性は、照明が変わっても見えが保たれる知覚の性質である。
+    en: Clarity of form is how easily a shape is understood once found, and it improves with a larger lightness difference between figure and ground. The sign is noticed from far off, so neither conspicuity (drawing attention) nor visibility (being detected) is lacking. Constancy is the stability of perception across lighting.
   basis:
     ja: 色の機能的効果（明視性）
     en: Functional effects of color (clarity of form)

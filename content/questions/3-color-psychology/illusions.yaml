@@ -42,7 +42,7 @@
   type: recall
   stem:
     ja: ベンハムのこまのように、白と黒だけの模様を回転させたときに見える淡い色を何というか。
-    en: What are the faint colors seen when a purely black-and-white pattern such as Benham's top spins?
+    en: What is the term for the faint colors seen when a purely black-and-white pattern such as Benham's top spins?
   recallAnswer:
     ja: 主観色
     en: Subjective colors (Fechner colors)
@@ -57,7 +57,7 @@
   type: recall
   stem:
     ja: カニッツァの三角形のように、線も明るさの段差もない場所に知覚される輪郭を何というか。
-    en: What is a contour perceived where there is no line or luminance step, as in the Kanizsa triangle?
+    en: What is the term for a contour perceived where there is no line or luminance step, as in the Kanizsa triangle?
   recallAnswer:
     ja: 主観的輪郭
     en: Subjective (illusory) contour
@@ -245,35 +245,18 @@
 - id: q3-058
   type: choice
   stem:
-    ja: 図の案内表示は、文字の輪郭がちらついて読みにくい。赤と緑の色相を残したまま改善する方法として、最も効果的なものはどれか。
-    en: The outlines of the letters on this sign shimmer and are hard to read. Keeping the red and green hues, which change helps most?
-  figure:
-    kind: contrastComparison
-    pattern: text
-    panels:
-      - { ground: 5R 5/12, figure: 5G 5/6 }
+    ja: 黒い画面に鮮やかな赤と青の文字を並べて両眼で見ると、同じ面にあるのに奥行きが違って見えることがある。この錯視の主な原因とされるものはどれか。
+    en: Vivid red and blue letters on a black screen, viewed with both eyes, can seem to lie at different depths. What is regarded as the main cause of this illusion?
   choices:
-    - ja: 文字の明度を大きく上げる
-      en: Make the letters much lighter
-    - ja: 明度は変えず、文字の彩度を上げる
-      en: Saturate the letters at the same lightness
-    - ja: 文字と背景の色を入れ替える
-      en: Swap the letter and ground colors
-    - ja: 文字と背景の明度を同じだけ下げる
-      en: Darken letters and ground equally
+    - { ja: 眼の光学系の色収差, en: Chromatic aberration of the eye }
+    - { ja: 網膜の神経細胞の側抑制, en: Lateral inhibition among retinal neurons }
+    - { ja: 錐体の色順応, en: Chromatic adaptation of the cones }
+    - { ja: 杆体の暗順応, en: Dark adaptation of the rods }
   answerIndex: 0
   explanation:
-    ja: 原因は、文字と背景の明度が等しいために起こるリープマン効果なので、明度差をつければ輪郭が安定する。彩度を上げても、色を入れ替えても、両方を同じだけ暗くしても、明度差はないままである。
-    en: The cause is the Liebmann effect, which arises because letters and ground are equally light, so a lightness difference steadies the outlines. Raising saturation, swapping the colors or darkening both equally leaves that difference at zero.
-  explanationFigure:
-    kind: contrastComparison
-    pattern: text
-    panels:
-      - { ground: 5R 5/12, figure: 5G 5/6, label: { ja: 改善前, en: Before } }
-      - { ground: 5R 5/12, figure: 5G 9/3, label: { ja: 改善後, en: After } }
-  basis:
-    ja: リープマン効果
-    en: The Liebmann effect
+    ja: 光は波長によって屈折の度合いが異なるため、赤と青の像の位置が左右の網膜で少しずれ、それが奥行きとして知覚される。これを色立体視といい、黒い背景では赤が手前に見える人が多いが、逆に見える人もいる。側抑制は境界の強調を、色順応や暗順応は感度の変化を説明するしくみである。
+    en: Refraction depends on wavelength, so the red and blue images fall at slightly different places on the two retinas, and the disparity is seen as depth. This is chromostereopsis; on black most people see red in front, though some see the reverse. Lateral inhibition explains sharpened borders, and chromatic and dark adaptation explain changes in sensitivity.
+  basis: { ja: 色立体視と眼の色収差, en: Chromostereopsis and the chromatic aberration of the eye }
 
 - id: q3-059
   type: choice
@@ -354,9 +337,7 @@
       - { color: 5Y 8/10, label: P, ratio: 2 }
       - { color: 5YR 6/10, ratio: 1 }
       - { color: 5R 5/12, label: Q, ratio: 2 }
-  basis:
-    ja: メテリの透明視の理論
-    en: Metelli's theory of perceptual transparency
+  basis: { ja: 透明視の成立条件, en: Conditions for perceptual transparency }
 
 - id: q3-062
   type: choice
@@ -469,13 +450,6 @@
   explanation:
     ja: 茶色は、橙系の色がより明るい周囲と比べられ、黒みを帯びたときに生じる見えである。比べる相手のない暗黒の中では黒みが失われ、同じ光が橙色の光として見える。灰色も明るい周囲があって初めて成り立つ色で、単独では弱い白い光に見える。
     en: Brown is how an orange hue looks when a brighter surround adds blackness to it. In total darkness, with nothing for comparison, the blackness disappears and the same stimulus looks like orange light. Gray likewise needs a brighter surround, and alone it looks like dim white light.
-  explanationFigure:
-    kind: contrastComparison
-    pattern: patch
-    panels:
-      - { ground: N9.5, figure: 5YR 4/8 }
-      - { ground: N1, figure: 5YR 4/8 }
-    caption: { ja: 周囲が暗いほど黒みが減る, en: A darker surround removes blackness }
   basis:
     ja: 関連色と無関連色の区別
     en: The distinction between related and unrelated colors

@@ -137,7 +137,7 @@
   type: recall
   stem:
     ja: 対比の強さを測る実験などで、比較刺激が標準刺激と同じに見えるときの、比較刺激の値を何というか。
-    en: In an experiment such as measuring the strength of contrast, what is the value of the comparison stimulus at which it looks the same as the standard?
+    en: In an experiment such as measuring the strength of contrast, what is the term for the value at which the comparison stimulus looks the same as the standard?
   recallAnswer:
     ja: 主観的等価点（PSE）
     en: Point of subjective equality (PSE)
@@ -270,7 +270,7 @@
   figure:
     kind: swatches
     layout: separate
-    colors: [lt2, p12+, lt18, lt8, p22+, lt14, p4+, lt24]
+    colors: [lt2+, b12, lt18+, lt8+, b22, lt14+, b4, lt24+]
   choices:
     - ja: 色相は分散し、トーンは暗清色に集中している
       en: Hues are spread out; tones cluster in the shades
@@ -282,8 +282,8 @@
       en: Hues are spread out; tones cluster in the tints
   answerIndex: 3
   explanation:
-    ja: 8色は赤、黄、緑、青、紫にわたるが、トーンはライトとペールに限られ、いずれも純色に白を加えた明清色である。黒を加えた暗清色は含まれていない。色相とトーンを分けて集計すると、色名だけでは見落とす共通点をつかめる。
-    en: The eight colors span red, yellow, green, blue and purple, but all are light or pale tones, the tints made by adding white to a pure color. None is a shade made with black. Tallying hue and tone separately reveals common ground that color names alone would miss.
+    ja: 8色は赤、黄、緑、青、紫にわたるが、トーンはライトとブライトに限られ、いずれも純色に白を加えた明清色である。黒を加えた暗清色は含まれていない。色相とトーンを分けて集計すると、色名だけでは見落とす共通点をつかめる。
+    en: The eight colors span red, yellow, green, blue and purple, but all are light or bright tones, the tints made by adding white to a pure color. None is a shade made with black. Tallying hue and tone separately reveals common ground that color names alone would miss.
   basis:
     ja: PCCSのヒュー・トーンによる色彩分析
     en: Color analysis by PCCS hue and tone

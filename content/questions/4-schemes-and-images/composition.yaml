@@ -49,8 +49,8 @@
     kind: swatches
     colors:
       - { color: Gy-7.5, ratio: 60 }
-      - { color: v2, ratio: 6 }
       - { color: Gy-5.5, ratio: 34 }
+      - { color: v2, ratio: 6 }
   basis:
     ja: 配色技法の用語（アクセント）
     en: Color scheme terminology (accent)
@@ -219,8 +219,8 @@
     kind: swatches
     colors:
       - { color: ltg18, ratio: 67 }
-      - { color: v5, ratio: 5 }
       - { color: d18, ratio: 28 }
+      - { color: v5, ratio: 5 }
   basis:
     ja: 配色技法の用語（アクセント）
     en: Color scheme terminology (accent)
@@ -264,27 +264,26 @@
 - id: q4-057
   type: choice
   stem:
-    ja: 図のグラデーションの説明として、最も適切なものはどれか。
-    en: Which best describes the gradation shown?
-  figure:
-    kind: swatches
-    colors: [5R 5/1, 5R 5/4, 5R 5/7, 5R 5/10, 5R 5/13]
+    ja: v8、v10、v12、v14、v16の順に並べて色相のグラデーションをつくる。このとき、PCCSの明度と彩度はどう変化するか。
+    en: A hue gradation runs v8, v10, v12, v14, v16. What happens to PCCS lightness and saturation along it?
   choices:
-    - ja: 色相と彩度を保ち、明度を変えている
-      en: Lightness changes; hue and saturation are fixed
-    - ja: 明度と彩度を保ち、色相を変えている
-      en: Hue changes; lightness and saturation are fixed
-    - ja: 彩度を保ち、色相と明度を変えている
-      en: Hue and lightness change; saturation is fixed
-    - ja: 色相と明度を保ち、彩度を変えている
-      en: Saturation changes; hue and lightness are fixed
+    - { ja: 明度も彩度も、ともに一定である, en: Lightness and saturation both stay constant }
+    - { ja: 明度は一定で、彩度は順に下がる, en: Lightness is constant and saturation falls }
+    - { ja: 明度は順に上がり、彩度は一定である, en: Lightness rises and saturation is constant }
+    - { ja: 明度は順に下がり、彩度は一定である, en: Lightness falls and saturation is constant }
   answerIndex: 3
   explanation:
-    ja: 5色はすべて色相5R、明度5で、彩度だけが1から13へ段階的に上がっている。鮮やかな色は明るく感じられやすいが、明度のグラデーションであれば白っぽい色から黒っぽい色へ変化する。色相のグラデーションであれば、赤から橙、黄のように色みが移る。
-    en: All five colors have hue 5R and value 5, and only chroma climbs, from 1 to 13. Vivid colors can seem brighter, but a lightness gradation would run from whitish to blackish. A hue gradation would pass from red through orange to yellow, for example.
-  basis:
-    ja: 配色技法の用語（グラデーション）
-    en: Color scheme terminology (gradation)
+    ja: ビビッドトーンの彩度は、どの色相でも9sである。一方、純色の明度は黄が最も高く、この並びでは8、7、5.5、4.5、4と下がる。トーンをそろえた色相のグラデーションでも、明度まで一定になるわけではない。
+    en: Every hue of the vivid tone has a saturation of 9s. Among pure colors, however, yellow is the lightest, and along this run lightness falls through 8, 7, 5.5, 4.5 and 4. Keeping a hue gradation in one tone does not keep its lightness constant.
+  explanationFigure:
+    kind: swatches
+    colors:
+      - { color: v8, label: v8 }
+      - { color: v10, label: v10 }
+      - { color: v12, label: v12 }
+      - { color: v14, label: v14 }
+      - { color: v16, label: v16 }
+  basis: { ja: PCCSの純色の明度とグラデーション, en: Lightness of PCCS pure colors and gradation }
 
 - id: q4-058
   type: choice
@@ -367,33 +366,33 @@
 - id: q4-061
   type: choice
   stem:
-    ja: 40 m²の展示壁面を、ベース・アソート・アクセントの3色で塗り分ける。3色に70%、25%、5%のいずれかを役割に応じて割り当てるとき、アソートカラーの面積はどれか。
-    en: A 40 m² display wall is painted in base, assort and accent colors, each taking 70%, 25% or 5% according to its role. What area does the assort color cover?
-  choices:
-    - 28 m²
-    - 2 m²
-    - 10 m²
-    - 12 m²
+    ja: 図の配色に、同一色相配色を保ったままアクセントカラーを加える。PCCSの色として最も効果の高いものはどれか。
+    en: An accent color is to be added to the scheme shown while keeping it an identical-hue scheme. Which PCCS color is most effective?
+  figure:
+    kind: swatches
+    colors:
+      - { color: g18, label: g18, ratio: 70 }
+      - { color: dkg18, label: dkg18, ratio: 30 }
+  choices: [v6, dk18, b18, g6]
   answerIndex: 2
   explanation:
-    ja: アソートカラーは2番目に広い色なので、40×0.25＝10 m²である。28 m²はベースカラー、2 m²はアクセントカラーの面積に当たる。この比率は経験的な目安であり、必ず守るべき規則ではない。
-    en: The assort color is the second largest, so it covers 40 × 0.25 = 10 m². The base color takes 28 m² and the accent 2 m². The ratio is a rule of thumb, not a requirement.
+    ja: b18は色相が同じ18で、暗く低彩度の2色より明るく鮮やかなため、トーンの対照だけでアクセントになる。dk18は色相の条件を満たすが、トーンが近く周囲に埋もれる。v6とg6は補色の色相なので、同一色相配色ではなくなる。
+    en: Color b18 shares hue 18 but is lighter and far more vivid than the two dark, weak colors, so contrast of tone alone makes it an accent. Color dk18 has the right hue but is too close in tone to stand out. Colors v6 and g6 have the complementary hue, which breaks the identical-hue scheme.
   explanationFigure:
     kind: swatches
     colors:
-      - { color: p8, ratio: 70 }
-      - { color: sf12, ratio: 25 }
-      - { color: v3, ratio: 5 }
-    caption: { ja: 70%、25%、5%の面積比, en: 'Areas of 70%, 25% and 5%' }
+      - { color: g18, label: g18, ratio: 65 }
+      - { color: dkg18, label: dkg18, ratio: 28 }
+      - { color: b18, label: b18, ratio: 7 }
   basis:
-    ja: 配色の面積構成の用語（基調色・配合色・強調色）
-    en: Terminology of area roles in a scheme (base, assort and accent)
+    ja: 配色技法の用語（アクセント）とPCCSのトーン
+    en: Color scheme terminology (accent) and PCCS tones
 
 - id: q4-062
   type: choice
   stem:
     ja: 図の包装案は「刺激が強すぎる」と評された。3色は変えず、落ち着いた印象の中で赤を効かせる修正として、最も適切なものはどれか。
-    en: The package design shown was judged too intense. Keeping all three colors, which revision gives a calm look in which the red still tells?
+    en: The package design shown was judged too intense. Keeping all three colors, which revision gives a calm look in which the red still stands out?
   figure:
     kind: swatches
     colors:
@@ -427,27 +426,23 @@
 - id: q4-063
   type: choice
   stem:
-    ja: 長い通路の壁に色パネルを並べる。レピテーションによってリズムを生んでいる案はどれか。
-    en: Colored panels will line a long corridor. Which plan creates rhythm through the technique of repetition?
+    ja: 図は、通路の壁に並べる色パネルの案である。併用されている二つの配色技法はどれか。
+    en: The figure shows colored panels planned for a corridor wall. Which two techniques does it combine?
+  figure:
+    kind: swatches
+    colors: [p16+, lt16+, d16, dk16, p16+, lt16+, d16, dk16]
   choices:
-    - ja: 薄い青から濃い青へ、奥に向かって少しずつ変える
-      en: Move by small steps from pale blue to deep blue toward the far end
-    - ja: 橙・白・紺の3枚を1組とし、通路の奥まで何組も並べる
-      en: Set orange, white and navy as one unit, and run that unit to the far end
-    - ja: 全体を灰色にし、突き当たりの1枚だけを赤にする
-      en: Make every panel gray except a single red one at the far end
-    - ja: 淡い色調にそろえ、1枚ごとにすべて色相を変える
-      en: Keep every panel pale and give each one a different hue
+    - { ja: グラデーションとカマイユ, en: Gradation and camaïeu }
+    - { ja: グラデーションとレピテーション, en: Gradation and repetition }
+    - { ja: ドミナントトーンとレピテーション, en: Dominant tone and repetition }
+    - { ja: ドミナントトーンとセパレーション, en: Dominant tone and separation }
   answerIndex: 1
   explanation:
-    ja: レピテーションは、色の並びの単位を繰り返すことで秩序をつくる。少しずつ濃くする案はグラデーション、1枚だけ赤にする案はアクセント、淡い色調にそろえる案はドミナントトーンである。
-    en: Repetition creates order by repeating a unit of colors. Deepening by steps is gradation, a single red panel is an accent, and keeping every hue pale is dominant tone.
-  explanationFigure:
-    kind: swatches
-    colors: [v5, W, dk18, v5, W, dk18]
+    ja: 同じ色相で段階的に暗くなる4色はグラデーションであり、それを単位として繰り返すのがレピテーションである。そろっているのはトーンではなく色相なので、ドミナントトーンには当たらない。明度差が大きいため、ほぼ1色に見えるカマイユでもない。
+    en: Four colors of one hue that darken step by step form a gradation, and repeating that unit is repetition. What they share is hue, not tone, so this is not dominant tone. The lightness differences are also far too large for camaïeu, which reads as one color.
   basis:
-    ja: 配色技法の用語（レピテーション）
-    en: Color scheme terminology (repetition)
+    ja: 配色技法の用語（グラデーション、レピテーション）
+    en: Color scheme terminology (gradation, repetition)
 
 - id: q4-064
   type: choice
@@ -500,6 +495,7 @@
     system: pccs
     marked: [2, 10, 18]
     connect: true
+    caption: { ja: 白をv10に替えた場合, en: With white replaced by v10 }
   basis:
     ja: 配色技法の用語とPCCS色相環の分割
     en: Color scheme terminology and division of the PCCS hue circle

@@ -250,29 +250,20 @@
 - id: q4-081
   type: choice
   stem:
-    ja: シュヴルールの分類で、「対照の調和」ではなく「類似の調和」に当たる配色はどれか。
-    en: In Chevreul's classification, which pair is a harmony of analogy rather than of contrast?
+    ja: ムーンとスペンサーが1944年に発表した3編の論文の主題に含まれないものはどれか。
+    en: Which was not the subject of one of the three papers that Moon and Spencer published in 1944?
   choices:
-    - ja: sf10・sf12
-      en: sf10, sf12
-    - ja: p12・dkg12
-      en: p12, dkg12
-    - ja: lt10・dk12
-      en: lt10, dk12
-    - ja: lt24・dp12
-      en: lt24, dp12
-  choiceSwatches:
-    - [sf10, sf12]
-    - [p12, dkg12]
-    - [lt10, dk12]
-    - [lt24, dp12]
+    - { ja: 自然光の下での色相の連鎖, en: The sequence of hues in natural light }
+    - { ja: 調和する色の幾何学的な関係, en: The geometric relations of harmonious colors }
+    - { ja: 配色における面積の釣り合い, en: The balance of areas in a scheme }
+    - { ja: 配色の美しさの数値化, en: A numerical measure of a scheme's beauty }
   answerIndex: 0
   explanation:
-    ja: 近い色相を近いトーンで合わせたsf10とsf12は、類似の調和に当たる。シュヴルールは、色相が同じでも近くても、明暗の調子が大きく離れていれば対照の調和に分類した。lt24とdp12は、色相もトーンも離れた対照の調和である。
-    en: Colors sf10 and sf12, nearby hues in nearly the same tone, are a harmony of analogy. Chevreul classed a pair as contrast when its light and dark tones are far apart, even if the hues are the same or close. Colors lt24 and dp12 contrast in both hue and tone.
+    ja: 3編は、色の間隔から調和と不調和を区分する幾何学的な理論、釣り合いのとれた面積比の求め方、美度の計算をそれぞれ扱う。自然光の下での色相の連鎖を配色に結びつけたのは、19世紀のルードである。
+    en: The three papers cover a geometric theory that sorts color intervals into harmony and disharmony, the calculation of balanced areas, and the aesthetic measure. It was Rood, in the nineteenth century, who linked schemes to the sequence of hues in natural light.
   basis:
-    ja: シュヴルール『色彩の同時対比の法則』（1839年）
-    en: Chevreul, The Law of Simultaneous Contrast of Colors (1839)
+    ja: ムーンとスペンサーの色彩調和論（1944年）
+    en: Moon and Spencer's theory of color harmony (1944)
 
 - id: q4-082
   type: choice
@@ -325,10 +316,10 @@
     en: The pair shown is criticized for looking like a failed attempt to match one color. Which fix follows Judd's principle of unambiguity?
   figure:
     kind: swatches
-    colors: [5PB 3/6, 7.5PB 3.3/6]
+    colors: [5PB 3/6, 5.5PB 3.3/6]
   choices:
-    - ja: 一方を明るくし、意図した差だと分かるようにする
-      en: Lighten one so that the difference is clearly intended
+    - ja: 一方の色だけを明るくし、明度差を広げる
+      en: Lighten just one of them to widen the lightness gap
     - ja: 両方に同じ量の灰色を混ぜ、共通の要素を増やす
       en: Add equal gray to both so that they have more in common
     - ja: 2色の中間の色を間に加え、境界をなじませる
@@ -341,7 +332,7 @@
     en: The principle of unambiguity says that colors harmonize when their relation leaves no doubt. A clear lightness difference shows that the choice was deliberate. Adding a common element is the logic of similarity, and a midway color or equal areas would leave the doubt in place.
   explanationFigure:
     kind: swatches
-    colors: [5PB 3/6, 7.5PB 8/6]
+    colors: [5PB 3/6, 5.5PB 8/6]
     caption: { ja: 明度差をつけた配色, en: With a clear lightness difference }
   basis:
     ja: ジャッドの色彩調和の4原理

@@ -221,34 +221,21 @@
 - id: q4-012
   type: choice
   stem:
-    ja: 図の色を基準にPCCSでダイアードをつくる。組み合わせる色はどれか。
-    en: You are building a PCCS dyad on the color shown. Which color completes it?
-  figure:
-    kind: swatches
-    colors:
-      - { color: v10, label: v10 }
+    ja: PCCSの色相環を等分してつくる配色のうち、色相差12の補色の対を一つも含まないものはどれか。
+    en: Of the schemes made by dividing the PCCS circle equally, which contains no pair of complements 12 steps apart?
   choices:
-    - ja: 緑みの青（v16）
-      en: Greenish blue (v16)
-    - ja: 赤みの橙（v4）
-      en: Reddish orange (v4)
-    - ja: 赤（v2）
-      en: Red (v2)
-    - ja: 紫（v22）
-      en: Purple (v22)
-  choiceSwatches:
-    - [v16]
-    - [v4]
-    - [v2]
-    - [v22]
+    - { ja: ダイアード, en: Dyad }
+    - { ja: テトラード, en: Tetrad }
+    - { ja: ヘクサード, en: Hexad }
+    - { ja: トライアド, en: Triad }
   answerIndex: 3
   explanation:
-    ja: ダイアードは色相差12の2色なので、10:YG（黄緑）の相手は22:P（紫）である。赤（v2）は色相差8の対照色相、緑みの青（v16）と赤みの橙（v4）は色相差6の中差色相に当たる。
-    en: A dyad's hues are 12 steps apart, so the partner of 10:YG (yellow-green) is 22:P (purple). Red (v2) is a contrasting hue 8 steps away, while greenish blue (v16) and reddish orange (v4) are intermediate hues 6 steps away.
+    ja: トライアドは色相環の3等分で、どの2色も色相差8の対照色相になり、真向かいの色を含まない。偶数に等分する配色には必ず補色の対があり、ダイアードは1組、テトラードは2組、ヘクサードは3組を含む。
+    en: A triad divides the circle into three, so any two of its hues are contrasting hues 8 steps apart and none lies opposite another. Division by an even number always yields complements, with one pair in a dyad, two in a tetrad and three in a hexad.
   explanationFigure:
     kind: hueCircle
     system: pccs
-    marked: [10, 22]
+    marked: [6, 14, 22]
     connect: true
   basis:
     ja: PCCS色相環の分割による配色
@@ -341,14 +328,13 @@
       en: dk6, lt4
     - ja: lt6・dp4
       en: lt6, dp4
-    - ja: dk10・lt12
-      en: dk10, lt12
+    - { ja: lt12・dk10, en: 'lt12, dk10' }
     - ja: dp14・lt16
       en: dp14, lt16
   choiceSwatches:
     - [dk6, lt4]
     - [lt6, dp4]
-    - [dk10, lt12]
+    - [lt12, dk10]
     - [dp14, lt16]
   answerIndex: 1
   explanation:

@@ -19,20 +19,15 @@
 - id: q4-090
   type: recall
   stem:
-    ja: 老舗の包装を「深い」「充実した」「伝統的な」というイメージでまとめたい。これらの語に対応するPCCSのトーンは何か。
-    en: An old-established store wants packaging that feels rich, substantial and traditional. Which PCCS tone carries these image words?
-  recallAnswer:
-    ja: ディープトーン（dp）
-    en: The deep tone (dp)
+    ja: 日本カラーデザイン研究所のイメージスケールのうち、単色や配色と共通の軸の上に形容詞を配置したものを何というか。
+    en: Which of the Nippon Color & Design Research Institute's image scales plots adjectives on the same axes as single colors and schemes?
+  recallAnswer: { ja: 言語イメージスケール, en: The word image scale }
   explanation:
-    ja: ディープトーンは純色に少量の黒を加えた暗清色で、色みの強さを保ったまま深みが出る。さらに黒を増やしたダークトーンは、「大人っぽい」「円熟した」というイメージに対応する。
-    en: The deep tone is a pure color with a little black, which adds depth while keeping the hue strong. With more black it becomes the dark tone, whose image is grown-up and mature.
-  explanationFigure:
-    kind: swatches
-    colors: [dp2, dp6, dp12, dp18, dp22]
+    ja: 単色イメージスケールや配色イメージスケールと軸が共通なので、近い位置にある言葉と色は似たイメージをもつ。この対応を使うと、コンセプトの言葉を配色に置き換えたり、配色の印象を言葉で説明したりできる。
+    en: It shares its axes with the single-color and color-combination scales, so words and colors in nearby positions have similar images. This lets a planner turn the words of a concept into a scheme, or describe a scheme in words.
   basis:
-    ja: PCCS（日本色研配色体系）のトーンのイメージ
-    en: Tone images in PCCS
+    ja: 小林重順『カラーイメージスケール』
+    en: Shigenobu Kobayashi, Color Image Scale
 
 - id: q4-091
   type: recall
@@ -269,14 +264,10 @@
     kind: swatches
     colors: [b4, b8, W, b16, v10]
   choices:
-    - ja: 厳かで格式の高い「フォーマル」
-      en: 'Formal: solemn and stately'
-    - ja: 渋く洗練された「シック」
-      en: 'Chic: subdued and polished'
-    - ja: 重厚で歴史を感じさせる「クラシック」
-      en: 'Classic: weighty and historic'
-    - ja: 活発で親しみやすい「カジュアル」
-      en: 'Casual: lively and friendly'
+    - { ja: フォーマル, en: Formal }
+    - { ja: シック, en: Chic }
+    - { ja: クラシック, en: Classic }
+    - { ja: カジュアル, en: Casual }
   answerIndex: 3
   explanation:
     ja: 純色や明るい清色で色相に変化をつけた配色は、楽しく開放的なカジュアルのイメージになる。シックは灰みの低彩度色、クラシックは茶系の暗い色、フォーマルは黒や濃紺などが中心で、いずれも彩度を抑える。
@@ -365,27 +356,32 @@
 - id: q4-106
   type: choice
   stem:
-    ja: 乳児用品のために、「優しい」「軽い」イメージで図の配色を考えた。イメージを最も損ねている色はどれか。
-    en: The scheme shown is meant to feel gentle and airy for a line of baby goods. Which color works against that image the most?
-  figure:
-    kind: swatches
-    colors:
-      - { color: p2+, label: P }
-      - { color: dkg2, label: Q }
-      - { color: p8+, label: R }
-      - { color: p16+, label: S }
+    ja: 日本カラーデザイン研究所の単色イメージスケールの軸は、どのような方法で導かれたか。
+    en: How were the axes of the Nippon Color & Design Research Institute's single-color image scale derived?
   choices:
-    - Q
-    - P
-    - R
-    - S
+    - {
+        ja: SD法による印象の評定を因子分析した,
+        en: By factor analysis of semantic differential ratings,
+      }
+    - {
+        ja: 等色実験で得た三刺激値を座標変換した,
+        en: By transforming tristimulus values from color matching,
+      }
+    - {
+        ja: 恒常法で測った色の弁別閾を積み重ねた,
+        en: By summing thresholds measured with constant stimuli,
+      }
+    - {
+        ja: 商品の色別の販売数を年代ごとに集計した,
+        en: By tallying product sales by color and decade,
+      }
   answerIndex: 0
   explanation:
-    ja: Qはダークグレイッシュトーンで、「重い」「固い」という正反対のイメージをもつ。Sは唯一の寒色であるが、PやRと同じペールトーンなので、優しく軽い印象を共有している。低彩度の配色では、色相よりもトーンがイメージを左右する。
-    en: Q is in the dark grayish tone, whose heavy, hard image is the opposite of the goal. S is the only cool hue, but it is pale like P and R and shares their gentle, airy feel. In weak colors, tone matters more to the image than hue.
+    ja: 色相とトーンで整理した130色の印象をSD法で調べ、因子分析によってウォーム―クールなどの軸が取り出された。スケール上の距離が表すのはイメージの違いであり、三刺激値や弁別閾に基づく色の差や、売れ行きではない。
+    en: Impressions of 130 colors organized by hue and tone were rated with the semantic differential, and factor analysis extracted axes such as warm-cool. Distance on the scale stands for a difference in image, not for sales or for a color difference based on tristimulus values or thresholds.
   basis:
-    ja: PCCS（日本色研配色体系）のトーンのイメージ
-    en: Tone images in PCCS
+    ja: 小林重順『カラーイメージスケール』
+    en: Shigenobu Kobayashi, Color Image Scale
 
 - id: q4-107
   type: choice

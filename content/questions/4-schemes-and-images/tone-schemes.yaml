@@ -61,7 +61,7 @@
 - id: q4-026
   type: recall
   stem:
-    ja: 多色配色で、色相は自由に選びながら、全体を一つの色調で支配して統一する技法を何というか。「支配的な」を意味する語を用いて答えよ。
+    ja: 多色配色で、色相は自由に選びながら全体を一つの色調で統一する技法を、「支配的な」を意味する語を用いて何というか。
     en: Which technique, named with a word meaning "ruling," unifies a many-color scheme under a single tone while hues are chosen freely?
   recallAnswer:
     ja: ドミナントトーン配色
@@ -173,19 +173,18 @@
 - id: q4-032
   type: recall
   stem:
-    ja: 図に示した同じ色相の二つのトーンを組み合わせたとき、強い対照をなすのは色の三属性のうちどれか。
-    en: When the two marked tones of one hue are combined, which of the three attributes of color is in strong contrast?
-  figure:
-    kind: toneMap
-    hue: 22
-    marked: [p, dkg]
-    labels: marked
+    ja: PCCSのp22とdkg22を組み合わせた対照トーン配色で、強い対照をなすのは色の三属性のうちどれか。
+    en: In the PCCS contrasting-tone scheme of p22 with dkg22, which of the three attributes of color is in strong contrast?
   recallAnswer:
     ja: 明度
     en: Lightness
   explanation:
     ja: トーン図の縦方向は明度、横方向は彩度に対応する。pとdkgは同じ低彩度の列の上端と下端にあるので、彩度は共通で明度だけが大きく異なる。
     en: The tone map's vertical direction is lightness and its horizontal direction saturation. The p and dkg tones are the top and bottom of the same low-saturation column, so they share saturation and differ greatly only in lightness.
+  explanationFigure:
+    kind: toneMap
+    hue: 22
+    marked: [p, dkg]
   basis:
     ja: PCCS（日本色研配色体系）のトーンによる配色分類
     en: PCCS classification of schemes by tone

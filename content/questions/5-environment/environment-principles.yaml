@@ -178,21 +178,17 @@
 - id: q5-012
   type: choice
   stem:
-    ja: 環境色彩計画が手本とする「自然界の色の秩序」において、高彩度色の現れ方を正しく述べたものはどれか。
-    en: Environmental color planning takes the order of color in nature as its model. How do high-chroma colors typically appear in that order?
+    ja: 「自然界の色の秩序」にならって街の色彩を計画する。高彩度色を使う対象として、最も適切なものはどれか。
+    en: A town's colors are planned after the order of color in nature. Which is the most appropriate place for high-chroma color?
   choices:
-    - ja: 小さな面積に、短い期間だけ現れる
-      en: In small areas, for a short time
-    - ja: 小さな面積に、年間を通して現れる
-      en: In small areas, all year round
-    - ja: 大きな面積に、短い期間だけ現れる
-      en: In large areas, for a short time
-    - ja: 大きな面積に、年間を通して現れる
-      en: In large areas, all year round
+    - { ja: 季節ごとに掛け替えるバナー, en: Banners that change with the seasons }
+    - { ja: 通り沿いに連続する防護柵, en: Barriers that line the whole street }
+    - { ja: 遠くからも見える高層棟の頂部, en: The top of a tower seen from far away }
+    - { ja: 人が多く集まる広場の舗装, en: The pavement of a busy plaza }
   answerIndex: 0
   explanation:
-    ja: 自然界で鮮やかなのは花や実、昆虫など小さく一時的なもので、土や岩のように大きく動かないものは低彩度である。この秩序にならい、長く残る外壁は低彩度とし、鮮やかな色はのれんやバナーのように小さく取り替えられるものに使う。
-    en: In nature the vivid things are small and fleeting, like flowers, fruit and insects, while large, permanent things like soil and rock are low in chroma. By the same order, long-lived walls stay muted and vivid color goes on small, replaceable items such as banners.
+    ja: 自然界で鮮やかなのは主に花や実、昆虫など小さく一時的なもので、土や岩のように大きく動かないものは低彩度である。この秩序にならえば、高彩度色は小さく取り替えられるものに使う。防護柵や建物、舗装は長く残って景観の地になるため、彩度を抑える。
+    en: In nature the vivid things are mostly small and fleeting, like flowers, fruit and insects, while large, permanent things like soil and rock are low in chroma. By that order, vivid color goes on small, replaceable items. Barriers, buildings and pavement last long and form the ground of the view, so they stay muted.
   explanationFigure:
     kind: swatches
     colors:
@@ -449,7 +445,7 @@
 - id: q5-022
   type: choice
   stem:
-    ja: 積雪地に建つ施設の背景は、季節により図のように変わる。背景との明度差が最大になる季節でも、その差が最も小さく収まる外壁色はどれか。
+    ja: 積雪地に建つ施設の背景は、季節により図のように変わる。年間を通じた背景との明度差の最大値が、最も小さくなる外壁色はどれか。
     en: The backdrop of a facility in snow country changes with the seasons as shown. Which wall color keeps its largest seasonal difference in value as small as possible?
   figure:
     kind: swatches

@@ -264,16 +264,16 @@
   choices:
     - ja: 標識の表示板も低彩度色にすると定めた
       en: It called for low-chroma colors on sign faces
-    - ja: 信号の灯火の色を地域で選べるようにした
-      en: It let regions choose the colors of signal lights
-    - ja: 対象を国立公園内の道路に絞り込んだ
-      en: It narrowed its scope to roads in national parks
+    - ja: 基本色の色相をGY系に改めた
+      en: It changed the hue of the basic colors to GY
+    - ja: 基本色からダークブラウンを除いた
+      en: It dropped dark brown from the list of basic colors
     - ja: 照明柱や標識柱、歩道橋も対象に加えた
       en: It added lighting poles, sign posts and footbridges
   answerIndex: 3
   explanation:
-    ja: 防護柵だけを整えても、隣り合う柱や歩道橋の色がばらばらでは道路景観はまとまらないため、対象が道路附属物等に広げられた。景観色にするのは標識の柱などであり、意味を伝える表示板や信号の灯火の色は法令で決まっている。
-    en: Matching barriers achieves little if the poles and footbridges beside them clash, so the scope was widened to road fittings in general. Landscape colors go on the posts; the colors of sign faces and signal lights carry meaning and are fixed by law.
+    ja: 防護柵だけを整えても、隣り合う柱や歩道橋の色がばらばらでは道路景観はまとまらないため、対象が道路附属物等に広げられた。ダークブラウンなど10YRの3色は、基本色として引き継がれている。景観色にするのは標識の柱などであり、意味を伝える表示板の色は法令で決まっている。
+    en: Matching barriers achieves little if the poles and footbridges beside them clash, so the scope was widened to road fittings in general. The three 10YR colors, dark brown included, remain basic colors. Landscape colors go on the posts; the colors of sign faces carry meaning and are fixed by law.
   basis:
     ja: 景観に配慮した道路附属物等ガイドライン
     en: Guideline for Landscape-Conscious Road Fittings
@@ -281,11 +281,11 @@
 - id: q5-082
   type: choice
   stem:
-    ja: 図は、日本の道路標識の地色と文字・記号の色である。標識の種類との対応として正しいものはどれか。
-    en: The figure shows the ground and legend colors of Japanese road signs. Which matching of colors to sign types is correct?
+    ja: 図は、日本の道路標識の地色（外側）と文字・記号の色（中央）である。標識の種類との対応として正しいものはどれか。
+    en: The figure shows the ground colors (outside) and legend colors (center) of Japanese road signs. Which matching of colors to sign types is correct?
   figure:
     kind: contrastComparison
-    pattern: text
+    pattern: patch
     panels:
       - { ground: 5G 4/8, figure: N9.5, label: P }
       - { ground: 2.5Y 8/12, figure: N1.5, label: Q }

@@ -263,7 +263,7 @@
       en: Made more purple, so older viewers do not take it for orange
   answerIndex: 1
   explanation:
-    ja: 1型色覚では長波長の光への感度が低く、深い赤が暗く見えて黒と紛れやすい。そこで赤を黄みに寄せ、参考値を8.75R 5/12とした。赤に近づいた黄赤も、色相を離すために黄みへ動かされた。
+    ja: 1型色覚では長波長の光への感度が低く、深い赤が暗く見えて黒と紛れやすい。そこで赤を黄みに寄せ、参考値を8.75R 5/12とした。これに伴い、黄赤も赤との色相差を保つために黄みへ動かされた。
     en: People with type 1 color vision are less sensitive to long wavelengths, so a deep red looks dark and is confused with black. Red was therefore moved toward yellow, to 8.75R 5/12. Yellow-red was then moved toward yellow too, to keep its distance.
   basis:
     ja: JIS Z 9103:2018
@@ -386,8 +386,8 @@
       en: Fluorescent fabric by day, retroreflective tape by night
   answerIndex: 3
   explanation:
-    ja: 蛍光生地は昼光の短波長成分をより長い波長の光に変えて放つので、日中や薄暮に周囲より鮮やかに見える。夜間はその効果が乏しいため、ヘッドライトの光を運転者へ返す再帰性反射材が働く。蓄光材はこの規格の構成材料ではない。
-    en: Fluorescent fabric converts the short wavelengths of daylight into longer ones and so outshines its surroundings by day and at dusk. At night it does little, and retroreflective tape takes over by returning headlight beams to the driver. Phosphorescent material is not part of the standard.
+    ja: 蛍光生地は昼光の短波長成分をより長い波長の光に変えて放つので、日中や薄暮に周囲より鮮やかに見える。夜間はその効果が乏しいため、ヘッドライトの光を運転者へ返す再帰性反射材が働く。蓄光材は、高視認性安全服の規格が求める材料ではない。
+    en: Fluorescent fabric converts the short wavelengths of daylight into longer ones and so outshines its surroundings by day and at dusk. At night it does little, and retroreflective tape takes over by returning headlight beams to the driver. The standard for this clothing does not call for phosphorescent material.
   basis:
     ja: JIS T 8127
     en: JIS T 8127
@@ -456,7 +456,7 @@
     - ja: 黄赤
       en: Yellow-red
   choiceSwatches:
-    - [8.75R 5/12]
+    - [7.5R 4/14]
     - [7.5Y 8/12]
     - [10P 4/10]
     - [5YR 6.5/14]

@@ -369,21 +369,20 @@
 - id: q5-064
   type: choice
   stem:
-    ja: 町並みの外壁色を色票で測るときの方法として、最も適切なものはどれか。
-    en: Which is the soundest way to measure wall colors along a street with color chips?
+    ja: 日陰にある外壁の色を、直射日光の当たる位置にかざした色票と見比べ、同じ明るさに見える色票を選んだ。記録される明度はどうなりやすいか。
+    en: A shaded wall is compared with chips held out in direct sunlight, and the chip that looks equally bright is chosen. How is the recorded value likely to turn out?
   choices:
-    - ja: 日陰の壁には、直射日光を当てた色票をかざして比べる
-      en: For a shaded wall, hold the chip out in direct sunlight to compare
-    - ja: 影の出にくい日没の直前に、色票を壁に当てて比べる
-      en: Hold the chip to the wall just before sunset, when shadows are soft
-    - ja: 自動補正で撮った写真を、室内で色票と並べて比べる
-      en: Photograph the wall on auto settings and compare with chips indoors
-    - ja: 日中に、色票を壁と同じ向きにして同じ光の下で比べる
-      en: In daytime, hold the chip in the wall's plane so both get the same light
+    - { ja: 外壁の実際の明度より高くなる, en: Higher than the wall's true value }
+    - { ja: 外壁の実際の明度と一致する, en: Equal to the wall's true value }
+    - {
+        ja: 暖色の壁では高く、寒色の壁では低くなる,
+        en: Too high for warm walls and too low for cool ones,
+      }
+    - { ja: 外壁の実際の明度より低くなる, en: Lower than the wall's true value }
   answerIndex: 3
   explanation:
-    ja: 色票との比較は、両者が同じ照明を受けていることを前提とする。色票だけに日が当たると、壁の明度を低く読み誤る。日没前の光は赤みが強くて暗く、写真は露出や色の自動補正が入るため、どちらも測色には向かない。
-    en: Comparing with a chip assumes that both are lit alike, and sun on the chip alone makes the wall read too dark. Light near sunset is dim and reddish, and a camera adjusts exposure and color by itself, so neither is fit for measurement.
+    ja: 眼に届く光の量は、照度と反射率の積で決まる。色票のほうが強く照らされていると、壁より反射率の低い色票が同じ明るさに見えるため、色相によらず明度を低く読み誤る。色票は壁と同じ向きにし、同じ光の下で比べる。
+    en: The light reaching the eye is proportional to illuminance times reflectance. When the chips are lit more strongly, one of lower reflectance than the wall looks equally bright, so the value is read too low whatever the hue. Chips should be held in the wall's plane, under the same light.
   basis:
     ja: 環境色彩調査の手法、表面色の視感比較
     en: Environmental color surveying; visual comparison of surface colors
