@@ -151,7 +151,7 @@
 - id: q6-011
   type: choice
   stem:
-    ja: インジゴなどの建染め染料で綿を染める工程として、正しいものはどれか。
+    ja: インディゴなどの建染め染料で綿を染める工程として、正しいものはどれか。
     en: Which describes how cotton is dyed with a vat dye such as indigo?
   choices:
     - ja: 酸化して水に溶かし、繊維に吸わせてから還元する
@@ -256,7 +256,7 @@
     - ja: 酸化漂白剤
       en: An oxidizing bleach
     - ja: 紫外線吸収剤
-      en: A nonfluorescent UV absorber
+      en: An ultraviolet absorber
     - ja: 蛍光増白剤
       en: An optical brightener
   answerIndex: 3

@@ -248,7 +248,7 @@
       en: Blues deepening to the right
   choiceSwatches:
     - [v2, v8, v12, v18, v22]
-    - [N7.5, N7.5, N7.5, v18, N7.5]
+    - [N7.5, N7, N7.5, v18, N7]
     - [v2, v6, v4, N8.5, v24]
     - [p18, lt18, b18, v18, dk18]
   answerIndex: 1
@@ -384,63 +384,41 @@
 - id: q6-107
   type: choice
   stem:
-    ja: 図は、指定した色見本と、工場から届いた試作品の色である。試作品を見本に近づけるための修正指示として適切なものはどれか。
-    en: The figure shows the specified swatch and the trial piece that came from the factory. Which instruction would bring the trial closer to the swatch?
-  figure:
-    kind: swatches
-    layout: separate
-    colors:
-      - { color: 5G 6.5/3, label: { ja: 色見本, en: Swatch } }
-      - { color: 5G 5/8, label: { ja: 試作品, en: Trial } }
+    ja: 提案用のパンフレットの校正刷りで、CMYKの4色を重ねた小さな黒い文字の片側にだけ、マゼンタの縁が見えた。この不具合はどれか。
+    en: On a press proof of a proposal brochure, small black text built from all four process inks shows a magenta fringe along one side only. Which fault is this?
   choices:
-    - ja: 明度を上げ、彩度も上げる
-      en: Raise the value and raise the chroma
-    - ja: 明度を下げ、彩度を上げる
-      en: Lower the value and raise the chroma
-    - ja: 明度を下げ、彩度も下げる
-      en: Lower the value and lower the chroma
-    - ja: 明度を上げ、彩度を下げる
-      en: Raise the value and lower the chroma
+    - { ja: ドットゲイン, en: Dot gain }
+    - { ja: モアレ, en: Moiré }
+    - { ja: 裏移り, en: Set-off }
+    - { ja: 見当ずれ, en: Misregistration }
   answerIndex: 3
   explanation:
-    ja: 見本は5G 6.5/3、試作品は5G 5/8で、試作品のほうが暗く鮮やかである。「もっと優しい色に」のような言葉は解釈が分かれるため、修正は色相・明度・彩度のどれをどちらへ動かすかで伝える。
-    en: The swatch is 5G 6.5/3 and the trial 5G 5/8, so the trial is darker and more vivid. A phrase like "make it gentler" is open to interpretation, so corrections should say which way to move hue, value and chroma.
-  basis:
-    ja: 色の三属性（JIS Z 8721）
-    en: The three attributes of color (JIS Z 8721)
+    ja: 各色の版の位置が合わないと、ずれた版の色が一方向にはみ出す。小さな黒い文字は、墨1色で指定すればこの影響を受けない。ドットゲインは網点が太ること、モアレは網点の干渉による縞、裏移りは乾く前のインキが重ねた紙の裏に付くことである。
+    en: When the plates are out of alignment, the displaced ink sticks out in one direction. Small black text avoids this if it is specified in black ink alone. Dot gain is the swelling of dots, moiré is interference between screens, and set-off is wet ink marking the back of the next sheet.
+  basis: { ja: 多色印刷の見当と色校正, en: Registration and proofing in multicolor printing }
 
 - id: q6-108
   type: choice
   stem:
-    ja: 図のスライドは、文字の輪郭がちらついて読みにくい。背景色を変えずに読みやすくする修正として、最も効果が大きいものはどれか。
-    en: The letters on this slide seem to shimmer and are hard to read. Without changing the background, which fix helps most?
-  figure:
-    kind: contrastComparison
-    pattern: text
-    panels:
-      - { ground: 5PB 4/10, figure: 5R 4/12 }
+    ja: 画面で提案した4色を、コート紙にCMYKのプロセスインキだけで印刷する。鮮やかさが最も大きく失われると、依頼者にあらかじめ伝えるべき色はどれか。
+    en: Four colors presented on screen will be printed on coated paper with CMYK process inks only. Which one should the client be warned will lose the most vividness?
   choices:
-    - ja: 文字の彩度をさらに上げる
-      en: Make the letters more saturated
-    - ja: 文字の明度を大きく上げる
-      en: Make the letters much lighter
-    - ja: 文字を同じ明度の緑にする
-      en: Use a green of equal value
-    - ja: 文字を同じ明度の灰色にする
-      en: Use a gray of equal value
+    - { ja: 鮮やかな黄, en: Vivid yellow }
+    - { ja: 明るく鮮やかな緑, en: 'Light, vivid green' }
+    - { ja: シアン, en: Cyan }
+    - { ja: 黄みの赤, en: Yellowish red }
+  choiceSwatches: [[7.5Y 9/11], [10GY 8.5/16], [10B 6/10], [7.5R 4.5/14]]
   answerIndex: 1
   explanation:
-    ja: 文字と背景は色相が対照的でも明度が同じなので、輪郭が不安定に見える。文字の形の読み取りは主に明度差に頼るため、文字を白に近づけるのが最も効果的である。彩度や色相だけを変えても、明度差は生まれない。
-    en: The letters and ground contrast in hue but have the same value, so their edges look unstable. Reading letterforms depends mainly on lightness contrast, so moving the letters toward white helps most. Changing only saturation or hue adds no such contrast.
+    ja: 画面の緑は原色の光そのものなので、明るさと鮮やかさを両立できる。印刷の緑はシアンとイエローを重ねてつくるため、鮮やかにするほど暗くなり、この色には届かない。黄とシアンはインキ1色のベタに、黄みの赤はマゼンタとイエローのベタの重なりに近く、ほぼ再現できる。
+    en: On screen, green is a primary light and can be both light and vivid. Printed green is cyan over yellow, so it darkens as it gains saturation and cannot reach this color. The yellow and the cyan are close to single solid inks, and the red to solid magenta over yellow, so all three print well.
   explanationFigure:
-    kind: contrastComparison
-    pattern: text
-    panels:
-      - { ground: 5PB 4/10, figure: 5R 4/12, label: { ja: 修正前, en: Before } }
-      - { ground: 5PB 4/10, figure: 5R 9/2, label: { ja: 修正後, en: After } }
-  basis:
-    ja: 可読性、リープマン効果
-    en: Legibility; the Liebmann effect
+    kind: swatches
+    layout: separate
+    colors:
+      - { color: 10GY 8.5/16, label: { ja: 画面, en: On screen } }
+      - { color: 7.5GY 7/10, label: { ja: 印刷の目安, en: Typical print } }
+  basis: { ja: ディスプレイとプロセス印刷の色域, en: Gamuts of displays and process printing }
 
 - id: q6-109
   type: choice
@@ -467,13 +445,21 @@
 - id: q6-110
   type: choice
   stem:
-    ja: 新色の投入で売上指数が100から110に伸びたことを、縦軸が90から始まる棒グラフで示した。タフティのライファクター（図の変化率÷データの変化率）はいくつか。
-    en: A new color lifted a sales index from 100 to 110, shown in a bar chart whose axis starts at 90. What is Tufte's lie factor, the percentage change shown divided by that in the data?
-  choices: ['1.1', '2', '10', '20']
+    ja: 図は、C・M・Yの3色で表す灰色の背景について、原稿と校正刷りの色を比べたものである。色みの偏りを直すための指示として適切なものはどれか。
+    en: The figure compares the original and the proof of a gray background that is built from C, M and Y. Which instruction corrects the color cast?
+  figure:
+    kind: swatches
+    layout: separate
+    colors:
+      - { color: N6, label: { ja: 原稿, en: Original } }
+      - { color: 2.5G 6.2/3, label: { ja: 校正刷り, en: Proof } }
+  choices:
+    - { ja: Cの網点を増やす, en: Increase the cyan }
+    - { ja: Yの網点を増やす, en: Increase the yellow }
+    - { ja: Mの網点を増やす, en: Increase the magenta }
+    - { ja: Mの網点を減らす, en: Decrease the magenta }
   answerIndex: 2
   explanation:
-    ja: 棒の長さは10から20へ100%増えるが、データの増加は10%なので、ライファクターは100÷10=10である。2は棒の長さの比にすぎない。この値は1に近いことが望ましく、色の効果を説明する棒グラフも軸は0から始める。
-    en: The bar grows from 10 to 20, or 100%, while the data grow 10%, so the lie factor is 100÷10 = 10. The figure 2 is merely the ratio of the bar lengths. The factor should be close to 1, so a bar chart making the case for a color should start at zero.
-  basis:
-    ja: タフティ『The Visual Display of Quantitative Information』
-    en: Tufte, The Visual Display of Quantitative Information
+    ja: 校正刷りは緑みに偏っているので、緑の光を吸収するマゼンタが、シアンとイエローに対して不足している。Mを減らすと緑みはさらに強まり、Cを増やすと青緑へ、Yを増やすと黄緑へ寄る。3色で無彩色になる釣り合いをグレーバランスという。
+    en: The proof leans green, so magenta, the ink that absorbs green light, is weak relative to cyan and yellow. Less magenta would deepen the cast, while more cyan would turn it blue-green and more yellow yellow-green. The proportion in which the three inks print neutral is called gray balance.
+  basis: { ja: グレーバランス、減法混色, en: Gray balance; subtractive mixture }

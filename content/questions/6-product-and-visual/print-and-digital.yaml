@@ -370,8 +370,8 @@
     points:
       - { x: 0.68, y: 0.31, label: P }
       - { x: 0.23, y: 0.56, label: Q }
-      - { x: 0.4, y: 0.14, label: R }
-      - { x: 0.18, y: 0.03, label: S }
+      - { x: 0.45, y: 0.17, label: R }
+      - { x: 0.25, y: 0.07, label: S }
   choices: [P, Q, R, S]
   answerIndex: 1
   explanation:
@@ -385,8 +385,8 @@
     points:
       - { x: 0.68, y: 0.31, label: P }
       - { x: 0.23, y: 0.56, label: Q }
-      - { x: 0.4, y: 0.14, label: R }
-      - { x: 0.18, y: 0.03, label: S }
+      - { x: 0.45, y: 0.17, label: R }
+      - { x: 0.25, y: 0.07, label: S }
   basis:
     ja: IEC 61966-2-1、Adobe RGB (1998)
     en: IEC 61966-2-1; Adobe RGB (1998)

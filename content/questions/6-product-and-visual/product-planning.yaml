@@ -213,7 +213,7 @@
   type: choice
   stem:
     ja: 図は、競合する調理家電の本体色が集中しているトーンをPCCSのトーン図に示したものである。清色の範囲で競合のない領域をねらう場合、選ぶトーンはどれか。
-    en: The figure marks on the PCCS tone map where rival kitchen appliances cluster. To claim an open area while using only clear colors (tints or shades, with no gray added), which tones should you choose?
+    en: The figure marks on the PCCS tone map where rival kitchen appliances cluster. To claim an open area while using only clear colors (清色), which tones should you choose?
   figure:
     kind: toneMap
     hue: 4

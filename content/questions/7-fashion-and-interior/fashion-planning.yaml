@@ -303,50 +303,39 @@
 - id: q7-017
   type: choice
   stem:
-    ja: 6型のシャツを、それぞれ3サイズ・3色で展開している。全型を5色展開に増やすと、SKU（在庫管理の最小単位）はいくつ増えるか。
-    en: Six shirt styles each come in three sizes and three colors. If every style is expanded to five colors, how many SKUs (stock keeping units) are added?
+    ja: ある流行色を、最終的に取り入れる人のうち累計25%がすでに取り入れた。ロジャーズの普及理論で、いま新たに取り入れているのはどの層か。
+    en: Of all the people who will eventually wear a trend color, 25% have now adopted it. In Rogers's diffusion theory, which group is taking it up at this point?
   choices:
-    - '12'
-    - '54'
-    - '90'
-    - '36'
+    - { ja: イノベーター, en: The innovators }
+    - { ja: アーリーアダプター, en: The early adopters }
+    - { ja: レイトマジョリティ, en: The late majority }
+    - { ja: アーリーマジョリティ, en: The early majority }
   answerIndex: 3
   explanation:
-    ja: SKUは型、色、サイズの組合せごとに数える。6×3×3＝54から6×5×3＝90になるので、増えるのは36である。12はサイズを掛け忘れた値であり、色を足すと在庫の単位は型数とサイズ数の積に比例して増える。
-    en: 'Every combination of style, color and size is one SKU. The count rises from 6 × 3 × 3 = 54 to 6 × 5 × 3 = 90, an increase of 36. An answer of 12 forgets the sizes: each added color is multiplied by both styles and sizes.'
+    ja: イノベーター（2.5%）とアーリーアダプター（13.5%）で累計16%になり、そこから50%までがアーリーマジョリティ（34%）である。25%はこの範囲にあり、流行に敏感な層から多数派へ広がり始めた段階に当たる。レイトマジョリティが取り入れるのは、累計が50%を超えてからである。
+    en: Innovators (2.5%) and early adopters (13.5%) together reach 16%, and the early majority (34%) runs from there to 50%. At 25% the color has begun to pass from the fashion-conscious to the mainstream. The late majority joins only after the halfway point.
   basis:
-    ja: アパレルの商品計画（SKU＝型×色×サイズ）
-    en: Apparel merchandising (SKUs = styles × colors × sizes)
+    ja: ロジャーズ『イノベーションの普及』（1962年）
+    en: Rogers, Diffusion of Innovations (1962)
 
 - id: q7-018
   type: choice
   stem:
-    ja: 図は、同時に発売したカットソー4色の「販売数／投入数」である。消化率（投入数に対する販売数の割合）が最も高い色から追加生産を検討するとき、最初の候補はどれか。
-    en: The figure shows units sold / units stocked for four colors of a top launched on the same day. If reorders are considered in order of sell-through rate, which color comes first?
-  figure:
-    kind: swatches
-    layout: separate
-    colors:
-      - { color: Bk, label: P 600/1000 }
-      - { color: 10YR 7/2.5, label: Q 420/600 }
-      - { color: sf12, label: R 180/200 }
-      - { color: dp2, label: S 240/400 }
+    ja: トラッドなスカートの企画で、生地にタータンの「ブラックウォッチ」が指定された。用意する糸の色の組合せはどれか。
+    en: The plan for a traditional skirt specifies Black Watch tartan. Which set of yarn colors is needed?
   choices:
-    - ja: P（黒）
-      en: P (black)
-    - ja: Q（ベージュ）
-      en: Q (beige)
-    - ja: R（緑）
-      en: R (green)
-    - ja: S（赤）
-      en: S (red)
+    - { ja: 赤・黄・黒, en: 'Red, yellow, black' }
+    - { ja: キャメル・白・黒, en: 'Camel, white, black' }
+    - { ja: 紺・深緑・黒, en: 'Navy, deep green, black' }
+    - { ja: 白・グレー・黒, en: 'White, gray, black' }
+  choiceSwatches: [[v2, v8, Bk], [10YR 6.5/4, W, Bk], [6PB 2.5/6, 5G 3/5, Bk], [W, Gy-5.5, Bk]]
   answerIndex: 2
   explanation:
-    ja: 消化率は黒60%、ベージュ70%、緑90%、赤60%で、緑が最も高い。販売数だけを見ると黒が1位であるが、これは投入数が多いためでもある。色別の人気は、用意した数量との比で読まなければならない。
-    en: Sell-through is 60% for black, 70% for beige, 90% for green and 60% for red. Black leads in units sold, but partly because far more of it was stocked. Demand for a color has to be read against the quantity offered.
+    ja: ブラックウォッチは紺・深緑・黒の格子で、名はこれを着用したスコットランドの連隊の通称に由来する。3色とも低明度で明度差が小さいため、多色の柄でも落ち着いて見える。名に「ブラック」とあっても、白・グレー・黒だけの無彩色の柄ではない。
+    en: Black Watch is a check of navy, deep green and black, named after the Scottish regiment that wore it. All three colors are dark and close in lightness, so the pattern looks quiet. Despite its name, it is not a neutral check of white, gray and black.
   basis:
-    ja: 色別販売分析（消化率＝販売数÷投入数）
-    en: Sales analysis by color (sell-through = units sold ÷ units stocked)
+    ja: 伝統的な織物の柄（タータン）
+    en: Traditional woven patterns (tartan)
 
 - id: q7-019
   type: choice
@@ -387,32 +376,24 @@
 - id: q7-020
   type: choice
   stem:
-    ja: 白い綿の生地を白いポリエステル糸で縫ったシャツを、反応染料だけで紺に製品染めした。仕上がりとして予想されるものはどれか。
-    en: A white cotton shirt sewn with white polyester thread is garment-dyed navy using only reactive dye. What result should be expected?
+    ja: ロープ染色によるインディゴのデニムは、はき込むと、こすれた部分が白っぽくなる。その主な理由はどれか。
+    en: Rope-dyed indigo denim turns whitish with wear wherever it is rubbed. What is the main reason?
   choices:
-    - ja: 生地も縫い糸も同じ紺に染まる
-      en: Cloth and stitching both turn the same navy
-    - ja: 生地は紺に染まり、縫い糸は白く残る
-      en: The cloth turns navy and the stitching stays white
-    - ja: 生地は白く残り、縫い糸だけが紺に染まる
-      en: The cloth stays white and only the stitching turns navy
-    - ja: 生地は淡く、縫い糸は濃い紺に染まる
-      en: The cloth turns pale blue and the stitching deep navy
+    - ja: 摩擦の熱で染料が還元され、無色に変わるから
+      en: Frictional heat reduces the dye to a colorless form
+    - ja: たて糸の表面が削れ、染まっていない芯が現れるから
+      en: The warp's surface wears off, baring its undyed core
+    - ja: よこ糸だけが染めてあり、先にすり切れてなくなるから
+      en: Only the weft is dyed, and it is the first to wear through
+    - ja: 織った後に表面へ塗った青い顔料が、はがれ落ちるから
+      en: A blue pigment coated on after weaving flakes away
   answerIndex: 1
   explanation:
-    ja: 反応染料は綿などのセルロース繊維と結合するが、ポリエステルはほとんど染めないため、ステッチが白く残る。ポリエステルを染めるのは分散染料である。製品染めの企画では、縫い糸や付属の素材まで含めて色を設計する。
-    en: Reactive dye bonds with cellulose fibers such as cotton but barely colors polyester, so the stitching stays white. Polyester needs a disperse dye. Planning a garment-dyed item means choosing the fiber of the thread and trims as well.
-  explanationFigure:
-    kind: contrastComparison
-    pattern: stripes
-    panels:
-      - { ground: 6PB 2.5/4, figure: N9 }
-    caption:
-      ja: 染まった生地と白く残る糸
-      en: Dyed cloth with undyed thread
+    ja: ロープ染色は、束ねた糸を染液に短く浸しては空気で酸化させる方法で、糸の表面だけが染まり芯は白く残る。これを芯白（中白）といい、摩耗した部分に濃淡が生まれる。一般的なデニムは染めたたて糸と白いよこ糸で織る先染めの生地であり、織った後に色を塗るのではない。
+    en: Rope dyeing dips bundled yarn briefly and airs it, over and over, so that only the surface takes color and the core stays white. Abrasion exposes that core and creates the fading. Ordinary denim is yarn-dyed, with a dyed warp and a white weft, and is not colored after weaving.
   basis:
-    ja: 繊維と染料の適性（反応染料・分散染料）
-    en: Fiber and dye affinity (reactive and disperse dyes)
+    ja: デニムの染色（ロープ染色）
+    en: Denim dyeing (rope dyeing)
 
 - id: q7-021
   type: choice
@@ -424,7 +405,6 @@
     layout: separate
     colors:
       - { color: N2, label: N2 3% }
-      - { color: N4, label: N4 12% }
       - { color: N5.5, label: N5.5 24% }
       - { color: N7, label: N7 42% }
       - { color: N9, label: N9 77% }
@@ -444,40 +424,17 @@
 - id: q7-022
   type: choice
   stem:
-    ja: 図は、グレーのブルゾンの身頃Pと、別素材のリブQの分光反射率である。昼光の下では色が合って見えた。白熱電球の下で予想される見え方はどれか。
-    en: The figure shows the spectral reflectance of a gray jacket's body fabric P and its rib trim Q, made of another fiber. They match in daylight. How are they likely to look under an incandescent lamp?
-  figure:
-    kind: spectrum
-    yAxis: reflectance
-    curves:
-      - label: P
-        points:
-          - [380, 0.25]
-          - [580, 0.25]
-          - [780, 0.25]
-      - label: Q
-        points:
-          - [380, 0.16]
-          - [440, 0.22]
-          - [490, 0.32]
-          - [530, 0.27]
-          - [580, 0.18]
-          - [620, 0.27]
-          - [670, 0.52]
-          - [780, 0.7]
+    ja: 濃紺と白のポリエステル生地を縫い合わせたウェアを、たたんで夏の暗い倉庫に保管した。ぬれていないのに、紺と接していた白い部分が青く汚れた。最も考えられる原因はどれか。
+    en: Sportswear sewn from navy and white polyester was stored folded in a dark warehouse over the summer. It never got wet, yet the white turned blue where it touched the navy. What is the most likely cause?
   choices:
-    - ja: QがPより緑みに見える
-      en: Q looks greener than P
-    - ja: QがPよりはっきり暗く見える
-      en: Q looks much darker than P
-    - ja: 昼光の下と同じく合って見える
-      en: They match just as in daylight
-    - ja: QがPより赤みに見える
-      en: Q looks redder than P
+    - { ja: 反応染料の加水分解, en: Hydrolysis of a reactive dye }
+    - { ja: 建染め染料の酸化, en: Oxidation of a vat dye }
+    - { ja: 蛍光増白剤の分解, en: Breakdown of an optical brightener }
+    - { ja: 分散染料の昇華, en: Sublimation of a disperse dye }
   answerIndex: 3
   explanation:
-    ja: 分光反射率が違うのに同じ色に見える2色は条件等色であり、光源が変わると色がずれる。Qは長波長の反射率が高いので、長波長の光が多い白熱電球の下ではPより赤みに見える。異素材を組み合わせる服は、量産前に複数の光源で色合わせを確認する。
-    en: Two samples that match despite different reflectance curves are metamers, and they part when the light changes. Q reflects strongly at long wavelengths, where an incandescent lamp is richest, so it turns redder than P. Garments that combine materials should be checked under several light sources before production.
+    ja: ポリエステルを染める分散染料は、熱で気化して、接している生地や樹脂へ水を介さずに移ることがある。濃色と白を組み合わせる企画では、事前に昇華堅ろう度を確かめる。反応染料と建染め染料は主に綿などに使う染料であり、蛍光増白剤が分解した場合は青ではなく黄ばんで見える。
+    en: The disperse dyes used on polyester can vaporize with heat and move into adjoining fabric or resin without any water. A design that pairs a dark color with white should be tested for fastness to sublimation first. Reactive and vat dyes are used mainly on cotton, and a degraded brightener leaves white yellowish, not blue.
   basis:
-    ja: 条件等色（メタメリズム）
-    en: Metamerism
+    ja: 昇華に対する染色堅ろう度（JIS L 0854）
+    en: Color fastness to sublimation (JIS L 0854)

@@ -276,14 +276,14 @@
 - id: q7-104
   type: choice
   stem:
-    ja: 図のP〜Sは、4種の照明光の色度である。夜の寝室を50lx程度で照らすとき、クルーゾフの考え方で最も快適とされる光はどれか。
-    en: P to S are the chromaticities of four lights. By Kruithof's principle, which is most pleasant for a bedroom lit at about 50 lx in the evening?
+    ja: 図のP〜Sは、4種の照明光の色度で、内側の曲線は黒体軌跡である。夜の寝室を75lx程度で照らすとき、クルーゾフの考え方で最も快適とされる光はどれか。
+    en: P to S are the chromaticities of four lights, and the inner curve is the blackbody locus. By Kruithof's principle, which is most pleasant for a bedroom lit at about 75 lx in the evening?
   figure:
     kind: chromaticity
     blackbodyLocus: true
     points:
-      - { x: 0.2807, y: 0.2884, label: P }
-      - { x: 0.3451, y: 0.3516, label: Q }
+      - { x: 0.2718, y: 0.2776, label: P }
+      - { x: 0.3608, y: 0.3636, label: Q }
       - { x: 0.4599, y: 0.4106, label: R }
       - { x: 0.31, y: 0.45, label: S }
   choices:
@@ -297,8 +297,8 @@
       en: Light S
   answerIndex: 2
   explanation:
-    ja: 低い照度では色温度の低い光が快適とされ、黒体軌跡上ではxが大きい側ほど色温度が低い。Rは約2700Kの電球色である。Qは約5000K、Pは約10000Kで、暗いと寒々しく感じられやすく、Sは軌跡から大きく外れた緑みの光である。
-    en: Dim light is considered pleasant at a low color temperature, and along the blackbody locus the temperature falls as x increases. R is a warm white of about 2700 K. Q at about 5000 K and P at about 10,000 K tend to feel bleak when dim, and S is a greenish light far off the locus.
+    ja: 低い照度では色温度の低い光が快適とされ、黒体軌跡上ではxが大きい側ほど色温度が低い。Rは約2700Kの電球色である。Qは約4500K、Pは約12000Kで、暗いと寒々しく感じられやすく、Sは軌跡から大きく外れた緑みの光である。
+    en: Dim light is considered pleasant at a low color temperature, and along the blackbody locus the temperature falls as x increases. R is a warm white of about 2700 K. Q at about 4500 K and P at about 12,000 K tend to feel bleak when dim, and S is a greenish light far off the locus.
   basis:
     ja: クルーゾフの快適領域、黒体軌跡
     en: The Kruithof curve; the blackbody locus
@@ -413,8 +413,8 @@
     kind: swatches
     layout: separate
     colors:
-      - { color: N8, label: P N8 }
-      - { color: N5, label: Q N5 }
+      - { color: N8, label: 'P: N8' }
+      - { color: N5, label: 'Q: N5' }
   choices:
     - ja: 約3分の1
       en: About one third

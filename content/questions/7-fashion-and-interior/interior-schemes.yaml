@@ -1,38 +1,32 @@
 - id: q7-067
   type: recall
   stem:
-    ja: インテリアで、空間のコンセプトに沿って、どの部位にどの色をどれだけ使うかを決める色彩計画を、カタカナで何というか。
-    en: In interior design, what is the term for the plan that sets which colors go on which surfaces, and in what amounts, to suit the concept of a space?
+    ja: 部屋の中央から四方の壁面をそれぞれ正面に見て描き、着彩して壁や建具の色の配分を検討するのに使う図面を何というか。
+    en: Which drawing shows each wall head-on from the middle of the room and, once colored, is used to study how color is distributed over walls and doors?
   recallAnswer:
-    ja: カラースキーム
-    en: Color scheme
+    ja: 展開図
+    en: An interior elevation
   explanation:
-    ja: カラースキームでは、床・壁・天井から家具や小物までの色を、面積と素材を含めて一体で決める。個々の品を好みだけで選ぶと全体がまとまらないため、実物の見本を並べて関係を確かめる。
-    en: A color scheme settles the colors of everything from floor, walls and ceiling to furniture and accessories together, including their areas and materials. Items picked one by one rarely add up, so real samples are laid side by side to check how they relate.
+    ja: 展開図には窓や建具、造り付け家具の位置と高さが表れるため、視野に入りやすい壁面での色の面積比を確かめられる。床材や家具の配置は、上から見た平面図で検討する。立面図は、建物の外観を描いた図面である。
+    en: An interior elevation gives the position and height of windows, doors and built-in furniture, so it shows the proportions of color on the surfaces most in view. Flooring and furniture layout are studied on the floor plan. An exterior elevation shows the outside of the building.
   basis:
-    ja: インテリアの色彩計画の手順
-    en: Interior color planning practice
+    ja: インテリアの設計図面
+    en: Interior design drawings
 
 - id: q7-068
   type: recall
   stem:
-    ja: インテリアの配色を面積で三つの役割に分けるとき、ソファやカーテン、建具などが受け持つ色を何というか。
-    en: When a room's colors are divided into three roles by area, what is the role of the colors on sofas, curtains and doors called?
+    ja: 作品の見え方に干渉しないよう、装飾をなくして壁と天井を白一色にした、近代以降の美術館に典型的な展示空間を何というか。
+    en: What is the term for the typical modern gallery space, stripped of ornament and painted all white so that nothing interferes with the works?
   recallAnswer:
-    ja: アソートカラー（配合色）
-    en: Assort (secondary) color
+    ja: ホワイトキューブ
+    en: The white cube
   explanation:
-    ja: アソートカラーはベースカラーに次ぐ面積を占め、部屋のイメージを方向づける。床・壁・天井が受け持つのがベースカラー、クッションや絵などの小物が受け持つのがアクセントカラーである。
-    en: The assort color covers the second-largest area and steers the character of the room. Floor, walls and ceiling carry the base color, and small items such as cushions and pictures carry the accent color.
-  explanationFigure:
-    kind: swatches
-    colors:
-      - { color: 10YR 8.5/1, ratio: 70 }
-      - { color: d14, ratio: 25, label: { ja: アソート, en: Assort } }
-      - { color: s4, ratio: 5 }
+    ja: 1929年に開館したニューヨーク近代美術館が採用し、展示空間の標準として広まった。無彩色の壁は、反射光や対比によって作品に色みを加えることがない。ただし明度対比は働くので、暗い作品は白い壁の上でいっそう暗く見える。
+    en: New York's Museum of Modern Art, opened in 1929, adopted it, and it became the standard for exhibitions. A neutral wall adds no tint to a work, either by reflection or by contrast. Lightness contrast still operates, however, so a dark picture looks even darker on white.
   basis:
-    ja: インテリアの配色構成（ベース・アソート・アクセント）
-    en: Interior color roles (base, assort and accent)
+    ja: オドハティ『Inside the White Cube』、明度対比
+    en: O'Doherty, Inside the White Cube; lightness contrast
 
 - id: q7-069
   type: recall
@@ -97,17 +91,25 @@
 - id: q7-073
   type: recall
   stem:
-    ja: 小さな見本で選んだ淡いピンクの壁紙を部屋全体に張ると、思ったより明るく派手に見えた。この見え方の変化を何というか。
-    en: A pale pink wallpaper chosen from a small sample looks lighter and more colorful than expected once it covers the room. What is this change in appearance called?
+    ja: 四方の壁を同じ淡いピンクにすると、壁から届く光は、一面だけを塗った場合より測色上も色みが強くなる。その原因となる光の現象を何というか。
+    en: When all four walls are painted the same pale pink, the light coming from them measures as more strongly colored than when only one is. Which behavior of light causes this?
   recallAnswer:
-    ja: 面積効果
-    en: The area effect
+    ja: 相互反射（多重反射）
+    en: Interreflection
   explanation:
-    ja: 明るい色は、面積が大きくなると一般にいっそう明るく鮮やかに見える。壁や天井の色は、できるだけ大きな見本を実際の向きと照明で確かめ、仕上がりのイメージより控えめな色を選ぶ。暗い色では、反対にいっそう暗く感じられることもある。
-    en: Light colors generally look still lighter and more vivid as their area grows. Wall and ceiling colors should be checked with large samples in their real position and lighting, and chosen a little quieter than the intended result. Dark colors can instead seem even darker.
+    ja: 壁で反射して色づいた光が別の壁を照らし、反射のたびに同じ波長域が吸収されるため、色みが強まる。この影響は、面どうしが近い部屋の隅で特に大きい。面積効果も色を強く感じさせるが、そちらは知覚の現象であり、測色値は変わらない。
+    en: Light tinted by one wall falls on another, and each bounce absorbs the same wavelengths again, so the color builds up. The effect is strongest in corners, where surfaces are close together. The area effect also makes a color seem stronger, but it is perceptual and does not change the measurement.
+  explanationFigure:
+    kind: spectrum
+    yAxis: reflectance
+    curves:
+      - label: { ja: 1回の反射, en: One bounce }
+        points: [[380, 0.7], [450, 0.7], [530, 0.6], [620, 0.9], [780, 0.9]]
+      - label: { ja: 2回の反射, en: Two bounces }
+        points: [[380, 0.49], [450, 0.49], [530, 0.36], [620, 0.81], [780, 0.81]]
   basis:
-    ja: 色の面積効果
-    en: The area effect of color
+    ja: 室内の相互反射と色の見え
+    en: Interreflection and color appearance in rooms
 
 - id: q7-074
   type: recall
@@ -176,7 +178,7 @@
     - [10YR 9/1, 10YR 7.5/2, 7.5YR 4/3]
     - [7.5YR 4/3, 10YR 7.5/2, 10YR 9/1]
     - [7.5YR 4/3, 10YR 9/1, 7.5YR 3/2]
-    - [10YR 5.5/2, 10YR 5.5/2, 10YR 5.5/2]
+    - [7.5YR 5.5/3, 10YR 5.5/1, 7.5YR 5.5/3]
   answerIndex: 1
   explanation:
     ja: 暗い色は重く、明るい色は軽く感じられるので、床、壁、天井の順に明度を上げると足元が安定し、上方が開けて見える。天井を暗くすると実際より低く感じられる。こもった落ち着きを狙う部屋には使えるが、この目的には合わない。
@@ -421,25 +423,23 @@
 - id: q7-086
   type: choice
   stem:
-    ja: 壁・ソファ・床を、PCCSの色相6（黄みの橙）のうち、図に示した三つのトーンだけでまとめた。この部屋の配色の特徴として適切なものはどれか。
-    en: The walls, sofa and floor of a room use only the three marked tones of PCCS hue 6, yellowish orange. Which statement describes the scheme?
+    ja: 壁と床が図の色の居間にソファを置き、3色をトーンオントーン配色でまとめたい。ソファの色として最も適切なものはどれか。
+    en: A living room has the wall and floor colors shown. Which sofa makes the three colors a tone-on-tone scheme?
   figure:
-    kind: toneMap
-    hue: 6
-    marked: [p, sf, dk]
+    kind: swatches
+    colors:
+      - { color: p6, ratio: 60, label: { ja: 壁, en: Walls } }
+      - { color: dk6, ratio: 40, label: { ja: 床, en: Floor } }
   choices:
-    - ja: 色相で統一し、明度差で部位を区別している
-      en: One hue unifies it and lightness differences separate the parts
-    - ja: トーンで統一し、色相差で部位を区別している
-      en: One tone unifies it and hue differences separate the parts
-    - ja: 明度をそろえ、彩度差で部位を区別している
-      en: Lightness is even and chroma separates the parts
-    - ja: 色相もトーンも近く、全体が一色に見える
-      en: Hue and tone are so close that it reads as one color
+    - { ja: 柔らかい黄みの橙（sf6）, en: Soft yellowish orange (sf6) }
+    - { ja: 薄い青緑（p14）, en: Pale blue green (p14) }
+    - { ja: 暗い青（dk18）, en: Dark blue (dk18) }
+    - { ja: 柔らかい紫（sf22）, en: Soft purple (sf22) }
+  choiceSwatches: [[sf6], [p14], [dk18], [sf22]]
   answerIndex: 0
   explanation:
-    ja: 3色は同一色相で、ペール、ソフト、ダークと明度が大きく異なる。木の床とベージュの壁の組合せに多いトーンオントーンの構成で、まとまりを保ちながら各部位の形がはっきりする。一色に見えるのは、トーンの差もごく小さいカマイユである。
-    en: The three colors share a hue and differ widely in lightness, from pale through soft to dark. This tone-on-tone structure, common with wood floors and beige walls, stays unified while keeping each element distinct. A scheme reads as one color only when the tones are also very close, as in camaïeu.
+    ja: ベージュの壁（p6）と茶色の床（dk6）は、どちらもPCCSの色相6である。同じ色相で中間の明度のsf6を加えると同系色の濃淡になり、まとまりを保ちながら各部位の形がはっきりする。p14は壁と、dk18は床とトーンが同じであるが、sf22とともに色相が離れている。
+    en: The beige walls (p6) and the brown floor (dk6) are both PCCS hue 6. Adding sf6, the same hue at a lightness between them, keeps the room unified while each element stays distinct. Although p14 shares the walls' tone and dk18 the floor's, their hues are far away, as is that of sf22.
   explanationFigure:
     kind: swatches
     colors:
@@ -492,34 +492,24 @@
 - id: q7-088
   type: choice
   stem:
-    ja: 白い床のショールーム（P）で選んだグレーのラグを、暗い床の自宅（Q）に敷くと印象が変わった。照明は同じとして、自宅でもPでの見え方に近づけるには、どのラグに替えればよいか。
-    en: A gray rug chosen on a white showroom floor (P) looks different on the dark floor at home (Q). With the lighting unchanged, which replacement would look at home as the original did in P?
-  figure:
-    kind: contrastComparison
-    pattern: patch
-    panels:
-      - { ground: N9, figure: N6, label: P }
-      - { ground: N2.5, figure: N6, label: Q }
+    ja: 四方の壁が中明度の灰色で、一面だけに窓がある部屋で、昼間は窓がまぶしく感じられる。壁の色でこのまぶしさを和らげる方法として、最も効果的なものはどれか。
+    en: A room has medium gray walls and a window in just one of them, and by day the window feels glaring. Which change of wall color does most to ease the glare?
   choices:
-    - ja: 明度がやや高いグレー
-      en: A slightly lighter gray
-    - ja: 同じ明度で青みのあるグレー
-      en: A bluish gray of equal lightness
-    - ja: 同じ明度で黄みのあるグレー
-      en: A yellowish gray of equal lightness
-    - ja: 明度がやや低いグレー
-      en: A slightly darker gray
+    - { ja: 窓のある壁の明度を下げる, en: Darken the wall around the window }
+    - { ja: 窓と向かい合う壁の明度を下げる, en: Darken the wall opposite the window }
+    - { ja: 窓のある壁を同じ明度の寒色にする, en: Give the window wall a cool hue of equal value }
+    - { ja: 窓のある壁の明度を上げる, en: Lighten the wall around the window }
   answerIndex: 3
   explanation:
-    ja: 明度対比により、同じグレーでも白い床の上では暗く、暗い床の上では明るく見える。自宅で明るく見えすぎるのだから、明度を下げて補う。床はどちらも無彩色なので、青みや黄みを加えても明るさのずれは直らない。
-    en: By lightness contrast, one gray looks darker on a white floor and lighter on a dark floor. Since the rug looks too light at home, a darker gray compensates. Both floors are neutral, so adding a blue or yellow tint does nothing for the shift in lightness.
+    ja: 窓のある壁には昼光が直接当たらないため暗くなりやすく、明るい窓との輝度の差がまぶしさを強める。この壁を高明度にすれば差が縮まる。暗い色にすると差は広がり、向かいの壁を暗くしても窓側へ戻る反射光が減るので逆効果になる。色相だけを変えても、輝度の差は変わらない。
+    en: The window wall receives no direct daylight and tends to be dim, and its luminance contrast with the bright window aggravates glare. A light finish narrows that contrast. A dark one widens it, and so does darkening the opposite wall, which then reflects less light back. Changing only the hue leaves the contrast as it was.
   explanationFigure:
     kind: contrastComparison
     pattern: patch
     panels:
-      - { ground: N9, figure: N6, label: P N6 }
-      - { ground: N2.5, figure: N6, label: Q N6 }
-      - { ground: N2.5, figure: N5.3, label: Q N5.3 }
+      - { ground: N4, figure: N9.5, label: { ja: 変更前, en: Before } }
+      - { ground: N7.5, figure: N9.5, label: { ja: 変更後, en: After } }
+    caption: { ja: 窓と周囲の壁の模式図, en: Schematic of the window and its wall }
   basis:
-    ja: 明度対比
-    en: Lightness contrast
+    ja: 昼光照明の不快グレアと輝度対比
+    en: Discomfort glare and luminance contrast in daylighting

@@ -136,17 +136,17 @@
 - id: q7-054
   type: recall
   stem:
-    ja: アイシャドウなどに使うパール顔料の雲母チタンは、着色しなくても赤や青の光沢を出せる。この発色のもとになる光の現象は何か。
-    en: Titanium-coated mica, the pearl pigment in eye shadow, can gleam red or blue without any added colorant. Which optical phenomenon produces the color?
+    ja: 髪や肌の色をつくるメラニンは2種類に大別される。黒褐色のユーメラニンに対し、赤毛に多く含まれる黄赤色のものを何というか。
+    en: The melanin that colors hair and skin is of two main types. One is the brown-black eumelanin. What is the reddish yellow type that is abundant in red hair?
   recallAnswer:
-    ja: 干渉（薄膜干渉）
-    en: Interference (thin-film interference)
+    ja: フェオメラニン
+    en: Pheomelanin
   explanation:
-    ja: 雲母を覆う酸化チタンの薄い層の表と裏で反射した光が重なり、特定の波長が強め合う。層の厚さを変えると強め合う波長が変わるので、同じ材料からさまざまな色が得られる。光の吸収で発色する酸化鉄などとは仕組みが異なる。
-    en: Light reflected from the top and bottom of the thin titanium dioxide layer on the mica overlaps, reinforcing certain wavelengths. Changing the thickness changes which wavelengths are reinforced, so one material yields many colors. Iron oxides, by contrast, get their color from absorption.
+    ja: 地毛の色は、2種類のメラニンの総量と比率で決まる。ユーメラニンが多いと黒髪に、フェオメラニンの割合が高いと赤毛に、どちらも少ないとブロンドになる。白髪は白い色素によるのではなく、メラニンがほとんどない状態である。
+    en: Natural hair color depends on the total amount of the two melanins and on their ratio. Plenty of eumelanin gives black hair, a high share of pheomelanin red hair, and little of either blond. White hair has no white pigment; it simply has almost no melanin.
   basis:
-    ja: 真珠光沢顔料の構造、薄膜干渉
-    en: Structure of pearlescent pigments; thin-film interference
+    ja: 毛髪と皮膚の色素（メラニンの種類）
+    en: Pigments of hair and skin (types of melanin)
 
 - id: q7-055
   type: choice
@@ -274,7 +274,7 @@
     kind: hueCircle
     system: pccs
     marked: [17]
-    labels: all
+    labels: marked
   choices:
     - 5:O
     - 10:YG

@@ -130,8 +130,8 @@
 - id: q7-031
   type: recall
   stem:
-    ja: アメリカ映画の主人公の名にちなみ、1958年の日本でアパレル企業のキャンペーンによって流行した青を何というか。
-    en: Which blue, named after the heroine of an American film, became a hit in Japan in 1958 through an apparel company's campaign?
+    ja: アメリカ映画『初恋』の主人公の名にちなみ、1958年の日本でアパレル企業のキャンペーンによって流行した青を何というか。
+    en: Which blue, named after the heroine of an American film released in Japan as Hatsukoi, became a hit there in 1958 through an apparel company's campaign?
   recallAnswer:
     ja: モーニングスターブルー
     en: Morningstar blue
@@ -342,21 +342,17 @@
 - id: q7-040
   type: choice
   stem:
-    ja: 1980年代末から1990年代初めの日本で、地球環境問題への関心を背景に流行した、ベージュなどの自然を思わせる色群の呼び名はどれか。
-    en: From the late 1980s into the early 1990s, concern for the global environment made beige and other nature-like colors popular in Japan. What were they called?
+    ja: 1980年代末から1990年代初めの日本で、モノトーンに続いて流行した色群の呼び名はどれか。
+    en: Which group of colors followed monotone as the trend in Japan from the late 1980s into the early 1990s?
   choices:
-    - ja: ビタミンカラー
-      en: Vitamin colors
-    - ja: コロネーションカラー
-      en: Coronation colors
-    - ja: ツートンカラー
-      en: Two-tone colors
-    - ja: エコロジーカラー
-      en: Ecology colors
+    - { ja: サイケデリックカラー, en: Psychedelic colors }
+    - { ja: コロネーションカラー, en: Coronation colors }
+    - { ja: シャーベットトーン, en: Sherbet tones }
+    - { ja: エコロジーカラー, en: Ecology colors }
   answerIndex: 3
   explanation:
-    ja: エコロジーカラーは、モノトーンの流行の後に現れた自然志向の色群である。1970年代の自然色の再来ともいえるが、背景は国内の公害から地球規模の環境問題へ移っている。ビタミンカラーは柑橘類のような鮮やかな色、コロネーションカラーは1953年のイギリスの戴冠式にちなむ色である。
-    en: Ecology colors were the nature-minded palette that followed the monotone years. They revived the natural colors of the 1970s, but the concern had shifted from local pollution to the planet as a whole. Vitamin colors are vivid citrus shades, and coronation colors marked the British coronation of 1953.
+    ja: エコロジーカラーは、地球環境問題への関心を背景に広まった、ベージュなどの自然を思わせる色群である。1970年代の自然色の再来ともいえるが、背景は国内の公害から地球規模の問題へ移っている。コロネーションカラーは1953年、シャーベットトーンは1962年、サイケデリックカラーは1960年代後半の色である。
+    en: Ecology colors were beiges and other nature-like shades that spread with concern for the global environment. They revived the natural colors of the 1970s, but the worry had shifted from local pollution to the planet as a whole. Coronation colors date from 1953, sherbet tones from 1962 and psychedelic colors from the late 1960s.
   basis:
     ja: JAFCA「戦後流行色年表」
     en: JAFCA's chronology of postwar trend colors

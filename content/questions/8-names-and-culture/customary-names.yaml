@@ -449,8 +449,8 @@
     kind: swatches
     layout: separate
     colors:
-      - { color: 3P 3.5/7, label: P 3P 3.5/7 }
-      - { color: 7.5P 4/6, label: Q 7.5P 4/6 }
+      - { color: 3P 3.5/7, label: 'P: 3P 3.5/7' }
+      - { color: 7.5P 4/6, label: 'Q: 7.5P 4/6' }
   choices:
     - ja: Pが古代紫、Qが江戸紫
       en: P is kodai-murasaki; Q is Edo-murasaki

@@ -252,46 +252,54 @@
 - id: q8-102
   type: choice
   stem:
-    ja: 1920年代のアメリカの自動車産業における色彩戦略の説明として、適切なものはどれか。
-    en: Which statement describes color strategy in the American car industry of the 1920s?
+    ja: ディーター・ラムスがデザイン部門を率いた時期のブラウン社のオーディオ機器や電卓に、典型的に見られる色づかいはどれか。
+    en: Which use of color is typical of the audio equipment and calculators that Braun made under Dieter Rams?
   choices:
-    - ja: 多色のフォードに対し、GMは黒一色にして価格で競った
-      en: GM answered Ford's many colors with cheap, all-black cars
-    - ja: 両社とも黒一色を守り、多色化は第二次大戦後に始まった
-      en: Both Ford and GM kept to black until after World War II
-    - ja: 黒一色のフォードに対し、GMは無塗装の金属色で競った
-      en: GM answered Ford's all-black cars with bare metal bodies
-    - ja: 黒一色のフォードに対し、GMは色とスタイルで競った
-      en: GM answered Ford's all-black cars with color and styling
+    - ja: 本体を赤・黄・青で塗り分け、操作部だけを黒にする
+      en: A body blocked in red, yellow and blue, with black controls
+    - ja: 本体をパステル調にし、クロムめっきの飾りで縁取る
+      en: A pastel body edged with decorative chrome trim
+    - ja: 本体を派手な柄で覆い、操作部を柄の中に紛れさせる
+      en: A loudly patterned body that camouflages the controls
+    - ja: 本体を無彩色にし、要所の操作部だけに色を使う
+      en: A neutral body, with color only on the key controls
   answerIndex: 3
   explanation:
-    ja: フォードは生産効率を優先し、T型を長く黒一色でつくった。ゼネラルモーターズ（GM）は速乾性のラッカーで多色化を進め、1927年には色とスタイルの専門部署を設けた。色が量産品の販売戦略になった早い例で、戦後を待たずに起きた変化である。
-    en: Ford put production efficiency first and for years built the Model T only in black. General Motors used fast-drying lacquer to offer many colors and in 1927 set up a department for color and styling. It is an early case of color as a sales strategy for mass products, well before the war.
+    ja: ラムスは製品が暮らしの背景に退くことを重んじ、本体を白・灰・黒や金属の色でまとめた。有彩色は装飾ではなく、スイッチなどの働きを示すために小さく使った。三原色の塗り分けはデ・ステイル、派手な柄はメンフィスに見られる手法である。
+    en: Rams wanted products to recede into the background of daily life and kept their bodies white, gray, black or bare metal. Color appeared in small areas, not as decoration but to signal what a switch does. Blocks of primaries belong to De Stijl and loud patterns to Memphis.
+  explanationFigure:
+    kind: swatches
+    colors:
+      - { color: N9.3, ratio: 55 }
+      - { color: N6.5, ratio: 22 }
+      - { color: N2, ratio: 19 }
+      - { color: v4, ratio: 4 }
+    caption: { ja: 色づかいのイメージ, en: An impression of the palette }
   basis:
-    ja: 工業デザイン史（フォードとゼネラルモーターズ）
-    en: History of industrial design (Ford and General Motors)
+    ja: 工業デザイン史（ブラウンとディーター・ラムス）
+    en: History of industrial design (Braun and Dieter Rams)
 
 - id: q8-103
   type: choice
   stem:
-    ja: 1998年に発売された初代iMacの外装は、家電や文具の色にも影響を与えた。その特徴はどれか。
-    en: The case of the first iMac, launched in 1998, influenced the colors of appliances and stationery too. What was it like?
+    ja: プラスチックの一体成形による椅子を生み、1970年の展示「ヴィジョナ2」では、図のような強い色で室内全体を包んだデザイナーは誰か。
+    en: Which designer created a chair molded from a single piece of plastic and, at the Visiona 2 exhibition of 1970, wrapped whole rooms in intense colors like these?
+  figure:
+    kind: swatches
+    colors: [v19, v21, v23, v2, v4, v6]
+    caption: { ja: 色づかいのイメージ, en: An impression of the palette }
   choices:
-    - ja: つや消しの銀色のアルミニウム
-      en: Matte silver aluminum
-    - ja: 半透明の青緑のプラスチック
-      en: Translucent blue-green plastic
-    - ja: 不透明な真っ赤のプラスチック
-      en: Opaque bright red plastic
-    - ja: 光沢のある純白のプラスチック
-      en: Glossy pure white plastic
+    - { ja: ハンス・ウェグナー, en: Hans Wegner }
+    - { ja: ヴェルナー・パントン, en: Verner Panton }
+    - { ja: アルヴァ・アアルト, en: Alvar Aalto }
+    - { ja: マルセル・ブロイヤー, en: Marcel Breuer }
   answerIndex: 1
   explanation:
-    ja: 初代iMacは「ボンダイブルー」と呼ばれる半透明の青緑で、ベージュや灰色が当然だったパソコンの印象を変え、半透明の製品の流行を生んだ。白やアルミニウムの外装は後の世代のものである。真っ赤な樹脂の事務機器としては、1969年のオリベッティのタイプライター「バレンタイン」が知られる。
-    en: The first iMac came in a translucent blue green called Bondi Blue, overturning the beige and gray norm for computers and starting a craze for see-through products. White and aluminum cases belong to later generations. The famous bright red plastic machine is Olivetti's Valentine typewriter of 1969.
+    ja: デンマーク出身のパントンは、自由に着色できる合成素材を生かし、家具から壁、照明までを鮮やかな色で一体にデザインした。同じ北欧でも、ウェグナーとアアルトは木の素材感を生かした家具で知られる。ブロイヤーは、バウハウスで鋼管の椅子を生んだ。
+    en: The Danish-born Panton exploited synthetics that could take any color and designed furniture, walls and lighting as one vivid whole. His fellow Nordic designers Wegner and Aalto are known for furniture that shows off wood. Breuer created tubular steel chairs at the Bauhaus.
   basis:
-    ja: 工業デザイン史（iMac）
-    en: History of industrial design (the iMac)
+    ja: 現代デザイン史（ヴェルナー・パントン）
+    en: History of contemporary design (Verner Panton)
 
 - id: q8-104
   type: choice

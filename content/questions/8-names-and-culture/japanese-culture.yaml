@@ -336,7 +336,7 @@
 - id: q8-061
   type: choice
   stem:
-    ja: 律令の衣服令が定めた官人の服の色を、位の高いほうから左に並べたものはどれか。
+    ja: 律令の衣服令が定めた官人の服の色を、位の高い順に左から並べたものはどれか。
     en: Which sequence shows the robe colors of officials under Japan's ritsuryo dress code, with the highest rank on the left?
   choices:
     - ja: 紫・緋・緑・縹
@@ -386,7 +386,7 @@
   type: choice
   stem:
     ja: 古代日本語の色名アカ・クロ・シロ・アオは、光の状態を表す「明・暗・顕・漠」に由来するという説がある。この説でシロの反対に当たる語と、その意味の組合せはどれか。
-    en: One theory traces the old Japanese color words aka, kuro, shiro and ao to four states of light. In that theory, which word is the opposite of shiro, and what did it mean?
+    en: One theory traces the old Japanese color words aka, kuro, shiro and ao to four states of light (bright, dark, distinct and vague). In that theory, which word is the opposite of shiro, and what did it mean?
   choices:
     - ja: クロで、光がなく暗い状態
       en: Kuro, meaning dark and unlit

@@ -396,9 +396,9 @@
     kind: swatches
     layout: separate
     colors:
-      - { color: 7.5PB 3.5/11, label: P 7.5PB }
-      - { color: 3PB 4/7.5, label: Q 3PB }
-      - { color: 4B 4/6, label: R 4B }
+      - { color: 7.5PB 3.5/11, label: 'P: 7.5PB' }
+      - { color: 3PB 4/7.5, label: 'Q: 3PB' }
+      - { color: 4B 4/6, label: 'R: 4B' }
   choices:
     - ja: Pは青みの紫、Rは青みの緑
       en: P is bluish purple; R is bluish green
@@ -490,27 +490,20 @@
 - id: q8-022
   type: choice
   stem:
-    ja: 図の鶯色と松葉色は、JIS Z 8102ではどちらも「くすんだ黄緑」である。このことから分かる系統色名の性質はどれか。
-    en: Uguisu-iro and matsuba-iro, shown here, are both "dull yellow green" in JIS Z 8102. What does this show about systematic names?
+    ja: 図は慣用色名の栗色である。この色を表すJIS Z 8102の系統色名はどれか。
+    en: The figure shows the customary color kuri-iro (chestnut). What is its systematic name in JIS Z 8102?
   figure:
     kind: swatches
-    layout: separate
-    colors:
-      - { color: 1GY 4.5/3.5, label: { ja: 鶯色, en: Uguisu-iro } }
-      - { color: 7.5GY 5/4, label: { ja: 松葉色, en: Matsuba-iro } }
+    colors: [2YR 3.5/4]
   choices:
-    - ja: 色の範囲を表すので、厳密な指定には向かない
-      en: They denote ranges, so they do not suit exact specification
-    - ja: マンセル値と一対一に対応している
-      en: Each one corresponds to a single Munsell notation
-    - ja: 色相だけを表し、明度や彩度は区別しない
-      en: They give only hue and ignore lightness and chroma
-    - ja: 見た目ではなく、染料の種類で色を分類する
-      en: They group colors by dye rather than by appearance
+    - { ja: 暗い灰みの黄赤, en: Dark grayish yellow red (暗い灰みの黄赤) }
+    - { ja: くすんだ赤みの茶, en: Dull reddish brown (くすんだ赤みの茶) }
+    - { ja: つよい黄赤, en: Strong yellow red (つよい黄赤) }
+    - { ja: 暗い灰みの赤紫, en: Dark grayish red purple (暗い灰みの赤紫) }
   answerIndex: 0
   explanation:
-    ja: 系統色名は色空間を区切った範囲の名前であり、鶯色（1GY 4.5/3.5）と松葉色（7.5GY 5/4）のように見分けのつく色も同じ名前になる。製品の色を厳密に指定するには、マンセル値や色見本を使う。「くすんだ」は明度と彩度の修飾語なので、色相だけを表すわけではない。
-    en: A systematic name labels a region of color space, so visibly different colors such as uguisu-iro (1GY 4.5/3.5) and matsuba-iro (7.5GY 5/4) can share one. An exact product color needs a Munsell notation or a physical sample. The name does carry more than hue, since dull describes lightness and chroma.
+    ja: 栗色（2YR 3.5/4）は、黄赤の色相で明度も彩度も低いので「暗い灰みの黄赤」となる。「茶」は基本色名ではないため、系統色名には使わない。「つよい黄赤」は色相は同じでも、これよりずっと明るく鮮やかな橙の範囲である。
+    en: Kuri-iro (2YR 3.5/4) is a yellow red of low value and low chroma, which makes it dark grayish yellow red. Brown is not a basic color name and never appears in a systematic name. Strong yellow red has the same hue but covers much lighter, more vivid oranges.
   basis:
-    ja: JIS Z 8102:2001、JIS Z 8721（三属性による表示）
-    en: JIS Z 8102:2001; JIS Z 8721 (specification by three attributes)
+    ja: JIS Z 8102:2001（栗色の系統色名）
+    en: JIS Z 8102:2001 (systematic name of kuri-iro)

@@ -286,24 +286,24 @@
 - id: q8-082
   type: choice
   stem:
-    ja: 印象派の画家が、絵の具をパレットで混ぜ合わせず、小さな筆触で画面に並べた主な理由はどれか。
-    en: Why did the Impressionists set small strokes of color side by side instead of mixing the paints on the palette?
+    ja: モネら印象派の画家による、晴れた戸外の影の描き方として、特徴的なものはどれか。
+    en: How did Monet and the other Impressionists characteristically paint shadows on a sunny day outdoors?
   choices:
-    - ja: 並べた色の明るさが足し合わされ、元の色より明るくなるため
-      en: Adjacent strokes add up to a color brighter than either one
-    - ja: 物の固有色を、光に左右されず正確に示せるため
-      en: It shows each object's own color regardless of the light
-    - ja: 絵の具を混ぜると暗く濁るのを避けられるため
-      en: It avoids the darkening and muddying of mixed paint
-    - ja: 筆の跡を消して、なめらかな階調をつくれるため
-      en: It hides the brushwork and gives smooth gradations
+    - ja: 物の固有色に黒を混ぜて暗くする
+      en: By mixing black into each object's own color
+    - ja: 褐色の透明な層を重ねて深く沈める
+      en: By sinking them under layers of transparent brown
+    - ja: 青や紫などの有彩色の筆触を並べる
+      en: By laying down strokes of blue and violet
+    - ja: 影を省き、輪郭線と平らな色面で表す
+      en: By omitting them for outlines and flat color
   answerIndex: 2
   explanation:
-    ja: 絵の具は混ぜるほど吸収する光が増えて暗く濁るため、印象派は色を並べて目の中で混ざるようにした。これを筆触分割という。並べた色の明るさは平均されるのであり、色光を重ねたときのように足し合わされるわけではない。
-    en: Each paint added to a mixture absorbs more light and muddies it, so the Impressionists let adjacent colors blend in the eye instead. The method is called divided brushwork. The brightness of the strokes is averaged, not summed as it is with overlapping lights.
+    ja: 印象派は戸外での観察から、影にも空や周囲の光による色があると捉え、日なたの黄や橙と対比する青や紫で描いた。絵の具をあまり混ぜずに並べるこの描き方を、筆触分割という。黒や褐色で暗くするのはそれ以前の伝統的な陰影法で、輪郭線と平らな色面はゴーギャンらの特徴である。
+    en: Working outdoors, the Impressionists saw that shadows take color from the sky and their surroundings, and painted them in blues and violets against sunlit yellows and oranges. Setting barely mixed paints side by side in this way is called divided brushwork. Darkening with black or brown is the older tradition, and outlines with flat color are the mark of Gauguin and his circle.
   basis:
-    ja: 西洋美術史（筆触分割）、併置混色
-    en: Western art history (divided brushwork); juxtaposed mixture
+    ja: 西洋美術史（印象派の色彩と筆触分割）
+    en: Western art history (Impressionist color and divided brushwork)
 
 - id: q8-083
   type: choice
