@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { figureColors } from '../../theme/tokens';
 import { Text } from '../Text';
 
 type Props = Readonly<{ text: string }>;
@@ -8,12 +9,12 @@ type Props = Readonly<{ text: string }>;
 /** Wrapping text below a drawing: a caption or a legend entry. */
 export function FigureNote({ text }: Props): ReactElement {
   return (
-    <Text variant="label" color="figureText" centered style={styles.note}>
+    <Text variant="label" centered style={styles.note}>
       {text}
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  note: { flexShrink: 1 },
+  note: { flexShrink: 1, color: figureColors.text },
 });
