@@ -1,5 +1,3 @@
-const FIGURE_COLORS = { figureBackground: '#DEDEDE', figureText: '#222222' };
-
 const LIGHT_PALETTE = {
   background: '#F2F3F6',
   surface: '#FFFFFF',
@@ -20,7 +18,6 @@ const LIGHT_PALETTE = {
   error: '#B42318',
   errorContainer: '#FDECEA',
   scrim: '#161C2D8C',
-  ...FIGURE_COLORS,
 };
 
 /** `primary` marks an action or a selection. `success`, `warning` and `error` mark outcomes. */
@@ -47,15 +44,14 @@ const DARK_PALETTE: Palette = {
   error: '#FF8A80',
   errorContainer: '#3D1A18',
   scrim: '#05070BB3',
-  ...FIGURE_COLORS,
 };
 
 export const palettes = { light: LIGHT_PALETTE, dark: DARK_PALETTE } as const;
 
 /** Figures keep one neutral ground in both themes, so that a color looks the same in each. */
 export const figureColors = {
-  background: FIGURE_COLORS.figureBackground,
-  text: FIGURE_COLORS.figureText,
+  background: '#DEDEDE',
+  text: '#222222',
   secondaryText: '#555555',
   hairline: '#9A9A9A',
   grid: '#C4C4C4',

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
+import { sizes, spacing } from '../../theme/tokens';
 import { Row } from '../Row';
 import { Footer } from '../Screen';
 
-const MAX_HEIGHT_FRACTION = 0.52;
+const MAX_HEIGHT_FRACTION = 0.55;
+/** Four one-line choices and the buttons, which a short screen must still show without scrolling. */
+const COMPACT_HEIGHT = spacing.md + 4 * (sizes.option + spacing.sm) + sizes.button;
 
 /** `choices` scrolls when the panel is full. `children` is the row of buttons below it. */
 type AnswerPanelProps = Readonly<{ choices?: ReactNode; children: ReactNode }>;
@@ -13,7 +16,7 @@ type AnswerPanelProps = Readonly<{ choices?: ReactNode; children: ReactNode }>;
 export function AnswerPanel({ choices, children }: AnswerPanelProps): ReactNode {
   const { height } = useWindowDimensions();
   return (
-    <Footer style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}>
+    <Footer style={{ maxHeight: Math.max(height * MAX_HEIGHT_FRACTION, COMPACT_HEIGHT) }}>
       {choices && (
         <ScrollView alwaysBounceVertical={false} persistentScrollbar>
           {choices}
