@@ -1,5 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useLayoutEffect, useRef } from 'react';
 
 import { selectForeground } from '../../application/deviceSlice';
 import { useAppDispatch, useAppSelector, useServices } from '../../application/hooks';
@@ -11,6 +11,7 @@ import { recordStudyTime } from '../../application/sessionThunks';
  */
 export function useStudyTimer(sessionId: string, questionId: string): () => void {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const { clock } = useServices();
   const foreground = useAppSelector(selectForeground);
   const startedAt = useRef<number | null>(null);
@@ -31,6 +32,12 @@ export function useStudyTimer(sessionId: string, questionId: string): () => void
         startedAt.current = null;
       };
     }, [clock, flushStudyTime, foreground]),
+  );
+
+  // A layout effect subscribes before `usePauseOnLeave`, which may delete the session.
+  useLayoutEffect(
+    () => navigation.addListener('beforeRemove', flushStudyTime),
+    [flushStudyTime, navigation],
   );
 
   return flushStudyTime;
