@@ -1,0 +1,60 @@
+import { isDraft, type Session } from '../domain/session';
+import type { Reminder } from '../domain/settings';
+import { refreshTime } from './deviceThunks';
+import { selectShortSessionPlan } from './selectors/questions';
+import { selectPlannedReminders, selectReminder } from './selectors/reminders';
+import { selectUnfinishedSession } from './selectors/sessions';
+import type { ScheduledReminder } from './services/reminders';
+import { startSession } from './sessionThunks';
+import { updatePreferences } from './settingsThunks';
+import type { AppThunk } from './store';
+
+export type ReminderTexts = Readonly<{
+  channelName: string;
+  formatMessage(dueCount: number): Pick<ScheduledReminder, 'title' | 'body'>;
+}>;
+
+export function updateReminder(fields: Partial<Reminder>): AppThunk<boolean> {
+  return (dispatch, getState) =>
+    dispatch(updatePreferences({ reminder: { ...selectReminder(getState()), ...fields } }));
+}
+
+/** Switches the reminder on if the notification permission is granted. Resolves to whether it is. */
+export function enableReminder(channelName: string): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, { reminderScheduler, crashReporter }) => {
+    try {
+      const granted = await reminderScheduler.requestPermission(channelName);
+      if (granted) dispatch(updateReminder({ enabled: true }));
+      return granted;
+    } catch (error) {
+      crashReporter.recordError(error);
+      return false;
+    }
+  };
+}
+
+export function refreshReminders({
+  channelName,
+  formatMessage,
+}: ReminderTexts): AppThunk<Promise<void>> {
+  return (_dispatch, getState, { reminderScheduler, crashReporter, clock }) => {
+    const reminders = selectPlannedReminders(getState(), clock.now()).map(
+      ({ scheduledAt, dueCount }) => ({ scheduledAt, ...formatMessage(dueCount) }),
+    );
+    return reminderScheduler
+      .replaceReminders(reminders, channelName)
+      .catch(crashReporter.recordError);
+  };
+}
+
+/** Returns the paused short session or a new one, or `null` when none can start. */
+export function resumeOrStartShortSession(): AppThunk<Session | null> {
+  return (dispatch, getState) => {
+    // A notification tap can arrive before the foreground event, when the state's time is stale.
+    dispatch(refreshTime());
+    const pausedSession = selectUnfinishedSession(getState(), 'short');
+    if (pausedSession && !isDraft(pausedSession)) return pausedSession;
+    const plan = selectShortSessionPlan(getState());
+    return plan.itemIds.length > 0 ? dispatch(startSession(plan)) : null;
+  };
+}

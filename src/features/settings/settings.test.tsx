@@ -1,0 +1,168 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { buildAnswer, buildSession, NOW, PRO_RECORDS } from '../../../tests/support/builders';
+import { getStem } from '../../../tests/support/quizSteps';
+import { pressButton, pressControl, renderApp } from '../../../tests/support/renderApp';
+import { buildContent } from '../../../tests/support/testContent';
+import type { TestOptions } from '../../../tests/support/testServices';
+
+async function renderSettings(options?: TestOptions) {
+  const app = await renderApp(options);
+  await pressButton('Settings');
+  return app;
+}
+
+async function chooseOption(rowName: RegExp, optionName: string | RegExp) {
+  await pressButton(rowName);
+  await pressControl('radio', optionName);
+}
+
+describe('a changed setting', () => {
+  it('shows the daily goal on Home at once', async () => {
+    await renderSettings();
+
+    await chooseOption(/^Daily goal/, /^50 a day/);
+    await pressButton('Back');
+
+    expect(screen.getByText('0 / 50')).toBeOnTheScreen();
+  });
+
+  it('applies the appearance at once', async () => {
+    await renderSettings();
+
+    await chooseOption(/^Appearance/, 'Dark');
+
+    expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: '#F1F3F8' });
+  });
+
+  it('applies the language at once', async () => {
+    await renderSettings();
+
+    await chooseOption(/^Language/, '日本語');
+
+    expect(screen.getByRole('heading', { name: '設定' })).toBeOnTheScreen();
+  });
+
+  it('survives a relaunch', async () => {
+    const app = await renderSettings();
+    await chooseOption(/^Daily goal/, /^50 a day/);
+    await chooseOption(/^Exam date/, /^May 30, 2027/);
+    await pressButton('Save');
+    await chooseOption(/^Appearance/, 'Dark');
+    await chooseOption(/^Language/, '日本語');
+
+    await app.relaunch();
+    await pressButton('設定');
+
+    for (const value of ['50問', '5月30日', 'ダーク', '日本語']) {
+      expect(screen.getByText(value)).toBeOnTheScreen();
+    }
+  });
+});
+
+describe('a language change in the middle of a session', () => {
+  const session = buildSession({
+    state: 'paused',
+    answers: [buildAnswer()],
+    choiceOrders: { 'q1-002': [3, 0, 2, 1] },
+    updatedAt: NOW + 1,
+  });
+
+  async function resumeInJapanese() {
+    const app = await renderSettings({ records: { sessions: { [session.id]: session } } });
+    await chooseOption(/^Language/, '日本語');
+    await pressButton('戻る');
+    await pressButton(/^続きから・/);
+    return app;
+  }
+
+  it('keeps the question and the order of its choices', async () => {
+    await resumeInJapanese();
+
+    expect(getStem()).toHaveTextContent('Stem q1-002 (ja)');
+    expect(screen.getByTestId('answer-option-3')).toHaveTextContent(/Key \(ja\)$/);
+  });
+
+  it('keeps the answers given so far', async () => {
+    const app = await resumeInJapanese();
+
+    expect(app.readRecords().sessions[session.id].answers).toMatchObject([
+      { itemId: 'q1-001', correct: true },
+    ]);
+  });
+});
+
+it.each([
+  ['No limits, no ads. Pay once.', {}],
+  ['Purchased. Thank you!', PRO_RECORDS],
+])('shows "%s" in the Pro row', async (expectedText, records) => {
+  await renderSettings({ records });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('shows the content and app versions', async () => {
+  await renderSettings({ content: buildContent({ contentVersion: 47 }) });
+
+  expect(screen.getByText('47')).toBeOnTheScreen();
+  expect(screen.getByText('1.2.3')).toBeOnTheScreen();
+});
+
+describe('About', () => {
+  const POLICY_URL = 'https://example.com/privacy';
+
+  async function renderAbout() {
+    await renderSettings();
+    await pressButton('About and privacy');
+  }
+
+  afterEach(() => {
+    delete process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL;
+  });
+
+  it.each([
+    /東京商工会議所.*not affiliated/,
+    /No subject expert has reviewed/,
+    /^Screen colors are approximate$/,
+  ])('states %s', async (statement) => {
+    await renderAbout();
+
+    expect(screen.getByText(statement)).toBeOnTheScreen();
+  });
+
+  it('has no privacy policy link without a URL', async () => {
+    await renderAbout();
+
+    expect(screen.queryByText('Privacy policy')).toBeNull();
+  });
+
+  it('opens the privacy policy', async () => {
+    process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL = POLICY_URL;
+    const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValueOnce(true);
+    await renderAbout();
+
+    await pressButton('Privacy policy');
+
+    expect(openURL).toHaveBeenCalledWith('https://example.com/privacy');
+  });
+
+  it('shows the URL when no browser opens it', async () => {
+    process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL = POLICY_URL;
+    jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('no handler for the URL'));
+    await renderAbout();
+
+    await pressButton('Privacy policy');
+
+    expect(screen.getByText('Could not open https://example.com/privacy')).toBeOnTheScreen();
+  });
+
+  it('leads to the full text of the font license', async () => {
+    await renderAbout();
+
+    await pressButton('Open-source licenses');
+    await pressButton('SIL Open Font License 1.1');
+
+    expect(screen.getByText(/^SIL OPEN FONT LICENSE/)).toBeOnTheScreen();
+  });
+});
