@@ -14,7 +14,7 @@ import type { EditTime } from '../domain/time';
 import { addAnswerCount } from '../domain/usage';
 import { getEditTime, saveRecords, storeRecords } from './recordThunks';
 import {
-  selectMockCooldownEndsAt,
+  selectCanStartMockExam,
   selectMockItems,
   selectMockSessions,
   selectRunningMockSession,
@@ -75,7 +75,7 @@ export function scoreExpiredMockExams(): AppThunk<string[]> {
 export function startMockExam(): AppThunk<Session | null> {
   return (dispatch, getState, services) => {
     const now = services.clock.now();
-    if (selectMockCooldownEndsAt(getState(), now) !== null) return null;
+    if (!selectCanStartMockExam(getState(), now)) return null;
     const runningSession = selectRunningMockSession(getState());
     if (runningSession && !dispatch(scoreMockExam(runningSession.id))) return null;
 

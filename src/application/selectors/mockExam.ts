@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { ChoiceQuestion } from '../../content/types';
 import {
   getCooldownEndsAt,
+  getNextFreeMockAt,
   getRemainingMs,
   isMockSession,
   type MockSession,
@@ -60,12 +61,22 @@ const selectUsageList = createSelector([selectUsageByDate], (usageByDate) =>
   usageByDate.valueSeq().toArray(),
 );
 
-/** Returns `null` when the learner can start a mock exam. */
+/** Returns `null` outside a cooldown, and with Pro. */
 export function selectMockCooldownEndsAt(
   state: RootState,
   now: number = selectNow(state),
 ): number | null {
   return selectIsPro(state) ? null : getCooldownEndsAt(selectUsageList(state), now);
+}
+
+export function selectCanStartMockExam(state: RootState, now: number = selectNow(state)): boolean {
+  return selectMockCooldownEndsAt(state, now) === null;
+}
+
+/** Returns the end of the current cooldown, or of one that starts now. Returns `null` with Pro. */
+export function selectNextFreeMockAt(state: RootState): number | null {
+  if (selectIsPro(state)) return null;
+  return selectMockCooldownEndsAt(state) ?? getNextFreeMockAt(selectNow(state));
 }
 
 /** Omits the ids that are no longer four-choice questions of the bundle. */

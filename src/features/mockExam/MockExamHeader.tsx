@@ -1,0 +1,68 @@
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { CloseHeader } from '../../components/headers';
+import { Pill } from '../../components/Pill';
+import { Touchable } from '../../components/Touchable';
+import type { MockCounts } from '../../domain/mockItems';
+import { radius, sizes, spacing } from '../../theme/tokens';
+import { isInWarningPeriod, WARNING_MINUTES } from './countdown';
+import { MockTimer } from './MockTimer';
+import { TimeBanner } from './TimeBanner';
+import { useCountdown } from './useCountdown';
+
+type MockExamHeaderProps = Readonly<{
+  endsAt: number;
+  position: number;
+  counts: MockCounts;
+  onOpenNavigator: () => void;
+  onClose: () => void;
+}>;
+
+export function MockExamHeader({
+  endsAt,
+  position,
+  counts,
+  onOpenNavigator,
+  onClose,
+}: MockExamHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const inWarningPeriod = useCountdown(endsAt, isInWarningPeriod);
+  const total = counts.answered + counts.unanswered;
+  return (
+    <>
+      <CloseHeader
+        onClose={onClose}
+        center={<MockTimer endsAt={endsAt} variant="subheading" />}
+        progress={{ value: counts.answered, total }}
+      >
+        <Touchable
+          aria-label={t('mockExam.navigator.open', { position, total })}
+          onPress={() => onOpenNavigator()}
+          style={styles.navigatorButton}
+        >
+          <Pill icon={Grid3x3} label={`${position} / ${total}`} />
+        </Touchable>
+      </CloseHeader>
+      {inWarningPeriod && (
+        <TimeBanner
+          color="error"
+          message={t('mockExam.timer.warning', { count: WARNING_MINUTES })}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  navigatorButton: {
+    flexShrink: 1,
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    marginRight: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.pill,
+  },
+});

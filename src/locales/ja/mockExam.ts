@@ -1,0 +1,107 @@
+export const mockExam = {
+  title: '模擬試験',
+  rules: {
+    questionCount: '問',
+    duration: '分',
+    passMark: '合格ライン',
+    description:
+      '全8分野から出題します。正解は提出後に確認できます。途中で画面を閉じても、時間は止まりません。',
+    unofficial: '非公式の模擬試験です。試験時間や配点は、本試験と異なる場合があります。',
+  },
+  start: {
+    label: '模擬試験をはじめる',
+    title: '試験をはじめますか？',
+    message:
+      '{{questionCount}}問を{{durationMinutes}}分で解きます。開始すると、時間は止められません。',
+    freeNote: '無料の受験枠を使います。次回は{{date}}から受験できます。',
+    confirm: '開始する',
+  },
+  restart: {
+    label: '新しく受け直す',
+    title: '受験中の試験を破棄しますか？',
+    message: 'ここまでの解答で採点して終了し、すぐに新しい試験をはじめます。',
+    confirm: '破棄して新しくはじめる',
+  },
+  ready: { title: '無料で受験できます', message: '今日受けると、次回は{{date}}から' },
+  cooldown: {
+    title: '次の無料受験は{{date}}',
+    message: '無料は{{intervalDays}}日に1回。Proなら何度でも。',
+    unlock: 'Proで今すぐ受験する',
+  },
+  running: { title: '受験中', endsAt: '{{time}}終了', resume: '試験に戻る' },
+  history: {
+    title: 'これまでの結果',
+    estimate: '判定は目安',
+    empty: {
+      title: 'まだ結果はありません',
+      message: '受験すると、今の実力と苦手な分野がわかります。',
+    },
+  },
+  timer: {
+    minutesLeft_other: '残り{{count}}分',
+    warning: '残り{{count}}分以内。0:00で自動提出します。',
+  },
+  question: {
+    title: '第{{position}}問',
+    flag: 'あとで見直す',
+    previous: '前へ',
+    finish: '提出へ進む',
+  },
+  states: { answered: '解答済み', unanswered: '未解答', flagged: '要見直し' },
+  navigator: {
+    title: '問題一覧',
+    open: '問題一覧、{{total}}問中{{position}}問目',
+    answered: '解答済み {{count}}',
+    unanswered: '未解答 {{count}}',
+    flagged: '要見直し {{count}}',
+  },
+  leave: {
+    title: '閉じても時間は止まりません',
+    message: '解答は保存されています。{{time}}になると、その時点の解答で自動的に提出されます。',
+    confirm: 'いったん閉じる',
+  },
+  submit: {
+    label: '解答を提出する',
+    title: '解答を提出しますか？',
+    complete: 'すべての問題に解答しました。提出後は変更できません。',
+    incomplete: '未解答の問題は0点になります。提出後は解答を変更できません。',
+    confirm: '提出して結果を見る',
+  },
+  keepGoing: '解答を続ける',
+  expiredToast: '模擬試験が終了しました。結果は「模試」タブで確認できます。',
+  verdict: { passed: '合格圏', failed: '合格点未満' },
+  result: {
+    title: '結果',
+    estimate: '合否の目安',
+    score: '{{total}}問中{{score}}問正解、正答率{{percent}}%',
+    aboveMark: '合格ラインを{{count}}問上回りました。本試験の結果とは異なる場合があります。',
+    atMark: '合格ラインちょうどです。本試験の結果とは異なる場合があります。',
+    belowMark: '合格ラインまであと{{count}}問。本試験の結果とは異なる場合があります。',
+    expired: '時間切れのため、自動で提出しました。',
+    areas: '分野別の正答率',
+    areaScore: '{{total}}問中{{correct}}問正解',
+    passLine: '合格ライン{{percent}}%',
+    weak: '苦手',
+    drill: '苦手を練習',
+    review: '解説を見る',
+  },
+  review: {
+    title: '解答と解説',
+    filters: { all: 'すべて {{count}}', wrong: '不正解 {{count}}', flagged: '要見直し {{count}}' },
+    outcomes: { correct: '正解', wrong: '不正解', blank: '未解答' },
+    includesBlanks_other: '未解答の{{count}}問を含みます。',
+    revised: '受験後に改訂された問題です。得点は変わりません。',
+    showAll: 'すべての問題を見る',
+    empty: {
+      all: {
+        title: '表示できる問題がありません',
+        message: 'この試験の問題は更新で削除されました。得点は変わりません。',
+      },
+      wrong: { title: '不正解はありません', message: 'すべての問題に正解しました。' },
+      flagged: {
+        title: '要見直しの問題はありません',
+        message: '試験中に「あとで見直す」を押した問題が、ここに並びます。',
+      },
+    },
+  },
+};
