@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import { Fragment, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
-import { projectChromaticity } from './chromaticityLayout';
+import { projectChromaticity, Y_AXIS_X } from './chromaticityLayout';
 import { SvgLabel } from './SvgLabel';
 import { figureColors } from '../../theme/tokens';
 
@@ -10,17 +10,17 @@ const ORIGIN = projectChromaticity({ x: 0, y: 0 });
 const TOP_RIGHT = projectChromaticity({ x: 0.8, y: 0.9 });
 const TICK_VALUES = [0, 0.2, 0.4, 0.6, 0.8];
 const X_TICK_Y = ORIGIN.y + 10;
-const Y_TICK_X = ORIGIN.x - 14;
+const Y_TICK_X = Y_AXIS_X - 13;
 
 const GRID_PATH = [
-  ...range(1, 9).map(
+  ...range(9).map(
     (index) => `M${projectChromaticity({ x: index / 10, y: 0 }).x},${ORIGIN.y}V${TOP_RIGHT.y}`,
   ),
   ...range(1, 10).map(
-    (index) => `M${ORIGIN.x},${projectChromaticity({ x: 0, y: index / 10 }).y}H${TOP_RIGHT.x}`,
+    (index) => `M${Y_AXIS_X},${projectChromaticity({ x: 0, y: index / 10 }).y}H${TOP_RIGHT.x}`,
   ),
 ].join('');
-const AXES_PATH = `M${ORIGIN.x},${TOP_RIGHT.y}V${ORIGIN.y}H${TOP_RIGHT.x}`;
+const AXES_PATH = `M${Y_AXIS_X},${TOP_RIGHT.y}V${ORIGIN.y}H${TOP_RIGHT.x}`;
 
 export function ChromaticityAxes(): ReactElement {
   return (

@@ -12,12 +12,19 @@ import { estimateTextSize, FONT_SIZES } from './textLayout';
 import type { ChromaticityFigure, GamutName } from '../../content/figureTypes';
 import type { Language } from '../../domain/language';
 
-export const CANVAS_SIZE = { width: 248, height: 236 };
+export const CANVAS_SIZE = { width: 272, height: 236 };
 
-const ORIGIN = { x: 40, y: 213 };
+const ORIGIN = { x: 58, y: 213 };
+/** The y axis is offset from x = 0, so that the wavelength labels fit between it and the locus. */
+export const Y_AXIS_X = ORIGIN.x - 28;
 const UNITS_PER_COORDINATE = 224;
 /** The canvas without the margins that hold the axis labels. */
-const LABEL_BOUNDS: Box = { x: ORIGIN.x - 6, y: 4, width: 210, height: ORIGIN.y - 4 };
+const LABEL_BOUNDS: Box = {
+  x: Y_AXIS_X,
+  y: 4,
+  width: CANVAS_SIZE.width - Y_AXIS_X,
+  height: ORIGIN.y - 4,
+};
 /** The chromaticity of spectral light is constant from this wavelength on. */
 const LOCUS_END_WAVELENGTH = 700;
 const TICK_LENGTH = 3;

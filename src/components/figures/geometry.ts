@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit';
+
 export type Point = Readonly<{ x: number; y: number }>;
 export type Size = Readonly<{ width: number; height: number }>;
 /** `x` and `y` are the top left corner. */
@@ -18,6 +20,11 @@ export function createCenteredBox(center: Point, { width, height }: Size): Box {
 
 export function getBoxCenter({ x, y, width, height }: Box): Point {
   return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Returns the distance to the nearest edge of `box`, or 0 if `point` is inside it. */
+export function getDistanceToBox(point: Point, { x, y, width, height }: Box): number {
+  return getDistance(point, { x: clamp(point.x, x, x + width), y: clamp(point.y, y, y + height) });
 }
 
 /** Returns a box of `size` in the direction `angle`, just outside the circle of `radius`. */

@@ -4,8 +4,8 @@ import {
   type Box,
   createCenteredBox,
   createOuterBox,
-  getBoxCenter,
   getDistance,
+  getDistanceToBox,
   getOverlapArea,
   getPolarPoint,
   type Point,
@@ -13,17 +13,19 @@ import {
 import { estimateTextSize } from './textLayout';
 
 /** Clockwise from the upper right. The first of several candidates with equal cost is used. */
-const CANDIDATE_ANGLES = range(1, 9).map((index) => (index * Math.PI) / 4);
+const CANDIDATE_ANGLES = range(2, 18).map((index) => (index * Math.PI) / 8);
 const MAX_ADJACENT_DISTANCE = 9;
-const CANDIDATE_DISTANCES = [5, MAX_ADJACENT_DISTANCE, 20, 36];
+const CANDIDATE_DISTANCES = [5, MAX_ADJACENT_DISTANCE, 14, 20, 36];
 const MARKER_SIZE = { width: 7, height: 7 };
 const LINE_SAMPLE_SIZE = { width: 3, height: 3 };
 const LABEL_MARGIN = 2;
-/** The cost of covering text or a marker, relative to covering the same area of a line. */
-const COLLISION_WEIGHT = 50;
+/** The cost per unit area of covering text or a marker. */
+const COLLISION_WEIGHT = 500;
+/** The cost per unit area of covering a line. */
+const LINE_WEIGHT = 3;
 const DISTANCE_WEIGHT = 4;
 /** A label is ambiguous if another point is within this multiple of the distance to its own. */
-const AMBIGUITY_RATIO = 1.2;
+const AMBIGUITY_RATIO = 2;
 const AMBIGUITY_COST = 60;
 
 export type LabeledPoint = Point & Readonly<{ text: string | undefined }>;
@@ -86,13 +88,13 @@ export function layOutPointLabels(
   function getCost(point: Point, { label: { box }, distance }: Candidate): number {
     const outsideArea = box.width * box.height - getOverlapArea(box, bounds);
     const collisionArea = outsideArea + getTotalOverlapArea(box, occupiedBoxes);
-    const center = getBoxCenter(box);
-    const clearance = AMBIGUITY_RATIO * getDistance(point, center);
-    const isAmbiguous = points.filter((other) => getDistance(other, center) < clearance).length > 1;
+    const clearance = AMBIGUITY_RATIO * getDistanceToBox(point, box);
+    const isAmbiguous =
+      points.filter((other) => getDistanceToBox(other, box) <= clearance).length > 1;
     return Math.round(
       (isAmbiguous ? AMBIGUITY_COST : 0) +
         COLLISION_WEIGHT * collisionArea +
-        getTotalOverlapArea(box, lineBoxes) +
+        LINE_WEIGHT * getTotalOverlapArea(box, lineBoxes) +
         DISTANCE_WEIGHT * distance,
     );
   }

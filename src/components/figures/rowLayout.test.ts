@@ -19,6 +19,14 @@ it('wraps a label to the width of its cell', () => {
   expect(labelLines.map(({ text }) => text)).toEqual(['Accent', 'color']);
 });
 
+it('does not wrap a label at a no-break space', () => {
+  const item = { label: { ja: '夏', en: 'Summer 5GY\u00A04/4' } };
+
+  const { labelLines } = layOutRow([item, {}, {}], OPTIONS);
+
+  expect(labelLines.map(({ text }) => text)).toEqual(['Summer', '5GY\u00A04/4']);
+});
+
 it('moves the labels to a legend when one does not fit', () => {
   const layout = layOutRow(
     [

@@ -7,7 +7,7 @@ export const FONT_SIZES = { label: 12, tick: 11, wavelength: 10 } as const;
 
 /** Returns an approximate advance width in Noto Sans JP Bold, in em. */
 function estimateCharacterWidth(character: string): number {
-  if (/[ .,:;'()/Iijlftr-]/.test(character)) return 0.35;
+  if (/[\s.,:;'’()/Iijlftr-]/.test(character)) return 0.35;
   if (/[MWmw%]/.test(character)) return 0.95;
   if (/[A-Z]/.test(character)) return 0.68;
   if (/[ -~]/.test(character)) return 0.6;
@@ -19,7 +19,7 @@ export function estimateTextSize(text: string, fontSize: number = FONT_SIZES.lab
   return { width: sumBy([...text], estimateCharacterWidth) * fontSize, height: fontSize };
 }
 
-/** Breaks `text` at spaces. A word wider than `maxWidth` stays whole. */
+/** Breaks `text` at spaces, except no-break spaces. A word wider than `maxWidth` stays whole. */
 export function wrapText(text: string, maxWidth: number): string[] {
   const lines: string[] = [];
   for (const word of text.split(' ')) {
