@@ -104,3 +104,26 @@ it.each([
 
   expect(project.buildBundle()).toEqual(expectedBundle);
 });
+
+it('writes no-break spaces in stems, choices and figure labels', () => {
+  project.writeItems(QUESTION_FILE, [
+    buildQuestion('q1-001', {
+      stem: buildText('5R 4/14'),
+      choices: ['5R 4/14', 'N1', 'N5', 'N9'],
+      figure: { kind: 'swatches', colors: [{ color: '5R 4/14', label: '5R 4/14' }] },
+    }),
+  ]);
+
+  const expectedText = buildText('5R\u00A04/14');
+  expect(project.buildBundle().questions[0]).toMatchObject({
+    stem: expectedText,
+    choices: expect.arrayContaining([expectedText]),
+    figure: { colors: [{ label: expectedText }] },
+  });
+});
+
+it('keeps the ordinary space in colorNotation', () => {
+  project.writeItems(COLOR_NAME_FILE, [COLOR_CARD]);
+
+  expect(project.buildBundle().flashcards[0]).toMatchObject({ colorNotation: '5R 4/14' });
+});

@@ -1,10 +1,13 @@
 import { z } from 'zod';
 
 import { ColorNotationError, parseColor } from './colorNotation';
+import { applyNoBreakSpaces } from './noBreakSpaces';
 
 export const stringSchema = z.string().trim().normalize('NFC').min(1, 'must not be empty');
 
-export const textSchema = z.strictObject({ ja: stringSchema, en: stringSchema });
+const displayStringSchema = stringSchema.overwrite(applyNoBreakSpaces);
+
+export const textSchema = z.strictObject({ ja: displayStringSchema, en: displayStringSchema });
 
 /** A text, or one string that serves both languages. */
 export const labelSchema = z.preprocess(
