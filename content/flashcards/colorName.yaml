@@ -70,7 +70,7 @@
   color: 1GY 4.5/3.5
   description:
     ja: ウグイスの羽の地味なオリーブ色で、明るい黄緑ではない。
-    en: The drab olive of the bush warbler's feathers, not the bright green many expect.
+    en: The drab olive of the bush warbler’s feathers, not the bright green many expect.
 
 - id: c1-009
   front: { ja: マゼンタ, en: Magenta }
@@ -146,7 +146,7 @@
   color: 9PB 3.5/13
   description:
     ja: 秋の七草に数えられるキキョウの、星形の花の色である。
-    en: The color of the star-shaped balloon flower, one of Japan's seven autumn plants.
+    en: The color of the star-shaped balloon flower, one of Japan’s seven autumn plants.
 
 - id: c1-017
   front: { ja: ローズピンク, en: Rose pink }
@@ -258,7 +258,7 @@
   color: 10R 6/12
   description:
     ja: 皇太子の袍（ほう）に用いられ、ほかの者には禁じられた色である。
-    en: The color of the crown prince's ceremonial robe, forbidden to everyone else.
+    en: The color of the crown prince’s ceremonial robe, forbidden to everyone else.
 
 - id: c1-029
   front: { ja: テラコッタ, en: Terracotta }
@@ -325,7 +325,7 @@
   color: 10RP 2/2.5
   description:
     ja: フランスのブルゴーニュ産赤ワインにちなみ、名は産地の英語名である。
-    en: Named for the red wine of Bourgogne in France, using the region's English name.
+    en: Named for the red wine of Bourgogne in France, using the region’s English name.
 
 - id: c1-036
   front: 海老茶
@@ -335,7 +335,7 @@
   color: 8R 3/4.5
   description:
     ja: もとは山葡萄にちなんで葡萄茶と書いた色で、明治の女学生の袴に流行した。
-    en: First written 葡萄茶, after wild grapes, and fashionable for schoolgirls' hakama in the Meiji era.
+    en: First written 葡萄茶, after wild grapes, and fashionable for schoolgirls’ hakama in the Meiji era.
 
 - id: c1-037
   front: { ja: シャトルーズグリーン, en: Chartreuse green }
@@ -363,7 +363,7 @@
   color: 7.5BG 4.5/9
   description:
     ja: クジャクの羽の、緑に輝く部分の色である。
-    en: The color of the shimmering green parts of a peacock's feathers.
+    en: The color of the shimmering green parts of a peacock’s feathers.
 
 - id: c1-040
   front: { ja: ブロンド, en: Blond }
@@ -634,7 +634,7 @@
   color: 10GY 8/5
   description:
     ja: 青リンゴの皮のような、みずみずしい色である。
-    en: The fresh color of a green apple's skin.
+    en: The fresh color of a green apple’s skin.
 
 - id: c1-069
   front: { ja: ベビーブルー, en: Baby blue }
@@ -643,7 +643,7 @@
   color: 10B 7.5/3
   description:
     ja: ベビーピンクと並んで乳児の服に使われる、やさしい青である。
-    en: A gentle blue used, like Baby pink, for infants' clothes.
+    en: A gentle blue used, like Baby pink, for infants’ clothes.
 
 - id: c1-070
   front: 栗色
@@ -715,7 +715,7 @@
   color: 4R 8.5/4
   description:
     ja: 乳児の服によく使われる、淡くやさしいピンクである。
-    en: The tender pink commonly used for infants' clothes.
+    en: The tender pink commonly used for infants’ clothes.
 
 - id: c1-078
   front: { ja: ナイルブルー, en: Nile blue }
@@ -742,7 +742,7 @@
   color: 5Y 8.5/14
   description:
     ja: フランス語で「輝く黄」を意味する、絵の具の名である。
-    en: An artists' paint name, French for brilliant yellow.
+    en: An artists’ paint name, French for brilliant yellow.
 
 - id: c1-081
   front: 藍色
@@ -928,7 +928,7 @@
   color: 7Y 8.5/10
   description:
     ja: 飼い鳥として親しまれる、カナリアの羽の色である。
-    en: The color of a pet canary's feathers.
+    en: The color of a pet canary’s feathers.
 
 - id: c1-101
   front: { ja: チャコールグレイ, en: Charcoal gray }
@@ -1371,7 +1371,7 @@
   color: 10R 5.5/12
   description:
     ja: 秋に熟した柿の実の皮のような色である。
-    en: The color of a persimmon's skin when it ripens in autumn.
+    en: The color of a persimmon’s skin when it ripens in autumn.
 
 - id: c1-149
   front: 水色
@@ -1853,7 +1853,7 @@
   color: 2.5P 4/3.5
   description:
     ja: ハトの羽に見られるような、灰色がかった紫である。
-    en: The grayish purple seen in a pigeon's feathers.
+    en: The grayish purple seen in a pigeon’s feathers.
 
 - id: c1-202
   front: 青緑
@@ -1889,7 +1889,7 @@
   color: 2.5Y 9.2/0.5
   description:
     ja: 貝殻を砕いてつくる白い顔料の色で、日本画や人形の顔に使われる。
-    en: A white pigment of crushed shells, used in Japanese painting and on dolls' faces.
+    en: A white pigment of crushed shells, used in Japanese painting and on dolls’ faces.
 
 - id: c1-206
   front: 茶色
@@ -1908,7 +1908,7 @@
   color: 5PB 3/4
   description:
     ja: ベルリンで生まれた合成顔料の色で、北斎の版画にも使われた。
-    en: A synthetic pigment first made in Berlin and used in Hokusai's prints.
+    en: A synthetic pigment first made in Berlin and used in Hokusai’s prints.
 
 - id: c1-208
   front: 肌色
@@ -2210,7 +2210,7 @@
   color: 6PB 2.5/4
   description:
     ja: ごく濃い藍染めの色で、染物屋を指す「紺屋」にも名が残る。
-    en: A very deep indigo. Its name survives in koya (紺屋), a word for a dyer's shop.
+    en: A very deep indigo. Its name survives in koya (紺屋), a word for a dyer’s shop.
 
 - id: c1-241
   front: 杏色
@@ -2364,7 +2364,7 @@
   color: 2.5R 6.5/8
   description:
     ja: 桃の花の色である。果肉の色を指すピーチとは異なる。
-    en: The color of peach blossoms. The loan word Peach refers to the fruit's flesh instead.
+    en: The color of peach blossoms. The loan word Peach refers to the fruit’s flesh instead.
 
 - id: c1-258
   front: 水浅葱

@@ -48,7 +48,7 @@
   back: { ja: 一つのトーンの中から色を選ぶ配色, en: Colors all taken from one tone }
   description:
     ja: 色相が離れていても、トーンのイメージでまとまる。彩度はそろうが、明度は色相によって異なる。
-    en: The tone's image holds even distant hues together. Saturation matches, but lightness still varies by hue.
+    en: The tone’s image holds even distant hues together. Saturation matches, but lightness still varies by hue.
   figure:
     kind: swatches
     colors: [{ color: b2, label: b2 }, { color: b8, label: b8 }, { color: b16, label: b16 }]
@@ -61,7 +61,7 @@
     en: One hue family with large lightness differences
   description:
     ja: いわゆる同系色の濃淡である。トーンをそろえるトーンイントーン配色と混同しやすい。
-    en: It layers light and dark versions of one color. Don't confuse it with tone in tone, which keeps the tone constant.
+    en: It layers light and dark versions of one color. Don’t confuse it with tone in tone, which keeps the tone constant.
   figure:
     kind: swatches
     colors: [{ color: p18, label: p18 }, { color: sf18, label: sf18 }, { color: dk18, label: dk18 }]
@@ -82,9 +82,9 @@
 - id: c3-008
   front: { ja: セパレーション, en: Separation }
   reading: { ja: Separation, en: セパレーション }
-  back: { ja: 色と色の境に細く別の色をはさむ技法, en: A narrow band placed between two colors }
+  back: { ja: 色と色の境に細く別の色を挟む技法, en: A narrow band placed between two colors }
   description:
-    ja: 強すぎる対比を和らげ、ぼやけた配色は引き締める。はさむ色は脇役なので、無彩色や金属色が多い。
+    ja: 強すぎる対比を和らげ、ぼやけた配色は引き締める。挟む色は脇役なので、無彩色や金属色が多い。
     en: It calms a clash or sharpens a blurry pair. The band only serves its neighbors, so it is usually neutral or metallic.
   figure:
     kind: swatches
@@ -236,7 +236,7 @@
     ja: カマイユより色相やトーンに少し差をつけた配色
     en: A camaïeu with slightly more hue or tone difference
   description:
-    ja: 「フォ」はフランス語で「偽りの」を意味する。近い色どうしだが、別の色だとわかる。
+    ja: 「フォ」はフランス語で「偽りの」を意味する。近い色どうしだが、別の色だと分かる。
     en: Faux is French for false. The colors remain close, but you can tell them apart.
   figure:
     kind: swatches
@@ -262,7 +262,7 @@
     en: The hue nearer yellow is the lighter one
   description:
     ja: 日なたの葉は黄みに、日陰の葉は青みに見えるという自然の見え方に沿い、近い色相どうしで組む。ルードの観察に基づく。
-    en: "It pairs nearby hues the way nature does: sunlit leaves look yellower and shaded ones bluer. The observation is Rood's."
+    en: 'It pairs nearby hues the way nature does: sunlit leaves look yellower and shaded ones bluer. The observation is Rood’s.'
   figure:
     kind: swatches
     colors: [{ color: lt10, label: lt10 }, { color: dp12, label: dp12 }]

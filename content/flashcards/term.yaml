@@ -61,7 +61,7 @@
     en: The colors of the buildings, roads and nature around us
   description:
     ja: 個人の建物でも、外観は公共の眺めの一部になる。所有者の好みだけでなく、周囲との関係から考える。
-    en: Even a private building's exterior is part of the public view, so it is planned in relation to its setting, not just the owner's taste.
+    en: Even a private building’s exterior is part of the public view, so it is planned in relation to its setting, not just the owner’s taste.
 
 - id: c4-006
   front: { ja: 染料, en: Dye }
@@ -165,7 +165,7 @@
   reading: { ja: けいかんほう, en: 景観法 }
   back:
     ja: 2004年に制定された、良好な景観づくりのための日本初の総合的な法律
-    en: Japan's first comprehensive law on townscape and scenery, enacted in 2004
+    en: Japan’s first comprehensive law on townscape and scenery, enacted in 2004
   description:
     ja: 都市だけでなく農山漁村も対象とする。全国一律の色の基準は定めず、具体的な基準は地域に委ねる。
     en: It covers farming, mountain and fishing villages as well as cities. It sets no national color limits and leaves the specifics to each area.
@@ -178,7 +178,7 @@
     en: Staple colors that return every season regardless of fashion
   description:
     ja: 白、黒、グレー、ネイビー、ベージュが代表で、ほかの色と合わせやすい。面積で決まるベースカラーとは別の語である。
-    en: White, black, gray, navy and beige go with almost anything. Don't confuse the term with base color, which is defined by area.
+    en: White, black, gray, navy and beige go with almost anything. Don’t confuse the term with base color, which is defined by area.
   figure:
     kind: swatches
     layout: separate
@@ -283,7 +283,7 @@
   front: { ja: トーン, en: Tone }
   reading: { ja: Tone, en: トーン }
   back:
-    ja: 明度と彩度を合わせてとらえた色の調子
+    ja: 明度と彩度を合わせて捉えた色の調子
     en: Lightness and saturation taken together as one quality
   description:
     ja: PCCSは有彩色を12、無彩色を5に分ける。同じ区分の色は印象が共通するが、明度まで同じとは限らない。
@@ -382,7 +382,7 @@
   reading: { ja: ふうどしょく, en: 風土色 }
   back:
     ja: その土地の気候や土、石、植生に育まれた色
-    en: Colors that grow out of a place's climate, soil, stone and plants
+    en: Colors that grow out of a place’s climate, soil, stone and plants
   description:
     ja: 日本では、低彩度で暖色系のベージュや茶が中心とされる。地域になじむ基調色を選ぶ手がかりになる。
     en: In Japan they are taken to be mostly warm, low-chroma beiges and browns. They guide the choice of base colors that suit an area.
@@ -412,7 +412,7 @@
   reading: { ja: Corporate color, en: コーポレートカラー }
   back:
     ja: 企業の理念や個性を象徴する色
-    en: A color that stands for a company's values and character
+    en: A color that stands for a company’s values and character
   description:
     ja: ロゴ、店舗、車両などに一貫して使うことで、ひと目でその企業だと識別できるようにする。
     en: Consistent use on logos, stores and vehicles lets people identify the company at a glance.
@@ -470,14 +470,14 @@
     en: Color that disturbs its surroundings and annoys people
   description:
     ja: 騒音になぞらえた語である。1981年の都バスの車体色をめぐる論争が、代表的な事例とされる。
-    en: The Japanese word is modeled on 騒音, unwanted sound. The 1981 dispute over the livery of Tokyo's buses is a landmark case.
+    en: The Japanese word is modeled on 騒音, unwanted sound. The 1981 dispute over the livery of Tokyo’s buses is a landmark case.
 
 - id: c4-041
   front: { ja: パーソナルカラー, en: Personal color }
   reading: { ja: Personal color, en: パーソナルカラー }
   back:
     ja: 肌や髪、瞳の色と調和し、その人に似合うとされる色
-    en: Colors said to suit someone's skin, hair and eyes
+    en: Colors said to suit someone’s skin, hair and eyes
   description:
     ja: 四季に分ける方法では、春と秋をイエローベース、夏と冬をブルーベースとする。規格ではなく業界の慣習である。
     en: The four-season method treats spring and autumn as yellow-based, and summer and winter as blue-based. It is a trade convention, not a standard.
@@ -504,7 +504,7 @@
     en: Seasonal color combinations in the robes of Heian nobles
   description:
     ja: 衣の表と裏の組み合わせと、重ね着した衣の組み合わせがある。草花の名をつけ、季節に合わせて着た。
-    en: They pair a robe's face with its lining, or several layered robes. Many are named for plants and were worn in the matching season.
+    en: They pair a robe’s face with its lining, or several layered robes. Many are named for plants and were worn in the matching season.
   figure:
     kind: swatches
     colors:
@@ -520,7 +520,7 @@
     en: The share of light a surface sends back at each wavelength
   description:
     ja: 赤い物体は主に長波長を反射する。眼に届く光は、これと光源の分光分布との積で決まる。
-    en: A red object mainly reflects long wavelengths. The light reaching the eye is this curve multiplied by the source's spectrum.
+    en: A red object mainly reflects long wavelengths. The light reaching the eye is this curve multiplied by the source’s spectrum.
   figure:
     kind: spectrum
     yAxis: reflectance
@@ -600,14 +600,14 @@
     en: The brown-to-black pigment that sets how dark skin and hair are
   description:
     ja: ヘモグロビンと並ぶ、肌の色の主な要因である。紫外線を浴びると増え、肌の明度が下がる。
-    en: With hemoglobin, it is a chief source of skin color. Ultraviolet exposure increases it and lowers the skin's lightness.
+    en: With hemoglobin, it is a chief source of skin color. Ultraviolet exposure increases it and lowers the skin’s lightness.
 
 - id: c4-051
   front: { ja: 色温度, en: Color temperature }
   reading: { ja: いろおんど, en: 色温度 }
   back:
     ja: 光の色を、同じ色に光る黒体の絶対温度で表した値
-    en: A light's color, stated as the kelvins of a matching blackbody
+    en: A light’s color, stated as the kelvins of a matching blackbody
   description:
     ja: 単位はKで、低いほど赤みを、高いほど青みを帯びる。黒体軌跡から外れた光には相関色温度を使う。
     en: Low values look reddish and high values bluish. Lights off the blackbody locus are given a correlated color temperature.
@@ -626,7 +626,7 @@
     en: Colors that only certain ranks could wear at court
   description:
     ja: 位に応じて定められた色は当色（とうじき）、誰でも着られる色はゆるし色という。
-    en: The color assigned to one's rank was tojiki (当色), and colors open to everyone were yurushi-iro (ゆるし色).
+    en: The color assigned to one’s rank was tojiki (当色), and colors open to everyone were yurushi-iro (ゆるし色).
 
 - id: c4-053
   front: { ja: 誘目性, en: Conspicuity }
@@ -670,7 +670,7 @@
     en: How a light source affects the look of object colors
   description:
     ja: 光源の分光分布で決まる。色温度が同じ光でも、照らされた物の色が同じに見えるとは限らない。
-    en: It depends on the source's spectrum. Two lamps of the same color temperature can make the same object look different.
+    en: It depends on the source’s spectrum. Two lamps of the same color temperature can make the same object look different.
 
 - id: c4-057
   front: { ja: ヘモグロビン, en: Hemoglobin }
@@ -678,7 +678,7 @@
   back: { ja: 肌に赤みを与える、血液中の色素, en: The blood pigment that gives skin its redness }
   description:
     ja: 緑から黄にかけての光を吸収するため、肌の分光反射率の曲線はその付近でくぼむ。
-    en: It absorbs green to yellow light, which puts a dip in that part of the skin's reflectance curve.
+    en: It absorbs green to yellow light, which puts a dip in that part of the skin’s reflectance curve.
 
 - id: c4-058
   front: { ja: 視認性, en: Visibility }
@@ -729,7 +729,7 @@
   back: { ja: 純色に灰色を混ぜた、濁りのある色, en: Pure colors muted with gray }
   description:
     ja: 濁色ともいい、PCCSではs、sf、d、ltg、gがあたる。暖色でも寒色でもない中性色とは別の語である。
-    en: They are also called 濁色, and in PCCS they are s, sf, d, ltg and g. Don't confuse the term with 中性色, hues that are neither warm nor cool.
+    en: They are also called 濁色, and in PCCS they are s, sf, d, ltg and g. Don’t confuse the term with 中性色, hues that are neither warm nor cool.
   figure:
     kind: toneMap
     hue: 4
@@ -790,7 +790,7 @@
   reading: { ja: しきさいきじゅん, en: 色彩基準 }
   back:
     ja: 外壁や屋根に使える色の範囲を、自治体が定めたもの
-    en: A local government's limits on wall and roof colors
+    en: A local government’s limits on wall and roof colors
   description:
     ja: 多くはマンセル値の範囲で示す。R、YR、Yの暖色系には、ほかの色相より高い彩度を認めるのが一般的である。
     en: Most are stated as Munsell ranges. The warm hues R, YR and Y are typically allowed more chroma than the rest.
@@ -810,7 +810,7 @@
   reading: { ja: しーえむえふ, en: シーエムエフ }
   back:
     ja: 製品の表面を構成する、色・素材・仕上げの3要素
-    en: "Color, material and finish: the three elements of a product's surface"
+    en: 'Color, material and finish: the three elements of a product’s surface'
   description:
     ja: 同じ色を指定しても、素材や光沢によって印象が変わるため、三つを一体で計画する。
     en: One color specification looks different as material and gloss change, so the three are planned together.
@@ -820,10 +820,10 @@
   reading: { ja: こうそく, en: 光束 }
   back:
     ja: 人の眼の感度で重みづけした、単位時間あたりの光の量
-    en: The flow of light energy, weighted by the eye's sensitivity
+    en: The flow of light energy, weighted by the eye’s sensitivity
   description:
     ja: 単位はルーメン（lm）である。消費電力で割ると、ランプの効率（lm/W）になる。
-    en: The unit is the lumen (lm). Dividing it by power consumption gives a lamp's efficacy in lm/W.
+    en: The unit is the lumen (lm). Dividing it by power consumption gives a lamp’s efficacy in lm/W.
 
 - id: c4-072
   front: { ja: 秩序の原理, en: Principle of order }
@@ -833,7 +833,7 @@
     en: Colors chosen by a regular plan will harmonize
   description:
     ja: ジャッドの4原理の一つである。色相環を等分するトライアドやテトラードが例になる。
-    en: It is one of Judd's four principles. Triads and tetrads, which divide the hue circle equally, are examples.
+    en: It is one of Judd’s four principles. Triads and tetrads, which divide the hue circle equally, are examples.
 
 - id: c4-073
   front: { ja: 補色対比, en: Complementary contrast }
@@ -931,7 +931,7 @@
     en: All colors arranged in three dimensions by their attributes
   description:
     ja: 縦の軸が明度、軸の周りが色相、軸からの距離が彩度である。マンセルでは最高彩度が色相ごとに違うため、いびつな形になる。
-    en: Lightness runs up the axis, hue around it and saturation outward. Munsell's is irregular because maximum chroma differs by hue.
+    en: Lightness runs up the axis, hue around it and saturation outward. Munsell’s is irregular because maximum chroma differs by hue.
 
 - id: c4-082
   front: { ja: なじみの原理, en: Principle of familiarity }
@@ -941,7 +941,7 @@
     en: Combinations that people are used to seeing will harmonize
   description:
     ja: ジャッドの4原理の一つである。自然の光と陰の関係に沿うナチュラルハーモニーが例になる。
-    en: It is one of Judd's four principles. Natural harmony, which follows light and shade outdoors, is an example.
+    en: It is one of Judd’s four principles. Natural harmony, which follows light and shade outdoors, is an example.
 
 - id: c4-083
   front: { ja: アースカラー, en: Earth colors }
@@ -984,14 +984,14 @@
     en: A costly dye that the ancient Phoenicians made from sea snails
   description:
     ja: ごくわずかしかとれず、権力の象徴になった。ムラサキの根で染める日本の紫と違い、動物性である。
-    en: Its scarcity made it a symbol of power. It is an animal dye, unlike Japan's purple from gromwell root.
+    en: Its scarcity made it a symbol of power. It is an animal dye, unlike Japan’s purple from gromwell root.
 
 - id: c4-087
   front: { ja: 視感測色, en: Visual color measurement }
   reading: { ja: しかんそくしょく, en: 視感測色 }
   back:
     ja: 対象を色票と見比べて、色の値を求める方法
-    en: Finding a color's notation by comparing it with chips
+    en: Finding a color’s notation by comparing it with chips
   description:
     ja: 景観の現地調査では、外壁などにマンセル色票を当てて記録する。結果は照明や観察者の影響を受ける。
     en: In a site survey, Munsell chips are held against walls and other surfaces. The result depends on the light and the observer.
@@ -1001,7 +1001,7 @@
   reading: { ja: いろじゅんのう, en: 色順応 }
   back:
     ja: 照明の色に眼が慣れ、その色みを感じにくくなること
-    en: The eye adjusting until a light's tint is barely noticed
+    en: The eye adjusting until a light’s tint is barely noticed
   description:
     ja: 3種類の錐体の感度のバランスが調整されて起こる。電球の光の黄みが、しばらくすると気にならなくなるのが例である。
     en: The three cone types rebalance their sensitivity. That is why the yellow cast of a light bulb soon fades from notice.
@@ -1064,7 +1064,7 @@
     en: Colors that have something in common will harmonize
   description:
     ja: ジャッドの4原理の一つである。色相やトーンをそろえるドミナント配色が例になる。
-    en: It is one of Judd's four principles. Dominant color and dominant tone schemes are examples.
+    en: It is one of Judd’s four principles. Dominant color and dominant tone schemes are examples.
 
 - id: c4-095
   front: { ja: アール・ヌーヴォー, en: Art Nouveau }
@@ -1075,7 +1075,7 @@
     en: A style of plant-like curves from around 1900
   description:
     ja: フランス語で「新しい芸術」を意味する。ミュシャのポスターやガレのガラス器が代表である。
-    en: The name is French for new art. Mucha's posters and Gallé's glass are leading examples.
+    en: The name is French for new art. Mucha’s posters and Gallé’s glass are leading examples.
 
 - id: c4-096
   front: { ja: 景観地区, en: Landscape district }
@@ -1085,7 +1085,7 @@
     en: An area that a municipality sets in its city plan for stronger design control
   description:
     ja: 建築物の形態意匠には市町村長の認定が要る。届出と勧告が基本の景観計画区域より規制が強い。
-    en: Building designs need the mayor's certification. That is stricter than a landscape plan area, which relies on notification and recommendation.
+    en: Building designs need the mayor’s certification. That is stricter than a landscape plan area, which relies on notification and recommendation.
 
 - id: c4-097
   front: { ja: 物理補色, en: Physical complements }
@@ -1143,7 +1143,7 @@
     en: A decorative style of geometry, black, metallics and strong color
   description:
     ja: 1925年のパリの博覧会で広く知られた。クライスラー・ビルや旧朝香宮邸が代表である。
-    en: The 1925 Paris exposition made it famous. The Chrysler Building and Tokyo's former Prince Asaka residence are examples.
+    en: The 1925 Paris exposition made it famous. The Chrysler Building and Tokyo’s former Prince Asaka residence are examples.
 
 - id: c4-103
   front: NCS
@@ -1184,7 +1184,7 @@
     en: Colors whose relationship is clear will harmonize
   description:
     ja: ジャッドの4原理の一つである。差がはっきりしたビコロール配色やトリコロール配色が例になる。
-    en: It is one of Judd's four principles. Crisp bicolore and tricolore schemes are examples.
+    en: It is one of Judd’s four principles. Crisp bicolore and tricolore schemes are examples.
 
 - id: c4-107
   front: { ja: 分散染料, en: Disperse dye }
@@ -1218,7 +1218,7 @@
     en: Pale, icy colors promoted across industries in 1962
   description:
     ja: 繊維、化粧品、家電、百貨店などの企業が連携した。キャンペーンが流行色をつくった代表例である。
-    en: Textile, cosmetics, appliance and department store companies joined forces. It is Japan's classic case of a campaign creating a color trend.
+    en: Textile, cosmetics, appliance and department store companies joined forces. It is Japan’s classic case of a campaign creating a color trend.
 
 - id: c4-110
   front: { ja: オストワルト表色系, en: Ostwald system }
@@ -1235,10 +1235,10 @@
   reading: { ja: こうろぜん, en: 黄櫨染 }
   back:
     ja: 天皇の袍だけに用いられる、赤みを帯びた黄褐色
-    en: The reddish yellow-brown reserved for the emperor's robe
+    en: The reddish yellow-brown reserved for the emperor’s robe
   description:
     ja: 禁色の代表である。皇太子の袍の色である黄丹と対にして覚える。
-    en: It is the foremost forbidden color. Learn it together with o-ni (黄丹), the color of the crown prince's robe.
+    en: It is the foremost forbidden color. Learn it together with o-ni (黄丹), the color of the crown prince’s robe.
 
 - id: c4-112
   front: { ja: 分光視感効率, en: Spectral luminous efficiency }
@@ -1246,7 +1246,7 @@
   aliases: [比視感度]
   back:
     ja: 明るさに対する眼の感度を波長ごとに表したもの
-    en: The eye's sensitivity to brightness at each wavelength
+    en: The eye’s sensitivity to brightness at each wavelength
   description:
     ja: 比視感度ともいう。ピークは明所視で555nm、暗所視で507nmである。
     en: It peaks at 555 nm in photopic (daylight) vision and at 507 nm in scotopic (night) vision.
@@ -1263,7 +1263,7 @@
   aliases: [カラーコンディショニング]
   back:
     ja: 色の働きを利用して、施設の安全性や快適さを高めること
-    en: Using color's effects to make facilities safer and more comfortable
+    en: Using color’s effects to make facilities safer and more comfortable
   description:
     ja: 工場、病院、学校などで行われてきた。好みや装飾ではなく、機能を根拠に色を決める。
     en: It has been applied in factories, hospitals and schools. Colors are chosen for function rather than taste or decoration.
@@ -1304,7 +1304,7 @@
   reading: { ja: えっくすわいぜっとひょうしょくけい, en: XYZ表色系 }
   back:
     ja: CIEが1931年に定めた、三刺激値で色を表す体系
-    en: The CIE's 1931 method of specifying color by tristimulus values
+    en: The CIE’s 1931 method of specifying color by tristimulus values
   description:
     ja: 実在しない原刺激を使い、RGB表色系で生じる負の値を避けた。明るさを表すのはYである。
     en: Imaginary primaries avoid the negative amounts that CIE RGB needs. The Y value carries luminance.
@@ -1314,7 +1314,7 @@
   reading: { ja: Color corrector, en: コントロールカラー }
   back:
     ja: 肌の色みを補正するために使う、色つきの化粧下地
-    en: A tinted makeup base that adjusts the skin's cast
+    en: A tinted makeup base that adjusts the skin’s cast
   description:
     ja: 補色の関係を利用する。赤みにはグリーンを、黄みのくすみにはラベンダーを使う。
     en: 'It relies on complements: green offsets redness, and lavender offsets sallowness.'
@@ -1330,8 +1330,9 @@
     en: As rods take over from cones, peak sensitivity shifts toward shorter wavelengths.
 
 - id: c4-120
-  front: { ja: 役者色, en: Actors' colors }
+  front: { ja: 役者色, en: Actors’ colors }
   reading: { ja: やくしゃいろ, en: 役者色 }
+  aliases: [Actors' colors, Actors colors]
   back:
     ja: 江戸時代に、人気の歌舞伎俳優にちなんで流行した色
     en: Edo-period fashion shades linked with kabuki stars
@@ -1346,7 +1347,7 @@
     ja: 明度の等しい2色の境界が、あいまいに見える現象
     en: An unstable border between two hues of equal lightness
   description:
-    ja: 色相が大きく違っても、明度差がないと形がとらえにくい。明度差をつけるか、セパレーションで防ぐ。
+    ja: 色相が大きく違っても、明度差がないと形が捉えにくい。明度差をつけるか、セパレーションで防ぐ。
     en: Even very different hues give weak shapes without a lightness difference. Adding one, or a separation color, solves it.
   figure:
     kind: contrastComparison
@@ -1392,7 +1393,7 @@
   reading: { ja: あんじゅんのう, en: 暗順応 }
   back:
     ja: 暗い所で眼の感度が徐々に上がること
-    en: The eye's gradual gain in sensitivity in dim light
+    en: The eye’s gradual gain in sensitivity in dim light
   description:
     ja: 完了までに約30分かかる。逆の明順応は、はるかに短い時間で終わる。
     en: It takes about 30 minutes to complete. The reverse, light adaptation, is far quicker.
@@ -1449,7 +1450,7 @@
     en: The imported synthetic blue used in Edo-period woodblock prints
   description:
     ja: プルシャンブルーのことで、名はベルリンがなまったものである。葛飾北斎の『冨嶽三十六景』で知られる。
-    en: It is Prussian blue, and bero is a corruption of Berlin. Hokusai's Thirty-six Views of Mount Fuji made it famous.
+    en: It is Prussian blue, and bero is a corruption of Berlin. Hokusai’s Thirty-six Views of Mount Fuji made it famous.
 
 - id: c4-131
   front: { ja: 空気遠近法, en: Aerial perspective }
@@ -1490,7 +1491,7 @@
     en: Color seen as a pure expanse, with no texture or definite distance
   description:
     ja: カッツが分類した色の現れ方の一つで、澄んだ青空が代表例である。物の表面に見える色は表面色という。
-    en: It is one of Katz's modes of appearance, typified by a clear sky. Color that belongs to an object's face is surface color.
+    en: It is one of Katz’s modes of appearance, typified by a clear sky. Color that belongs to an object’s face is surface color.
 
 - id: c4-135
   front: { ja: 蛍光増白剤, en: Optical brightener }
@@ -1569,7 +1570,7 @@
   back: { ja: 試料を二つずつ組にして判断させる方法, en: Judging samples two at a time }
   description:
     ja: どちらを選ぶかを問うのがサーストンの方法、差の程度まで問うのがシェッフェの方法である。試料が6個なら15組になる。
-    en: Thurstone's form asks which one, and Scheffé's asks by how much. Six samples make 15 pairs.
+    en: Thurstone’s form asks which one, and Scheffé’s asks by how much. Six samples make 15 pairs.
 
 - id: c4-143
   front: { ja: 量子化, en: Quantization }
@@ -1609,7 +1610,7 @@
     en: The amounts of three primaries equivalent to each wavelength
   description:
     ja: 標準的な観測者の色覚を表す。XYZ表色系でYを求める等色関数は、明所視の分光視感効率と一致する。
-    en: They represent a standard observer's color vision. In the XYZ system, the function for Y equals photopic luminous efficiency.
+    en: They represent a standard observer’s color vision. In the XYZ system, the function for Y equals photopic luminous efficiency.
   figure:
     kind: spectrum
     yAxis: sensitivity
@@ -1636,7 +1637,7 @@
     en: Faint hues seen in a purely black-and-white pattern
   description:
     ja: 回すと色の輪が現れる、ベンハムのこまが代表例である。
-    en: The classic example is Benham's top, which shows colored rings as it spins.
+    en: The classic example is Benham’s top, which shows colored rings as it spins.
 
 - id: c4-149
   front: { ja: 屋外広告物法, en: Outdoor Advertisement Act }
@@ -1703,7 +1704,7 @@
     en: Overlapping light waves reinforcing or canceling each other
   description:
     ja: シャボン玉の色は、膜の表と裏で反射した光が重なって生じる。CDの虹色には回折も関わる。
-    en: A soap bubble's colors come from light reflected by the two faces of its film. The colors of a CD also involve diffraction.
+    en: A soap bubble’s colors come from light reflected by the two faces of its film. The colors of a CD also involve diffraction.
 
 - id: c4-155
   front: { ja: デ・ステイル, en: De Stijl }
@@ -1713,7 +1714,7 @@
     en: The Dutch movement that kept to red, blue, yellow and neutrals
   description:
     ja: 1917年に始まった。モンドリアンの絵画や、リートフェルトのシュレーダー邸が代表である。
-    en: It began in 1917. Mondrian's paintings and Rietveld's Schröder House are its best-known works.
+    en: It began in 1917. Mondrian’s paintings and Rietveld’s Schröder House are its best-known works.
 
 - id: c4-156
   front: { ja: ベゾルト・ブリュッケ現象, en: Bezold-Brücke shift }
@@ -1733,7 +1734,7 @@
     en: A mark that identifies the source of goods or services by color alone, with no words or shapes
   description:
     ja: 日本では2015年4月に出願の受付が始まった。2017年に、トンボ鉛筆の消しゴムとセブン-イレブンの配色が初めて認められた。
-    en: Japan began accepting applications in April 2015. The first two, allowed in 2017, were the stripes of Tombow's eraser and of Seven-Eleven.
+    en: Japan began accepting applications in April 2015. The first two, allowed in 2017, were the stripes of Tombow’s eraser and of Seven-Eleven.
 
 - id: c4-158
   front: { ja: 伝統的建造物群保存地区, en: Preservation district for traditional buildings }
@@ -1753,7 +1754,7 @@
     en: A model of color vision with trichromacy first and opponency after
   description:
     ja: 錐体ではヤングとヘルムホルツの三色説が、その先の神経ではヘリングの反対色説が成り立つとする。
-    en: The Young-Helmholtz theory holds at the cones, and Hering's opponent pairs hold in the neurons beyond them.
+    en: The Young-Helmholtz theory holds at the cones, and Hering’s opponent pairs hold in the neurons beyond them.
 
 - id: c4-160
   front: { ja: 分光測色方法, en: Spectrophotometric method }
@@ -1773,7 +1774,7 @@
     en: A powder that gives an iridescent luster through interference
   description:
     ja: 雲母を酸化チタンの薄い膜でおおったものが代表で、膜の厚さによって色が変わる。
-    en: The typical kind is mica coated with a thin film of titanium dioxide, and the film's thickness sets the color.
+    en: The typical kind is mica coated with a thin film of titanium dioxide, and the film’s thickness sets the color.
 
 - id: c4-162
   front: { ja: ハント効果, en: Hunt effect }
@@ -1782,7 +1783,7 @@
     ja: 照明が明るいほど、色が鮮やかに見える現象
     en: Colors looking more colorful under stronger light
   description:
-    ja: 照明が明るいほど明暗の対比が強く見える、スティーブンス効果と混同しやすい。
+    ja: 照明が明るいほど明暗の対比が強く見える、スティーヴンス効果と混同しやすい。
     en: It is easily confused with the Stevens effect, in which stronger light increases light-dark contrast.
 
 - id: c4-163
@@ -1790,7 +1791,7 @@
   reading: { ja: びど, en: 美度 }
   back:
     ja: 配色の美しさを、秩序の要素を複雑さの要素で割って示す値
-    en: "A score for a scheme's beauty: order divided by complexity"
+    en: 'A score for a scheme’s beauty: order divided by complexity'
   description:
     ja: ムーンとスペンサーが配色の評価に用いた。秩序が同じなら、複雑さが小さいほど値は高い。
     en: Moon and Spencer applied it to color schemes. For the same order, a simpler scheme scores higher.
@@ -1803,7 +1804,7 @@
     en: Textile colorants made by chemistry rather than from plants or animals
   description:
     ja: 1856年にパーキンが発見したモーブが最初とされる。1859年のマゼンタ、1897年に商品化されたインジゴが続いた。
-    en: Perkin's mauve of 1856 is counted as the first. Magenta followed in 1859, and commercial synthetic indigo in 1897.
+    en: Perkin’s mauve of 1856 is counted as the first. Magenta followed in 1859, and commercial synthetic indigo in 1897.
 
 - id: c4-165
   front: CCM
@@ -1834,7 +1835,7 @@
     en: Dark brown, gray beige and dark gray, chosen to suit the scenery
   description:
     ja: 国土交通省の2004年のガイドラインが、鋼製の柵について示した。いずれも色相10YRの低彩度色である。
-    en: The land ministry's 2004 guideline gave them for steel barriers. All three are low-chroma colors of hue 10YR.
+    en: The land ministry’s 2004 guideline gave them for steel barriers. All three are low-chroma colors of hue 10YR.
   figure:
     kind: swatches
     layout: separate
@@ -1881,7 +1882,7 @@
     en: A pigment made by rendering a dye insoluble
   description:
     ja: 染料の鮮やかさを、絵の具や口紅などに生かせる。原料は染料でも、分類は顔料である。
-    en: It brings a dye's brilliance to paints and lipsticks. Although it starts as a dye, it is classed as a pigment.
+    en: It brings a dye’s brilliance to paints and lipsticks. Although it starts as a dye, it is classed as a pigment.
 
 - id: c4-172
   front: { ja: 基本色彩語, en: Basic color terms }

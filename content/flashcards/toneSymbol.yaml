@@ -145,7 +145,7 @@
   front: ltGy
   back: { ja: ライトグレイ, en: Light gray }
   description:
-    ja: 三つのグレイのうち最も明るく、Wのすぐ下にある。グレイに共通のイメージは「スモーキーな」「しゃれた」「寂しい」である。
+    ja: 三つのグレーのうち最も明るく、Wのすぐ下にある。グレーに共通のイメージは「スモーキーな」「しゃれた」「寂しい」である。
     en: The lightest of the three grays, just below W. All the grays feel smoky, stylish and lonely.
   figure:
     kind: toneMap
@@ -156,7 +156,7 @@
   front: mGy
   back: { ja: ミディアムグレイ, en: Medium gray }
   description:
-    ja: 無彩色の列の中央にあり、個々の色はGy-5.5のように明度で示す。ほかのグレイと同じく「スモーキーな」「しゃれた」「寂しい」と形容される。
+    ja: 無彩色の列の中央にあり、個々の色はGy-5.5のように明度で示す。ほかのグレーと同じく「スモーキーな」「しゃれた」「寂しい」と形容される。
     en: The middle of the neutral column. A single gray is written with its lightness, as in Gy-5.5. Like the other grays, it feels smoky, stylish and lonely.
   figure:
     kind: toneMap
@@ -167,7 +167,7 @@
   front: dkGy
   back: { ja: ダークグレイ, en: Dark gray }
   description:
-    ja: 低明度のグレイで、Bkのすぐ上にあり、dkgと違って色みをもたない。イメージは「スモーキーな」「しゃれた」「寂しい」である。
+    ja: 低明度のグレーで、Bkのすぐ上にあり、dkgと違って色みをもたない。イメージは「スモーキーな」「しゃれた」「寂しい」である。
     en: The low-lightness gray just above Bk. Unlike dkg, it has no hue. It feels smoky, stylish and lonely.
   figure:
     kind: toneMap

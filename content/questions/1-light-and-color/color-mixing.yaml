@@ -43,7 +43,7 @@
       - { ground: b2, figure: b18 }
   recallAnswer: { ja: 併置加法混色（併置混色）, en: Juxtaposed (spatial) additive mixing }
   explanation:
-    ja: 眼の解像力を超えるほど細かく並んだ色は、網膜の上で混ざって見える。色の違う経糸と緯糸の織物、モザイク、ディスプレイの画素がその例である。縞が見えたまま色が近づいて見える同化とは区別する。
+    ja: 眼の解像力を超えるほど細かく並んだ色は、網膜の上で混ざって見える。色の違うたて糸とよこ糸の織物、モザイク、ディスプレイの画素がその例である。縞が見えたまま色が近づいて見える同化とは区別する。
     en: Colors set side by side more finely than the eye can resolve blend on the retina. Cloth woven from differently colored threads, mosaics and display pixels all work this way. It differs from assimilation, in which the stripes remain visible while their colors seem closer.
   basis:
     ja: 加法混色の原理
@@ -102,7 +102,7 @@
   recallAnswer: { ja: シアン, en: Cyan }
   explanation:
     ja: このフィルターは長波長の赤を吸収し、短波長の青と中波長の緑を通すので、シアンに見える。イエローなら短波長側が、マゼンタなら中波長が低い曲線になる。
-    en: This filter absorbs long-wavelength red and passes blue and green, so it looks cyan. A yellow filter's curve would be low at short wavelengths, and a magenta filter's low in the middle.
+    en: This filter absorbs long-wavelength red and passes blue and green, so it looks cyan. A yellow filter’s curve would be low at short wavelengths, and a magenta filter’s low in the middle.
   explanationFigure:
     kind: spectrum
     yAxis: transmittance
@@ -132,10 +132,10 @@
   recallAnswer: { ja: 色域（ガマット）, en: The gamut }
   explanation:
     ja: 2色の光の混色はその2点を結ぶ線分上にくるので、3色の混色は三角形の内側に収まる。原色が色度図の外周に近いほど色域は広がる。ただし外周は外へふくらんだ曲線なので、実在する3色ですべての色をつくることはできない。
-    en: A mixture of two lights lies on the line between them, so mixtures of three fill a triangle. The closer the primaries are to the diagram's edge, the wider the gamut. That edge bulges outward, however, so no three real primaries can make every color.
+    en: A mixture of two lights lies on the line between them, so mixtures of three fill a triangle. The closer the primaries are to the diagram’s edge, the wider the gamut. That edge bulges outward, however, so no three real primaries can make every color.
   basis:
     ja: グラスマンの法則、xy色度図
-    en: Grassmann's laws; the xy chromaticity diagram
+    en: Grassmann’s laws; the xy chromaticity diagram
 
 - id: q1-097
   type: recall
@@ -145,28 +145,28 @@
   recallAnswer: { ja: マクスウェル, en: James Clerk Maxwell }
   explanation:
     ja: マクスウェルは、被写体の色を三つの成分に分けて記録し、3色の光で再び合成した。ヤングの三色説を応用したもので、今日のカメラやディスプレイも同じ考え方で色を再現している。
-    en: Maxwell recorded a subject as three separate components and recombined them with three colored lights. The demonstration applied Young's trichromatic theory, and today's cameras and displays reproduce color in the same way.
+    en: Maxwell recorded a subject as three separate components and recombined them with three colored lights. The demonstration applied Young’s trichromatic theory, and today’s cameras and displays reproduce color in the same way.
   basis:
     ja: マクスウェルの三色分解の実験（1861年）
-    en: Maxwell's three-color demonstration (1861)
+    en: Maxwell’s three-color demonstration (1861)
 
 - id: q1-098
   type: recall
   stem:
     ja: 「同じ色に見える二つの光は、分光分布が違っていても、それぞれに同じ光を加えればやはり同じ色に見える」など、加法混色の基本的な性質をまとめた法則は何か。
     en: Which laws of additive mixing state, among other things, that two lights that match still match when the same light is added to each, even if their spectra differ?
-  recallAnswer: { ja: グラスマンの法則, en: Grassmann's laws }
+  recallAnswer: { ja: グラスマンの法則, en: Grassmann’s laws }
   explanation:
     ja: 加法混色の結果は、混ぜる光の色だけで決まり、分光分布の違いにはよらない。このため色を三つの数値で表して足し算でき、XYZ表色系の土台になっている。減法混色では、同じ色に見える色材でも分光特性が違えば混色の結果が変わる。
     en: The result of additive mixing depends only on the colors of the lights, not on their spectra. Colors can therefore be written as three numbers and added, which is the foundation of the XYZ system. In subtractive mixing, colorants that look alike can mix differently if their spectra differ.
   basis:
     ja: グラスマンの法則
-    en: Grassmann's laws
+    en: Grassmann’s laws
 
 - id: q1-099
   type: choice
   stem:
-    ja: 暗い部屋で、図の2色の光を白いスクリーンの同じ場所に重ねた。2色が加法混色の原色で、強さのつり合いがとれているとき、重なった部分の色はどれか。
+    ja: 暗い部屋で、図の2色の光を白いスクリーンの同じ場所に重ねた。2色が加法混色の原色で、強さの釣り合いがとれているとき、重なった部分の色はどれか。
     en: In a dark room, the two additive primaries shown are projected in balanced amounts onto the same spot of a white screen. What color is the overlap?
   figure:
     kind: swatches
@@ -339,7 +339,7 @@
     lines: [[0, 1]]
   basis:
     ja: グラスマンの法則、xy色度図
-    en: Grassmann's laws; the xy chromaticity diagram
+    en: Grassmann’s laws; the xy chromaticity diagram
 
 - id: q1-106
   type: choice
@@ -395,7 +395,7 @@
   choiceSwatches: [[5GY 8/11], [5RP 7/9], [7.5YR 7.5/13], [5BG 7/8]]
   answerIndex: 2
   explanation:
-    ja: 青を消すと、赤と緑がつり合った状態ではイエローになる。そこから緑を減らすと色は赤の側へ寄り、橙になる。逆に赤を減らせば黄緑になり、ピンクにするには青の光も残す必要がある。
+    ja: 青を消すと、赤と緑が釣り合った状態ではイエローになる。そこから緑を減らすと色は赤の側へ寄り、橙になる。逆に赤を減らせば黄緑になり、ピンクにするには青の光も残す必要がある。
     en: With blue off, balanced red and green make yellow. Dimming the green then pulls the color toward red, giving orange. Dimming the red instead would give yellow-green, and pink would need some blue left on.
   basis:
     ja: 加法混色の原理

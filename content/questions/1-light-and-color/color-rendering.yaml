@@ -2,11 +2,11 @@
   type: recall
   stem:
     ja: 同じ物でも、照らす光源によって色の見え方は変わる。物の色の見え方に影響を及ぼす、この光源の性質を何というか。
-    en: The same object can look different under different lamps. What is the term for a light source's effect on how object colors appear?
+    en: The same object can look different under different lamps. What is the term for a light source’s effect on how object colors appear?
   recallAnswer: { ja: 演色性, en: Color rendering }
   explanation:
     ja: 演色性は光源の分光分布で決まる。光そのものが赤っぽいか青っぽいかを表す色温度とは別の性質であり、光の色が同じでも演色性は大きく異なることがある。
-    en: Color rendering is determined by the source's spectral power distribution. It is separate from color temperature, which says only whether the light itself is reddish or bluish; two lights of the same color can render objects very differently.
+    en: Color rendering is determined by the source’s spectral power distribution. It is separate from color temperature, which says only whether the light itself is reddish or bluish; two lights of the same color can render objects very differently.
   basis:
     ja: JIS Z 8726:1990
     en: JIS Z 8726:1990
@@ -129,7 +129,7 @@
   type: recall
   stem:
     ja: JISの演色評価で、CIEの14色に加えて定められている試験色No.15は、何の色を代表しているか。
-    en: JIS adds a fifteenth color rendering test color to the CIE's fourteen. What does it represent?
+    en: JIS adds a fifteenth color rendering test color to the CIE’s fourteen. What does it represent?
   recallAnswer: { ja: 日本人の肌の色, en: A Japanese skin tone }
   explanation:
     ja: No.15は日本人の肌の色を想定した試験色で、R15は顔色の見え方が大切な場所の照明選びに使われる。No.13は西洋人の肌の色、No.14は木の葉の緑を代表する。
@@ -222,8 +222,8 @@
       en: Its light is close to midday sunlight in color
   answerIndex: 0
   explanation:
-    ja: Raは、基準の光の下での見え方をどれだけ忠実に再現するかの指標である。色を鮮やかに、あるいは好ましく見せる方向のずれも減点されるため、好ましさの指標にはならない。基準の光は光源の色温度に合わせて選ぶので、光の色が昼光に近いかどうかもわからない。
-    en: Ra measures how faithfully a source reproduces colors as they look under a reference light. Even shifts that make colors more vivid or appealing lower the score, so it is not a measure of preference. The reference is matched to the source's color temperature, so Ra says nothing about resembling daylight.
+    ja: Raは、基準の光の下での見え方をどれだけ忠実に再現するかの指標である。色を鮮やかに、あるいは好ましく見せる方向のずれも減点されるため、好ましさの指標にはならない。基準の光は光源の色温度に合わせて選ぶので、光の色が昼光に近いかどうかも分からない。
+    en: Ra measures how faithfully a source reproduces colors as they look under a reference light. Even shifts that make colors more vivid or appealing lower the score, so it is not a measure of preference. The reference is matched to the source’s color temperature, so Ra says nothing about resembling daylight.
   basis:
     ja: JIS Z 8726:1990
     en: JIS Z 8726:1990
@@ -291,8 +291,8 @@
       en: Chromaticity of a red cloth under each lamp
   answerIndex: 2
   explanation:
-    ja: どの波長も均等に返す白い紙が同じ色に見えるので、二つの光は色度が等しく、色度から決まる相関色温度も等しい。一方、色のついた物から返る光は分光分布と分光反射率の積で決まるため、赤い布の色度や演色評価数は等しいとは限らない。発光効率は、消費電力がわからなければ比べられない。
-    en: White paper returns all wavelengths evenly, so the two lights have the same chromaticity and hence the same correlated color temperature. Light from a colored object is the lamp's spectrum times its reflectance, so the red cloth and the rendering index need not agree. Efficacy cannot be compared without knowing the power consumed.
+    ja: どの波長も均等に返す白い紙が同じ色に見えるので、二つの光は色度が等しく、色度から決まる相関色温度も等しい。一方、色のついた物から返る光は分光分布と分光反射率の積で決まるため、赤い布の色度や演色評価数は等しいとは限らない。発光効率は、消費電力が分からなければ比べられない。
+    en: White paper returns all wavelengths evenly, so the two lights have the same chromaticity and hence the same correlated color temperature. Light from a colored object is the lamp’s spectrum times its reflectance, so the red cloth and the rendering index need not agree. Efficacy cannot be compared without knowing the power consumed.
   basis:
     ja: JIS Z 8725、JIS Z 8726:1990
     en: JIS Z 8725; JIS Z 8726:1990
@@ -383,7 +383,7 @@
   answerIndex: 3
   explanation:
     ja: 試験色ごとの演色評価数は、基準の光の下との色差をΔEとして、100−4.6ΔEで求める。色差はずれの方向によらず0以上なので、100を超えることはない。百分率ではないため、色差が約22を超えると負の値になる。
-    en: Each test color's index is 100 − 4.6ΔE, where ΔE is its shift from the reference light. A shift in any direction lowers the score, so it never exceeds 100. It is not a percentage, and it goes negative once ΔE passes about 22.
+    en: Each test color’s index is 100 − 4.6ΔE, where ΔE is its shift from the reference light. A shift in any direction lowers the score, so it never exceeds 100. It is not a percentage, and it goes negative once ΔE passes about 22.
   basis:
     ja: JIS Z 8726:1990
     en: JIS Z 8726:1990
@@ -460,7 +460,7 @@
   answerIndex: 3
   explanation:
     ja: 白熱電球の光は長波長ほど強いため、長波長側で反射率が大きく上がるQでは赤の成分が増え、Pより赤みに見える。反射率が平らなPは、どの白色光の下でも無彩色に見える。照明を替えても必ず一致するのは、分光反射率そのものが等しい場合である。
-    en: Incandescent light is strongest at long wavelengths, just where Q's reflectance climbs, so Q gains red relative to P. With its flat curve, P stays neutral under any white light. A match is guaranteed under every light only when the reflectance curves themselves are the same.
+    en: Incandescent light is strongest at long wavelengths, just where Q’s reflectance climbs, so Q gains red relative to P. With its flat curve, P stays neutral under any white light. A match is guaranteed under every light only when the reflectance curves themselves are the same.
   explanationFigure:
     kind: swatches
     colors:

@@ -2,7 +2,7 @@
   type: recall
   stem:
     ja: 瞳孔の大きさを変えて眼に入る光の量を調節し、カメラの絞りにたとえられる組織は何か。
-    en: Which part of the eye, often compared to a camera's diaphragm, controls how much light enters by changing the size of the pupil?
+    en: Which part of the eye, often compared to a camera’s diaphragm, controls how much light enters by changing the size of the pupil?
   recallAnswer: { ja: 虹彩, en: The iris }
   explanation:
     ja: 虹彩は、明るい所では瞳孔を小さく、暗い所では大きくする。瞳孔は虹彩の中央にあいた穴であり、それ自体が動く組織ではない。ピントの調節は水晶体が受けもつ。
@@ -100,10 +100,10 @@
   recallAnswer: { ja: ヘリング, en: Ewald Hering }
   explanation:
     ja: ヘリングは、赤と緑、黄と青、白と黒の三つの対からなる反対色説を唱えた。色の見え方の観察から出発した説である。これに対し、ヤングとヘルムホルツの三色説は3種類の受容器を想定する。
-    en: Hering's opponent-color theory pairs red with green, yellow with blue, and white with black. It grew out of observing how colors look. The trichromatic theory of Young and Helmholtz instead assumes three kinds of receptor.
+    en: Hering’s opponent-color theory pairs red with green, yellow with blue, and white with black. It grew out of observing how colors look. The trichromatic theory of Young and Helmholtz instead assumes three kinds of receptor.
   basis:
     ja: ヘリングの反対色説
-    en: Hering's opponent-color theory
+    en: Hering’s opponent-color theory
 
 - id: q1-030
   type: recall
@@ -239,7 +239,7 @@
 - id: q1-037
   type: choice
   stem:
-    ja: 図は3種類の錐体の分光感度の概形である。1型色覚と2型色覚で、欠けているか感度がずれている錐体の組合せとして正しいものはどれか。
+    ja: 図は3種類の錐体の分光感度の概形である。1型色覚と2型色覚で、欠けているか感度がずれている錐体の組み合わせとして正しいものはどれか。
     en: The figure sketches the spectral sensitivities of the three cone types. Which cone is missing or shifted in type 1 (protan) color vision, and which in type 2 (deutan)?
   figure:
     kind: spectrum
@@ -381,7 +381,7 @@
       en: Its image lands outside the fovea, where rods are plentiful
   answerIndex: 3
   explanation:
-    ja: ごく弱い光をとらえるのは杆体だが、中心窩の中央には杆体がない。視線をそらすと、像が杆体の多い場所に移って見えるようになる。錐体はどの種類もこの暗さでは感度が足りず、視神経乳頭には視細胞そのものがない。
+    ja: ごく弱い光を捉えるのは杆体だが、中心窩の中央には杆体がない。視線をそらすと、像が杆体の多い場所に移って見えるようになる。錐体はどの種類もこの暗さでは感度が足りず、視神経乳頭には視細胞そのものがない。
     en: Only rods can detect very dim light, and the center of the fovea has none. Looking aside moves the image onto rod-rich retina. Cones of every type are too insensitive at this level, and the optic disc has no photoreceptors at all.
   basis:
     ja: 網膜上の錐体と杆体の分布
@@ -434,7 +434,7 @@
   answerIndex: 0
   explanation:
     ja: 色を見分けるには、分光感度の異なる複数の視細胞の応答を比べる必要がある。杆体は広い波長域に応答するが1種類しかなく、応答の大小しか伝えられない。物体の分光反射率は、暗くなっても変わらない。
-    en: Telling colors apart requires comparing receptors with different spectral sensitivities. Rods respond over a broad range of wavelengths, but there is only one type, so they can signal only more or less. An object's reflectance does not change in the dark.
+    en: Telling colors apart requires comparing receptors with different spectral sensitivities. Rods respond over a broad range of wavelengths, but there is only one type, so they can signal only more or less. An object’s reflectance does not change in the dark.
   explanationFigure:
     kind: spectrum
     yAxis: sensitivity
@@ -442,7 +442,7 @@
       - { standard: scotopic, label: { ja: 杆体, en: Rods } }
   basis:
     ja: 単一変数の原理（ラシュトン）
-    en: Rushton's principle of univariance
+    en: Rushton’s principle of univariance
 
 - id: q1-042
   type: choice
@@ -464,7 +464,7 @@
     en: We see yellowish reds and bluish greens, but never a greenish red or a bluish yellow. That makes sense if red and green, and yellow and blue, are processed as pairs that cancel. Three-light matching and metamerism follow simply from having three cone types.
   basis:
     ja: ヘリングの反対色説
-    en: Hering's opponent-color theory
+    en: Hering’s opponent-color theory
 
 - id: q1-043
   type: choice
@@ -504,7 +504,7 @@
   answerIndex: 2
   explanation:
     ja: 男児はX染色体を母から1本だけ受け継ぎ、保因者の母の2本のうち1本がこの遺伝子をもつので、確率は50%である。25%は、性別を問わず子ども全体で見た確率である。女性は2本ともそろわないと現れにくいため、日本人では男性の約5%に対して約0.2%と少ない。
-    en: A son gets his only X chromosome from his mother, and one of a carrier's two has the gene, so the chance is 50%. The figure of 25% applies to all children, regardless of sex. Women normally need two copies, which is why the rate in Japan is about 0.2% for women and 5% for men.
+    en: A son gets his only X chromosome from his mother, and one of a carrier’s two has the gene, so the chance is 50%. The figure of 25% applies to all children, regardless of sex. Women normally need two copies, which is why the rate in Japan is about 0.2% for women and 5% for men.
   basis:
     ja: X連鎖潜性（伴性劣性）遺伝
     en: X-linked recessive inheritance

@@ -2,7 +2,7 @@
   type: recall
   stem:
     ja: 光源から単位時間に出る光の量を、人の眼の感度で重みづけして表し、単位にルーメン（lm）を用いる測光量は何か。
-    en: Which photometric quantity, measured in lumens (lm), is a source's rate of light output weighted by the eye's sensitivity?
+    en: Which photometric quantity, measured in lumens (lm), is a source’s rate of light output weighted by the eye’s sensitivity?
   recallAnswer: { ja: 光束, en: Luminous flux }
   explanation:
     ja: 光束は、放射のエネルギーの流れを標準分光視感効率で重みづけした量で、ランプ全体の明るさを比べるときに使う。ある方向への単位立体角あたりの光束が光度、受ける面の単位面積あたりの光束が照度である。
@@ -28,7 +28,7 @@
   type: recall
   stem:
     ja: あるランプの分光分布を測ると、図のようになめらかな曲線になった。このランプの発光原理を何というか。
-    en: A lamp's measured spectral power distribution is the smooth curve shown. By what process does it produce light?
+    en: A lamp’s measured spectral power distribution is the smooth curve shown. By what process does it produce light?
   figure:
     kind: spectrum
     yAxis: relativePower
@@ -40,7 +40,7 @@
     en: A continuous spectrum that climbs smoothly toward long wavelengths marks the hot filament of an incandescent or halogen lamp. Most of the energy leaves as infrared, so efficacy is low. Fluorescent lamps and LEDs use luminescence and show humps or lines within the visible range.
   basis:
     ja: プランクの放射則、光源の分類
-    en: Planck's radiation law; classification of lamps
+    en: Planck’s radiation law; classification of lamps
 
 - id: q1-048
   type: recall
@@ -53,7 +53,7 @@
   recallAnswer: { ja: 黒体軌跡（黒体放射軌跡）, en: The blackbody (Planckian) locus }
   explanation:
     ja: 黒体の光の色は温度だけで決まり、温度が上がるにつれて赤から黄、白、青白へと移る。光源の色度がこの軌跡上にあるとき、対応する黒体の絶対温度を色温度という。色度図の外周の曲線は、単色光を結んだスペクトル軌跡である。
-    en: A blackbody's color depends only on its temperature, moving from red through yellow and white to bluish white. When a source lies on this locus, the matching temperature in kelvins is its color temperature. The diagram's outer curve is the spectrum locus.
+    en: A blackbody’s color depends only on its temperature, moving from red through yellow and white to bluish white. When a source lies on this locus, the matching temperature in kelvins is its color temperature. The diagram’s outer curve is the spectrum locus.
   basis:
     ja: JIS Z 8725（色温度の測定方法）
     en: JIS Z 8725 (measuring color temperature)
@@ -145,7 +145,7 @@
   type: choice
   stem:
     ja: スポットライトの仕様書で、照射方向の中心へ向かう光の強さを表す「光度」の単位はどれか。
-    en: A spotlight's data sheet lists its luminous intensity at the center of the beam. In what unit?
+    en: A spotlight’s data sheet lists its luminous intensity at the center of the beam. In what unit?
   choices:
     - { ja: ルクス（lx）, en: Lux (lx) }
     - { ja: ルーメン（lm）, en: Lumen (lm) }
@@ -206,13 +206,13 @@
     - ja: 放電の熱で高温になった蛍光体が、熱放射で光る
       en: A phosphor heated by a discharge glows by thermal radiation
     - ja: 半導体が出す青い光の一部を、蛍光体が黄に変える
-      en: A phosphor converts part of a semiconductor's blue light into yellow
+      en: A phosphor converts part of a semiconductor’s blue light into yellow
     - ja: 放電で生じた紫外線を、蛍光体が可視光に変える
       en: A phosphor converts ultraviolet from a discharge into visible light
   answerIndex: 3
   explanation:
     ja: 管内の水銀蒸気が放電によって紫外線を出し、管の内側に塗った蛍光体がそれを可視光に変える。光色や演色性は、蛍光体の種類と配合で決まる。半導体の青い光を蛍光体で変換するのは白色LEDである。
-    en: A discharge through mercury vapor emits ultraviolet, which the phosphor coating inside the tube turns into visible light. The phosphor blend sets the lamp's color and color rendering. Converting a semiconductor's blue light is how a white LED works.
+    en: A discharge through mercury vapor emits ultraviolet, which the phosphor coating inside the tube turns into visible light. The phosphor blend sets the lamp’s color and color rendering. Converting a semiconductor’s blue light is how a white LED works.
   basis:
     ja: 蛍光ランプの発光原理
     en: Operating principle of fluorescent lamps
@@ -258,7 +258,7 @@
     en: The hotter a blackbody, the larger its share of short wavelengths. R rises to the right and is a reddish 2500 K, the fairly flat P is a white 5000 K, and Q falls to the right and is a bluish 10,000 K. Light that feels warmer has the lower color temperature.
   basis:
     ja: プランクの放射則
-    en: Planck's radiation law
+    en: Planck’s radiation law
 
 - id: q1-060
   type: choice
@@ -292,7 +292,7 @@
 - id: q1-061
   type: choice
   stem:
-    ja: 照明の仕様に、光色はJIS Z 9110:2010の区分で「中間色」とある。どちらもこの区分に入る相関色温度の組合せはどれか。
+    ja: 照明の仕様に、光色はJIS Z 9110:2010の区分で「中間色」とある。どちらもこの区分に入る相関色温度の組み合わせはどれか。
     en: A lighting specification calls for the intermediate color appearance class of JIS Z 9110:2010. In which pair do both correlated color temperatures qualify?
   choices:
     - { ja: 2700Kと3500K, en: 2700 K and 3500 K }
@@ -398,7 +398,7 @@
   type: choice
   stem:
     ja: 平行な光に正対させた展示パネルの照度が600lxであった。パネルを傾け、面の法線と光のなす角を60度にすると、照度はおよそいくらになるか。
-    en: A display panel facing a parallel beam receives 600 lx. It is tilted until the beam is 60 degrees from the panel's normal. About what is the illuminance now?
+    en: A display panel facing a parallel beam receives 600 lx. It is tilted until the beam is 60 degrees from the panel’s normal. About what is the illuminance now?
   choices:
     - { ja: 150lx, en: 150 lx }
     - { ja: 200lx, en: 200 lx }

@@ -6,7 +6,7 @@
   recallAnswer: { ja: 約380〜780nm, en: About 380–780 nm }
   explanation:
     ja: 可視放射はおよそ380〜780nmで、短波長側から青紫、青、緑、黄、橙、赤と並ぶ。これより短い側は紫外線、長い側は赤外線である。眼の感度は両端でなだらかに下がるため、境界は厳密なものではない。
-    en: Visible radiation runs from about 380 to 780 nm, passing from violet through blue, green, yellow and orange to red. Ultraviolet lies beyond the short end and infrared beyond the long end. The limits are approximate because the eye's sensitivity fades gradually.
+    en: Visible radiation runs from about 380 to 780 nm, passing from violet through blue, green, yellow and orange to red. Ultraviolet lies beyond the short end and infrared beyond the long end. The limits are approximate because the eye’s sensitivity fades gradually.
   explanationFigure:
     kind: spectrum
     yAxis: sensitivity
@@ -23,7 +23,7 @@
     en: Who split sunlight with a prism, showed that recombining the colors restores white light, and published the work as Opticks?
   recallAnswer: { ja: ニュートン, en: Isaac Newton }
   explanation:
-    ja: ニュートンは、白色光が屈折の度合いの異なる多くの光の集まりであることを実験で示した。分けた光を集めると白に戻ることから、プリズムが光に色をつけているのではないとわかる。のちにゲーテは『色彩論』でこの考え方に反対した。
+    ja: ニュートンは、白色光が屈折の度合いの異なる多くの光の集まりであることを実験で示した。分けた光を集めると白に戻ることから、プリズムが光に色をつけているのではないと分かる。のちにゲーテは『色彩論』でこの考え方に反対した。
     en: Newton showed by experiment that white light is a collection of rays that refract by different amounts. Since the separated rays recombine into white, the prism cannot be adding the color. Goethe later opposed this view in his Theory of Colors.
   basis:
     ja: ニュートン『光学』（1704年）
@@ -45,7 +45,7 @@
     en: Light that can be treated as a single wavelength is monochromatic; this one, near 530 nm, looks green. Sunlight, by contrast, is a compound of many wavelengths. Spreading those components out in wavelength order produces a spectrum.
   basis:
     ja: ニュートンの分光実験
-    en: Newton's prism experiments
+    en: Newton’s prism experiments
 
 - id: q1-004
   type: recall
@@ -68,7 +68,7 @@
   recallAnswer: { ja: 分光反射率, en: Spectral reflectance }
   explanation:
     ja: 分光反射率は物体に固有の性質で、蛍光のない物体なら照明を替えても変わらない。光源が波長ごとにどれだけのエネルギーを出すかは分光分布、フィルターなどが光を通す割合は分光透過率で表す。
-    en: Spectral reflectance belongs to the object and, unless the object fluoresces, stays the same under any lighting. A source's output at each wavelength is its spectral power distribution, and the fraction that a filter passes is its spectral transmittance.
+    en: Spectral reflectance belongs to the object and, unless the object fluoresces, stays the same under any lighting. A source’s output at each wavelength is its spectral power distribution, and the fraction that a filter passes is its spectral transmittance.
   explanationFigure:
     kind: spectrum
     yAxis: reflectance
@@ -91,7 +91,7 @@
   recallAnswer: { ja: 干渉, en: Interference }
   explanation:
     ja: 二つの光の波は、山と山が重なれば強まり、山と谷が重なれば弱まる。どの波長が強まるかは膜の厚さと見る角度で決まるため、シャボン玉や油膜の色は場所ごとに移り変わる。プリズムの色は干渉ではなく、屈折に伴う分散による。
-    en: Two waves grow stronger where crest meets crest and weaker where crest meets trough. Film thickness and viewing angle decide which wavelengths are reinforced, so the colors shift across a bubble or an oil slick. A prism's colors come from dispersion instead.
+    en: Two waves grow stronger where crest meets crest and weaker where crest meets trough. Film thickness and viewing angle decide which wavelengths are reinforced, so the colors shift across a bubble or an oil slick. A prism’s colors come from dispersion instead.
   basis:
     ja: 波動光学（薄膜の干渉）
     en: Wave optics (thin-film interference)
@@ -156,7 +156,7 @@
     en: When light heads from a higher to a lower refractive index at more than the critical angle, none is refracted and all is reflected. Optical fibers carry light by repeating this. It cannot happen to light entering glass from air.
   basis:
     ja: 屈折の法則（スネルの法則）
-    en: Law of refraction (Snell's law)
+    en: Law of refraction (Snell’s law)
 
 - id: q1-011
   type: choice
@@ -200,7 +200,7 @@
   answerIndex: 2
   explanation:
     ja: 短波長だけを吸収し、中波長から長波長までを広く反射する物体は黄に見える。黄の物体は580nm付近だけを反射するのではなく、緑から赤までの光をまとめて返すので明るい。赤に見えるのは、反射率が600nm付近から立ち上がる場合である。
-    en: A surface that absorbs only short wavelengths and reflects the middle and long ones looks yellow. It returns everything from green to red, not just light near 580 nm, which is why yellow is so light. A red surface's curve would not rise until about 600 nm.
+    en: A surface that absorbs only short wavelengths and reflects the middle and long ones looks yellow. It returns everything from green to red, not just light near 580 nm, which is why yellow is so light. A red surface’s curve would not rise until about 600 nm.
   basis:
     ja: 分光反射率と物体色の関係
     en: Spectral reflectance and object color
@@ -400,7 +400,7 @@
   answerIndex: 1
   explanation:
     ja: ハイライトは表面での正反射光で、顔料による波長ごとの吸収を受けないため、光源とほぼ同じ色に見える。内部に入って顔料で吸収と散乱を受けてから出てくる光は拡散反射光で、こちらが物体の赤い色を伝える。
-    en: A highlight is specular reflection from the surface, which escapes the pigment's selective absorption and so keeps the color of the source. Light that enters the plastic and is absorbed and scattered by pigment comes out as diffuse reflection, and that is what carries the red.
+    en: A highlight is specular reflection from the surface, which escapes the pigment’s selective absorption and so keeps the color of the source. Light that enters the plastic and is absorbed and scattered by pigment comes out as diffuse reflection, and that is what carries the red.
   basis:
     ja: 正反射と拡散反射
     en: Specular and diffuse reflection
@@ -408,7 +408,7 @@
 - id: q1-020
   type: choice
   stem:
-    ja: 雨上がりに見える主虹について、成因と色の並びの組合せとして正しいものはどれか。
+    ja: 雨上がりに見える主虹について、成因と色の並びの組み合わせとして正しいものはどれか。
     en: Which correctly describes how a primary rainbow forms and how its colors are arranged?
   choices:
     - ja: 水滴での屈折と1回の反射で生じ、外側が紫になる
@@ -451,7 +451,7 @@
         color: b18
   basis:
     ja: レイリー散乱の法則
-    en: Rayleigh's scattering law
+    en: Rayleigh’s scattering law
 
 - id: q1-022
   type: choice

@@ -129,7 +129,7 @@
   stem:
     ja: xy色度図の不均等さを改善するため、CIEが1976年に座標を変換して定めた色度図を何というか。
     en: Which chromaticity diagram did the CIE define in 1976 by transforming the xy diagram to make it more uniform?
-  recallAnswer: { ja: u'v'色度図（UCS色度図）, en: The u'v' (UCS) diagram }
+  recallAnswer: { ja: u′v′色度図（UCS色度図）, en: The u′v′ (UCS) diagram }
   explanation:
     ja: UCSは均等色度を意味し、明るさが等しい色どうしの差が、図の上の距離におおよそ対応する。xy色度図で広すぎた緑の領域が縮められている。光源やディスプレイの色度の差を示すのによく使われる。
     en: 'UCS stands for uniform chromaticity scale: for colors of equal luminance, distance on the diagram roughly matches perceived difference. It shrinks the green region, which the xy diagram exaggerates. It is often used for the chromaticity of lamps and displays.'
@@ -344,7 +344,7 @@
   answerIndex: 0
   explanation:
     ja: SCIは表面で反射した光もすべて測るので、表面の状態によらず素材の色を表す。SCEでは光沢面の正反射光が除かれる一方、つや消し面では表面の反射が拡散して測定に入る。そのため、見た目と同じく光沢面のほうが暗い値になる。
-    en: SCI collects all the surface reflection, so it reports the material's color whatever the finish. SCE discards the glossy plate's specular light, while the matte plate scatters its surface reflection into the measurement. The glossy plate therefore reads darker, just as it looks.
+    en: SCI collects all the surface reflection, so it reports the material’s color whatever the finish. SCE discards the glossy plate’s specular light, while the matte plate scatters its surface reflection into the measurement. The glossy plate therefore reads darker, just as it looks.
   basis:
     ja: JIS Z 8722:2009
     en: JIS Z 8722:2009
@@ -382,7 +382,7 @@
       en: Convert the D65 tristimulus values to Munsell notation
   answerIndex: 1
   explanation:
-    ja: 2本の曲線は形が違って何度も交差しており、D65の下でだけ一致する条件等色の疑いが強い。分光分布の大きく異なるイルミナントAで色差を求めれば、照明が替わったときのずれがわかる。D65のままでは、色差式や照度、表示方法を変えても差は現れない。
+    ja: 2本の曲線は形が違って何度も交差しており、D65の下でだけ一致する条件等色の疑いが強い。分光分布の大きく異なるイルミナントAで色差を求めれば、照明が替わったときのずれが分かる。D65のままでは、色差式や照度、表示方法を変えても差は現れない。
     en: The curves differ in shape and cross several times, which points to a metameric match that holds only under D65. Computing the difference under the very different illuminant A shows how far it fails in other light. As long as D65 is used, no change of formula, illuminance or notation will reveal it.
   basis:
     ja: JIS Z 8719（条件等色指数）

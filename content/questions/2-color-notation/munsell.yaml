@@ -136,7 +136,7 @@
   type: recall
   stem:
     ja: マンセルの色票を測色して間隔の不ぞろいを直し、1943年に修正マンセル表色系を発表した団体はどこか。
-    en: Which organization measured Munsell's chips, evened out their spacing, and published the Munsell renotation in 1943?
+    en: Which organization measured Munsell’s chips, evened out their spacing, and published the Munsell renotation in 1943?
   recallAnswer: { ja: アメリカ光学会（OSA）, en: The Optical Society of America (OSA) }
   explanation:
     ja: 画家で美術教育者のマンセルが1905年に発表した体系を、アメリカ光学会が測色に基づいて修正した。今日マンセル表色系と呼ばれ、JISが採用しているのはこの修正版である。国際照明委員会（CIE）は、XYZ表色系などを定めた別の機関である。
@@ -384,7 +384,7 @@
   answerIndex: 1
   explanation:
     ja: 彩度は無彩色を0として等しい歩幅で外へ伸びる尺度で、決まった上限はない。赤や黄では14前後に達するが、青緑ではそれよりかなり低く、14を超える色も存在する。どの色相の純色も同じ値にそろえるのは、9sを最高とするPCCSの考え方である。
-    en: Chroma starts at 0 for neutrals and extends outward in equal steps with no fixed ceiling. Red and yellow chips reach about 14, blue-greens much less, and some colors exceed 14. Giving every hue's purest color the same number is the PCCS approach, with 9s.
+    en: Chroma starts at 0 for neutrals and extends outward in equal steps with no fixed ceiling. Red and yellow chips reach about 14, blue-greens much less, and some colors exceed 14. Giving every hue’s purest color the same number is the PCCS approach, with 9s.
   basis:
     ja: JIS Z 8721（三属性による色の表示）
     en: JIS Z 8721 (color specification by three attributes)

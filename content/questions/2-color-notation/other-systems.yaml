@@ -23,7 +23,7 @@
   recallAnswer: { ja: NCS（ナチュラル・カラー・システム）, en: NCS (Natural Color System) }
   explanation:
     ja: NCSはヘリングの反対色説に基づき、白、黒、黄、赤、青、緑との類似の度合いで色を記述する。数値は見た目の割合であり、絵の具や光を混ぜる量ではない。
-    en: Built on Hering's opponent-color theory, NCS describes a color by its resemblance to white, black, yellow, red, blue and green. Its numbers are perceived proportions, not amounts of paint or light to mix.
+    en: Built on Hering’s opponent-color theory, NCS describes a color by its resemblance to white, black, yellow, red, blue and green. Its numbers are perceived proportions, not amounts of paint or light to mix.
   basis:
     ja: NCS（スウェーデン規格）
     en: NCS (Swedish standard)
@@ -113,7 +113,7 @@
   recallAnswer: { ja: 主波長, en: The dominant wavelength }
   explanation:
     ja: 試料の色は、白色光とSの単色光の加法混色でつくれる。この単色光の波長が主波長で、おおよそ色相に対応し、図では530nmの緑である。試料の分光反射率が最大になる波長とは限らない。
-    en: "The sample can be matched by adding white light to the monochromatic light at S. That wavelength is the dominant wavelength, which roughly indicates hue: here a green of 530 nm. It need not be where the sample's reflectance peaks."
+    en: 'The sample can be matched by adding white light to the monochromatic light at S. That wavelength is the dominant wavelength, which roughly indicates hue: here a green of 530 nm. It need not be where the sample’s reflectance peaks.'
   basis:
     ja: JIS Z 8105（色に関する用語）
     en: JIS Z 8105 (glossary of color terms)
@@ -140,7 +140,7 @@
   recallAnswer: { ja: DIN表色系, en: The DIN color system }
   explanation:
     ja: DIN表色系は、オストワルト表色系の流れをくむドイツの規格である。明るさを明度ではなく暗さの度合いで表す点に特徴がある。スウェーデンの規格であるNCSは、黒み、色み、色相で色を表す。
-    en: The DIN system is a German standard that grew out of Ostwald's work. It is unusual in scaling darkness rather than lightness. The Swedish NCS uses blackness, chromaticness and hue instead.
+    en: The DIN system is a German standard that grew out of Ostwald’s work. It is unusual in scaling darkness rather than lightness. The Swedish NCS uses blackness, chromaticness and hue instead.
   basis:
     ja: DIN表色系（ドイツ規格）
     en: DIN color system (German standard)
@@ -152,11 +152,11 @@
     en: What are the 25 shapes on the xy diagram that mark regions of indistinguishable color and show that the diagram is not perceptually uniform?
   recallAnswer: { ja: マクアダムの楕円, en: MacAdam ellipses }
   explanation:
-    ja: 色度図が均等なら、見分けのつかない範囲はどこでも同じ大きさの円になるはずである。実際には場所ごとに大きさも向きも違う楕円になり、xy色度図上の距離を色の差として使えないことがわかる。楕円はふつう10倍に拡大して描かれる。
+    ja: 色度図が均等なら、見分けのつかない範囲はどこでも同じ大きさの円になるはずである。実際には場所ごとに大きさも向きも違う楕円になり、xy色度図上の距離を色の差として使えないことが分かる。楕円はふつう10倍に拡大して描かれる。
     en: If the diagram were uniform, these regions would be equal circles everywhere. They are actually ellipses of differing size and direction, so distance on the xy diagram cannot serve as color difference. They are usually drawn at ten times their true size.
   basis:
     ja: マクアダムの等色実験（1942年）
-    en: MacAdam's color-matching experiments (1942)
+    en: MacAdam’s color-matching experiments (1942)
 
 - id: q2-077
   type: choice
@@ -228,7 +228,7 @@
   answerIndex: 3
   explanation:
     ja: NCSの色相の数字は、後ろに書かれた基本色の割合を表す。G80Yは黄みが80%、緑みが20%なので、やや緑みの黄である。数字を前の文字の割合と読み違えると、G20Yにあたる黄みの緑を選んでしまう。
-    en: The number in an NCS hue is the share of the second elementary color. G80Y is 80% yellow and 20% green, a slightly greenish yellow. Reading the number as the first color's share leads to the yellowish green, which is G20Y.
+    en: The number in an NCS hue is the share of the second elementary color. G80Y is 80% yellow and 20% green, a slightly greenish yellow. Reading the number as the first color’s share leads to the yellowish green, which is G20Y.
   basis:
     ja: NCS（スウェーデン規格）
     en: NCS (Swedish standard)

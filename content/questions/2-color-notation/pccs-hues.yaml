@@ -6,7 +6,7 @@
   recallAnswer: { ja: 日本色彩研究所, en: The Japan Color Research Institute }
   explanation:
     ja: 名称の「日本色研」は日本色彩研究所の略である。PCCSは色相とトーンの二つで色を整理でき、配色を計画しやすい。流行色の情報を発信する日本流行色協会（JAFCA）は別の団体である。
-    en: Nihon Shikiken, in the system's Japanese name, is short for the Japan Color Research Institute. PCCS organizes color by hue and tone, which makes schemes easy to plan. JAFCA, which forecasts trend colors, is a different organization.
+    en: Nihon Shikiken, in the system’s Japanese name, is short for the Japan Color Research Institute. PCCS organizes color by hue and tone, which makes schemes easy to plan. JAFCA, which forecasts trend colors, is a different organization.
   basis:
     ja: PCCS（日本色研配色体系）
     en: PCCS (Practical Color Co-ordinate System)
@@ -201,7 +201,7 @@
 - id: q2-034
   type: choice
   stem:
-    ja: PCCSの色相番号と略記号の組合せとして、誤っているものはどれか。
+    ja: PCCSの色相番号と略記号の組み合わせとして、誤っているものはどれか。
     en: Which PCCS hue number is paired with the wrong letter symbol?
   choices: [7:rY, 21:bP, 11:yG, 16:bG]
   answerIndex: 3
@@ -345,7 +345,7 @@
   answerIndex: 2
   explanation:
     ja: 360度を24等分しているので、色相差1は15度にあたる。4と13の色相差は9なので、9×15＝135度である。120度は色相差8、150度は色相差10の角度である。
-    en: The circle's 360 degrees are divided into 24, so each hue step is 15 degrees. Hues 4 and 13 are 9 steps apart, and 9 × 15 = 135. A difference of 8 would be 120 degrees, and a difference of 10 would be 150.
+    en: The circle’s 360 degrees are divided into 24, so each hue step is 15 degrees. Hues 4 and 13 are 9 steps apart, and 9 × 15 = 135. A difference of 8 would be 120 degrees, and a difference of 10 would be 150.
   basis:
     ja: PCCS（日本色研配色体系）
     en: PCCS (Practical Color Co-ordinate System)
@@ -379,7 +379,7 @@
 - id: q2-041
   type: choice
   stem:
-    ja: PCCSで、23:rPとの色相差が4になる二つの色相の組合せはどれか。
+    ja: PCCSで、23:rPとの色相差が4になる二つの色相の組み合わせはどれか。
     en: In PCCS, which two hues are each at a hue difference of 4 from 23:rP?
   choices:
     - { ja: 19:pBと4:rO, en: 19:pB and 4:rO }
@@ -401,7 +401,7 @@
 - id: q2-042
   type: choice
   stem:
-    ja: 色光の三原色の赤と緑に近いとされるPCCSの色相の組合せはどれか。
+    ja: 色光の三原色の赤と緑に近いとされるPCCSの色相の組み合わせはどれか。
     en: Which pair of PCCS hues is regarded as closest to the red and green primaries of light?
   choices:
     - { ja: 24:RPと12:G, en: 24:RP and 12:G }

@@ -5,7 +5,7 @@
     en: A PCCS tone combines which two of the three attributes of color?
   recallAnswer: { ja: 明度と彩度, en: Lightness and saturation }
   explanation:
-    ja: トーンは、明るい、濃い、くすんだといった色の調子を、明度と彩度の組合せでまとめたものである。トーン図では縦軸が明度、横軸が彩度を表す。色相とトーンの二つで色を表せるため、PCCSはヒュートーンシステムとも呼ばれる。
+    ja: トーンは、明るい、濃い、くすんだといった色の調子を、明度と彩度の組み合わせでまとめたものである。トーン図では縦軸が明度、横軸が彩度を表す。色相とトーンの二つで色を表せるため、PCCSはヒュートーンシステムとも呼ばれる。
     en: A tone groups colors by character, such as bright, deep or dull, through a combination of lightness and saturation. On the tone map, lightness runs vertically and saturation horizontally. Because hue and tone are enough to name a color, PCCS is called a hue-tone system.
   explanationFigure:
     kind: toneMap
@@ -130,7 +130,7 @@
   recallAnswer: 9s
   explanation:
     ja: PCCSは、どの色相でも純色を9sとし、同じ明度の無彩色との間を等しく見える間隔で分ける。sはsaturationの頭文字である。最高彩度の数値が色相ごとに異なるマンセル表色系とは、この点が違う。
-    en: PCCS sets each hue's pure color at 9s and divides the distance to the gray of the same lightness into visually equal steps. The s stands for saturation. In the Munsell system, by contrast, the highest chroma differs from hue to hue.
+    en: PCCS sets each hue’s pure color at 9s and divides the distance to the gray of the same lightness into visually equal steps. The s stands for saturation. In the Munsell system, by contrast, the highest chroma differs from hue to hue.
   basis:
     ja: PCCS（日本色研配色体系）
     en: PCCS (Practical Color Co-ordinate System)
@@ -252,7 +252,7 @@
 - id: q2-059
   type: choice
   stem:
-    ja: PCCSで中彩度とされる彩度の範囲と、そこに属するトーンの組合せとして正しいものはどれか。
+    ja: PCCSで中彩度とされる彩度の範囲と、そこに属するトーンの組み合わせとして正しいものはどれか。
     en: Which correctly gives the medium saturation band of PCCS and two tones that belong to it?
   choices:
     - ja: 3s〜5sで、ltやdkが属する
@@ -341,7 +341,7 @@
 - id: q2-063
   type: choice
   stem:
-    ja: PCCSのトーンと、それを表す日本語の形容語の組合せとして、誤っているものはどれか。
+    ja: PCCSのトーンと、それを表す日本語の形容語の組み合わせとして、誤っているものはどれか。
     en: Which PCCS tone is paired with the wrong Japanese descriptor?
   choices:
     - { ja: ビビッド：さえた, en: 'Vivid: saeta (brilliant)' }
@@ -417,7 +417,7 @@
   answerIndex: 0
   explanation:
     ja: PCCSの彩度は、各色相の純色を9sにそろえた相対的な尺度である。マンセル彩度は全色相に共通の歩幅で測るため、純色の値は色相によって違う。マンセル彩度が9以上でも、たとえば彩度12のs2は8sであり、9sになるとは限らない。
-    en: "PCCS saturation is relative, with each hue's pure color set at 9s. Munsell chroma uses one step size for all hues, so pure colors reach different numbers. A chroma of 9 or more need not be 9s: s2 has chroma 12 but is 8s."
+    en: 'PCCS saturation is relative, with each hue’s pure color set at 9s. Munsell chroma uses one step size for all hues, so pure colors reach different numbers. A chroma of 9 or more need not be 9s: s2 has chroma 12 but is 8s.'
   basis:
     ja: PCCSとマンセル彩度の対応
     en: PCCS-to-Munsell chroma correspondence
@@ -431,7 +431,7 @@
   answerIndex: 3
   explanation:
     ja: 3PBはPCCSの色相18:Bにあたり、明度2は低く、彩度5は純色の半分弱なので、ダークトーンのdk18になる。sf18は彩度が近いが明度は5、v18は彩度が11.5である。dk12は暗い緑で、色相が異なる。
-    en: Munsell 3PB is PCCS hue 18:B, and a low value of 2 with a chroma a little under half the pure color's puts it in the dark tone. sf18 has a similar chroma but a value of 5, and v18 has a chroma of 11.5. dk12 is a dark green.
+    en: Munsell 3PB is PCCS hue 18:B, and a low value of 2 with a chroma a little under half the pure color’s puts it in the dark tone. sf18 has a similar chroma but a value of 5, and v18 has a chroma of 11.5. dk12 is a dark green.
   explanationFigure:
     kind: toneMap
     hue: 18

@@ -2,7 +2,7 @@
   type: recall
   stem:
     ja: 薄い色のサングラスをかけた直後は視界が色づいて見えるが、やがて色みが気にならなくなる。このような眼の感度の変化を何というか。
-    en: The view looks tinted when you first put on lightly colored sunglasses, but the tint soon fades. What is this change in the eye's sensitivity called?
+    en: The view looks tinted when you first put on lightly colored sunglasses, but the tint soon fades. What is this change in the eye’s sensitivity called?
   recallAnswer:
     ja: 色順応
     en: Chromatic adaptation
@@ -23,7 +23,7 @@
     en: Color constancy
   explanation:
     ja: 視覚は照明の影響を割り引き、物体の色を安定したものとして捉える。色順応はこれを支えるしくみの一つであり、恒常性はその結果として得られる見えの安定を指す。
-    en: Vision discounts the illumination and treats an object's color as stable. Chromatic adaptation is one mechanism behind this, whereas constancy names the resulting stability of appearance.
+    en: Vision discounts the illumination and treats an object’s color as stable. Chromatic adaptation is one mechanism behind this, whereas constancy names the resulting stability of appearance.
   explanationFigure:
     kind: spectrum
     yAxis: relativePower
@@ -44,7 +44,7 @@
     en: Memory color
   explanation:
     ja: 記憶色は長年の経験から対象と結びついた色で、実物よりその色らしさが強調されやすい。少し前に見た特定の色を覚えておくことは色記憶といい、区別される。
-    en: A memory color is tied to an object through long experience and tends to exaggerate that object's typical color. Remembering one particular color seen a little earlier is color memory, a different thing.
+    en: A memory color is tied to an object through long experience and tends to exaggerate that object’s typical color. Remembering one particular color seen a little earlier is color memory, a different thing.
   basis:
     ja: 記憶色に関する知覚研究
     en: Perceptual research on memory color
@@ -59,7 +59,7 @@
     en: The area effect
   explanation:
     ja: 測色値が同じでも、視野に占める大きさによって色の見えは変わる。明るい色は大面積でより明るく鮮やかに感じられやすいが、暗い色はいっそう暗く感じられることもある。隣の色が原因となる対比とは別の現象である。
-    en: Even with identical measurements, a color's appearance depends on how much of the visual field it fills. Light colors tend to look lighter and more vivid at large size, while dark ones may look darker still. Unlike contrast, it is not caused by a neighboring color.
+    en: Even with identical measurements, a color’s appearance depends on how much of the visual field it fills. Light colors tend to look lighter and more vivid at large size, while dark ones may look darker still. Unlike contrast, it is not caused by a neighboring color.
   basis:
     ja: 色の面積効果
     en: The area effect of color
@@ -119,7 +119,7 @@
     en: The Stevens effect
   explanation:
     ja: 写真の反射率の比は変わらないのに、照度が高いほど見えの明暗コントラストが大きくなる。有彩色の鮮やかさが増すハント効果と混同しやすいが、こちらは無彩色でも生じる。
-    en: The print's reflectance ratios are unchanged, yet perceived light-dark contrast grows with illuminance. It is easily confused with the Hunt effect, a gain in colorfulness, but this one occurs with neutrals too.
+    en: The print’s reflectance ratios are unchanged, yet perceived light-dark contrast grows with illuminance. It is easily confused with the Hunt effect, a gain in colorfulness, but this one occurs with neutrals too.
   basis:
     ja: スティーヴンス効果（Stevens, 1963年）
     en: The Stevens effect (Stevens, 1963)
@@ -128,16 +128,16 @@
   type: recall
   stem:
     ja: ランドが色の恒常性を説明するために提唱した、「網膜」と「大脳皮質」を合わせた名をもつ理論を何というか。
-    en: Which theory, named by blending "retina" and "cortex," did Edwin Land propose to explain color constancy?
+    en: Which theory, named by blending “retina” and “cortex,” did Edwin Land propose to explain color constancy?
   recallAnswer:
     ja: レティネックス理論
     en: Retinex theory
   explanation:
     ja: ある面の色は、そこから届く光だけでなく、長・中・短の波長域ごとに視野内のほかの面と明るさを比べて決まるとする。面どうしの比は照明が変わってもほぼ保たれるので、見えの安定を説明できる。
-    en: It holds that a surface's color comes not just from its own light but from comparisons with other surfaces in the long, middle and short wavebands. Ratios between surfaces stay nearly the same when the illumination changes, which accounts for stable appearance.
+    en: It holds that a surface’s color comes not just from its own light but from comparisons with other surfaces in the long, middle and short wavebands. Ratios between surfaces stay nearly the same when the illumination changes, which accounts for stable appearance.
   basis:
     ja: ランドのレティネックス理論
-    en: Land's retinex theory
+    en: Land’s retinex theory
 
 - id: q3-032
   type: recall
@@ -149,7 +149,7 @@
     en: Von Kries
   explanation:
     ja: フォン・クリースの係数則では、各錐体の分光感度の形は変わらず、その大きさだけが照明に応じて変わると仮定する。カメラのホワイトバランスに似た考え方で、色順応を予測する式の基礎になっている。
-    en: The von Kries coefficient law assumes that each cone's spectral sensitivity keeps its shape and changes only in scale with the illumination. The idea resembles a camera's white balance and underlies formulas that predict chromatic adaptation.
+    en: The von Kries coefficient law assumes that each cone’s spectral sensitivity keeps its shape and changes only in scale with the illumination. The idea resembles a camera’s white balance and underlies formulas that predict chromatic adaptation.
   basis:
     ja: フォン・クリースの係数則
     en: The von Kries coefficient law
@@ -252,7 +252,7 @@
   answerIndex: 1
   explanation:
     ja: 色記憶では色の特徴が強調され、彩度は高めに、明るい色はより明るく再生されやすい。色相のずれは比較的小さく、補色へのずれは残像の性質である。このため色合わせは記憶に頼らず、現物や色票を並べて行う。
-    en: "Color memory exaggerates a color's features: saturation is recalled higher, and light colors lighter. Hue drifts comparatively little, and a shift to the complement belongs to afterimages. This is why colors should be matched side by side and not from memory."
+    en: 'Color memory exaggerates a color’s features: saturation is recalled higher, and light colors lighter. Hue drifts comparatively little, and a shift to the complement belongs to afterimages. This is why colors should be matched side by side and not from memory.'
   basis:
     ja: 色記憶に関する知覚研究
     en: Perceptual research on color memory
@@ -364,7 +364,7 @@
 - id: q3-041
   type: choice
   stem:
-    ja: 反射率4%の黒い紙を50,000 lxの日なたに、反射率80%の白い紙を1,000 lxの日陰に置き、周囲とともに見る。どちらも無光沢のとき、正しい記述はどれか。
+    ja: 反射率4%の黒い紙を50,000lxの日なたに、反射率80%の白い紙を1,000lxの日陰に置き、周囲とともに見る。どちらも無光沢のとき、正しい記述はどれか。
     en: Matte black paper (4% reflectance) lies in sun at 50,000 lx, and matte white paper (80%) in shade at 1,000 lx. Seen with their surroundings, which statement is true?
   choices:
     - ja: 黒い紙のほうが多くの光を返すので、白く見える
@@ -404,7 +404,7 @@
       en: P looks redder and Q yellower
   answerIndex: 2
   explanation:
-    ja: Pは610 nmの赤みの橙、Qは545 nmの黄みの緑である。光が強くなると赤みや緑みが相対的に弱まり、黄の両側にある色はどちらも黄に近づいて見える。赤みと緑みが増すのは光を弱くした場合で、青に寄るのは青緑や青紫など短波長側の光である。
+    ja: Pは610nmの赤みの橙、Qは545nmの黄みの緑である。光が強くなると赤みや緑みが相対的に弱まり、黄の両側にある色はどちらも黄に近づいて見える。赤みと緑みが増すのは光を弱くした場合で、青に寄るのは青緑や青紫など短波長側の光である。
     en: P is a reddish orange at 610 nm and Q a yellowish green at 545 nm. As intensity rises, redness and greenness weaken in relative terms, so hues on either side of yellow move toward it. They get redder and greener when dimmed, and it is short-wave lights such as blue-green and violet that move toward blue.
   basis:
     ja: ベゾルト・ブリュッケ現象

@@ -78,7 +78,7 @@
   type: recall
   stem:
     ja: 図のPとQの中央は同じ無彩色であるが、Pではかすかに赤紫み、Qではかすかに緑みを帯びて見える。無彩色に色みが誘導されるこの現象を何というか。
-    en: The centers of P and Q are the same neutral gray, but P's looks faintly red-purple and Q's faintly green. What is this induction of hue in a neutral called?
+    en: The centers of P and Q are the same neutral gray, but P’s looks faintly red-purple and Q’s faintly green. What is this induction of hue in a neutral called?
   figure:
     kind: contrastComparison
     pattern: patch
@@ -90,7 +90,7 @@
     en: The colored-shadow effect (chromatic induction in gray)
   explanation:
     ja: 鮮やかな色に囲まれた灰色には、周囲の色の心理補色が誘導される。周囲の色そのものに近づいて見える同化とは、変化の向きが逆である。
-    en: A gray surrounded by a vivid color picks up a tinge of that color's psychological complement. The shift runs opposite to assimilation, in which a color moves toward its surround.
+    en: A gray surrounded by a vivid color picks up a tinge of that color’s psychological complement. The shift runs opposite to assimilation, in which a color moves toward its surround.
   basis:
     ja: 同時対比の原理（色陰現象）
     en: Principle of simultaneous contrast (chromatic induction)
@@ -105,7 +105,7 @@
     en: Complementary contrast
   explanation:
     ja: 青緑の背景が誘導する心理補色は赤であり、それが商品の赤に重なって彩度が高く見える。背景が補色でない場合には、誘導された色の方向へ色相がずれる色相対比が生じる。
-    en: A blue-green ground induces red, its psychological complement, which adds to the product's red and raises its apparent saturation. When the ground is not the complement, the hue shifts toward the induced color instead, which is hue contrast.
+    en: A blue-green ground induces red, its psychological complement, which adds to the product’s red and raises its apparent saturation. When the ground is not the complement, the hue shifts toward the induced color instead, which is hue contrast.
   explanationFigure:
     kind: contrastComparison
     pattern: patch
@@ -120,7 +120,7 @@
   type: recall
   stem:
     ja: 図のPとQの地は同じ色であるが、Pの地は暗く、Qの地は明るく見える。この現象は、研究者の名をとって何効果と呼ばれるか。
-    en: P and Q have the same ground color, yet P's ground looks darker and Q's lighter. This effect is named after which researcher?
+    en: P and Q have the same ground color, yet P’s ground looks darker and Q’s lighter. This effect is named after which researcher?
   figure:
     kind: contrastComparison
     pattern: stripes
@@ -174,19 +174,19 @@
     en: Which set of laws relates the strength of color contrast to the size and saturation of the inducing ground and its lightness difference from the figure?
   recallAnswer:
     ja: キルシュマンの法則
-    en: Kirschmann's laws
+    en: Kirschmann’s laws
   explanation:
     ja: 色みの対比は、背景が大きく彩度が高いほど、2色が近接しているほど、また明度差が小さいほど強いとされる。名前の似たグラスマンの法則は、加法混色に関する法則である。
-    en: They state that chromatic contrast grows as the ground gets larger and more saturated, as the two colors get closer together, and as their lightness difference shrinks. Grassmann's laws, despite the similar name, concern additive mixture.
+    en: They state that chromatic contrast grows as the ground gets larger and more saturated, as the two colors get closer together, and as their lightness difference shrinks. Grassmann’s laws, despite the similar name, concern additive mixture.
   basis:
     ja: キルシュマンの法則
-    en: Kirschmann's laws of contrast
+    en: Kirschmann’s laws of contrast
 
 - id: q3-011
   type: choice
   stem:
     ja: 図のPとQの中央は同じ色で、背景との明度差はない。Qの中央と比べたときのPの中央の見え方として、最も適切なものはどれか。
-    en: The centers of P and Q are the same color and match their grounds in lightness. How does P's center look compared with Q's?
+    en: The centers of P and Q are the same color and match their grounds in lightness. How does P’s center look compared with Q’s?
   figure:
     kind: contrastComparison
     pattern: patch
@@ -205,7 +205,7 @@
   answerIndex: 3
   explanation:
     ja: 同系の色相でより彩度の高い背景に置くと、差が強調されて図はくすんで見える。灰色の背景では逆に鮮やかに見える。同化は細かい模様で起こりやすく、補色対比は背景が図の補色である場合の現象である。
-    en: On a more saturated ground of the same hue, the difference is exaggerated and the figure looks duller. On gray it looks more vivid. Assimilation is typical of fine patterns, and complementary contrast needs a ground that is the figure's complement.
+    en: On a more saturated ground of the same hue, the difference is exaggerated and the figure looks duller. On gray it looks more vivid. Assimilation is typical of fine patterns, and complementary contrast needs a ground that is the figure’s complement.
   basis:
     ja: 同時対比の原理（彩度対比）
     en: Principle of simultaneous contrast (saturation contrast)
@@ -290,7 +290,7 @@
   answerIndex: 2
   explanation:
     ja: 色相対比では、図の色相が背景の色相から遠ざかる向きにずれる。黄の背景では緑寄りに、緑の背景では黄寄りに見える。背景の色相に近づくのは同化の場合である。
-    en: In hue contrast the figure's hue moves away from the hue of its ground. It leans green on the yellow ground and yellow on the green ground. A shift toward the ground's hue would be assimilation.
+    en: In hue contrast the figure’s hue moves away from the hue of its ground. It leans green on the yellow ground and yellow on the green ground. A shift toward the ground’s hue would be assimilation.
   explanationFigure:
     kind: hueCircle
     system: pccs
@@ -374,7 +374,7 @@
   answerIndex: 3
   explanation:
     ja: 器の色相6:yOの心理補色は18:Bであり、青の背景では補色対比によって彩度が高く見える。同系でより鮮やかな橙の背景では、彩度対比によってかえってくすんで見える。色相も彩度も近い鈍い黄では、鮮やかさはほとんど増さない。
-    en: The psychological complement of the bowl's hue, 6:yO, is 18:B, so a blue ground raises its apparent saturation through complementary contrast. A more vivid orange ground makes it look duller through saturation contrast. Dull yellow is too close in hue and saturation to help.
+    en: The psychological complement of the bowl’s hue, 6:yO, is 18:B, so a blue ground raises its apparent saturation through complementary contrast. A more vivid orange ground makes it look duller through saturation contrast. Dull yellow is too close in hue and saturation to help.
   explanationFigure:
     kind: contrastComparison
     pattern: patch
@@ -468,7 +468,7 @@
   type: choice
   stem:
     ja: 図の色の広い背景に小さな無彩色を置く。キルシュマンの法則によれば、誘導される色みが最も強くなる無彩色はどれか。
-    en: A small neutral patch is placed on a large ground of the color shown. By Kirschmann's laws, which neutral takes on the strongest induced hue?
+    en: A small neutral patch is placed on a large ground of the color shown. By Kirschmann’s laws, which neutral takes on the strongest induced hue?
   figure:
     kind: swatches
     colors:
@@ -496,7 +496,7 @@
       - { ground: 5G 5/10, figure: N8, label: N8 }
   basis:
     ja: キルシュマンの法則
-    en: Kirschmann's laws of contrast
+    en: Kirschmann’s laws of contrast
 
 - id: q3-022
   type: choice

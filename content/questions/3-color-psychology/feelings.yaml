@@ -23,7 +23,7 @@
   type: recall
   stem:
     ja: 図のPとQの中央の正方形は同じ寸法である。Pの中央のように、実際より大きく見える色を何というか。
-    en: The center squares of P and Q are the same size. What is the term for a color that, like P's center, looks larger than it is?
+    en: The center squares of P and Q are the same size. What is the term for a color that, like P’s center, looks larger than it is?
   figure:
     kind: contrastComparison
     pattern: patch
@@ -35,7 +35,7 @@
     en: Expanding color
   explanation:
     ja: 見かけの大きさは主に明度で決まり、明るい色ほど、また背景が暗いほど大きく見える。Qの中央のように小さく締まって見える暗い色は収縮色という。
-    en: "Apparent size depends mainly on lightness: the lighter the color and the darker its ground, the larger it looks. A dark color that looks small and compact, like Q's center, is a contracting color."
+    en: 'Apparent size depends mainly on lightness: the lighter the color and the darker its ground, the larger it looks. A dark color that looks small and compact, like Q’s center, is a contracting color.'
   basis:
     ja: 色の大小感（膨張色と収縮色）
     en: Apparent size of colors (expanding and contracting colors)
@@ -84,7 +84,7 @@
   type: recall
   stem:
     ja: 色の連想を二つに大別するとき、赤から「情熱」や「危険」を思い浮かべるような連想を何というか。
-    en: Color associations fall into two broad kinds. Which kind is it when red brings to mind "passion" or "danger"?
+    en: Color associations fall into two broad kinds. Which kind is it when red brings to mind “passion” or “danger”?
   recallAnswer: { ja: 抽象的連想, en: Abstract association }
   explanation:
     ja: 抽象的連想は、色から感情や概念など形のないものを思い浮かべることをいう。赤から「リンゴ」や「炎」のように実在する事物を思い浮かべるものは、具体的連想である。
@@ -95,7 +95,7 @@
   type: recall
   stem:
     ja: 特に探していない人の注意までも自然に引きつける、色の目立ちやすさを何というか。
-    en: What is the term for a color's power to catch the attention of people who are not looking for it?
+    en: What is the term for a color’s power to catch the attention of people who are not looking for it?
   recallAnswer:
     ja: 誘目性
     en: Conspicuity (attention value)
@@ -155,13 +155,13 @@
   type: recall
   stem:
     ja: 青いインクで書かれた「赤」という文字のインクの色を答えようとすると、反応が遅れたり誤ったりする。この現象を何というか。
-    en: Naming the ink color is slow and error-prone when the word "red" is printed in blue. What is this phenomenon called?
+    en: Naming the ink color is slow and error-prone when the word “red” is printed in blue. What is this phenomenon called?
   recallAnswer:
     ja: ストループ効果
     en: The Stroop effect
   explanation:
     ja: 文字の意味が自動的に読み取られ、色を答える処理に干渉するために起こる。表示を設計するときは、色と言葉の示す内容が食い違わないようにする。
-    en: The word's meaning is read automatically and interferes with naming the color. In designing signs and controls, keep what the color says consistent with what the words say.
+    en: The word’s meaning is read automatically and interferes with naming the color. In designing signs and controls, keep what the color says consistent with what the words say.
   basis:
     ja: ストループ効果（Stroop, 1935年）
     en: The Stroop effect (Stroop, 1935)
@@ -330,16 +330,16 @@
   answerIndex: 3
   explanation:
     ja: アイゼンクの示した順位は、青、赤、緑、紫、橙、黄である。黄や橙は目立つ色であるが、好みの順位では下位になる。これは色そのものに対する平均的な傾向であり、特定の製品で好まれる色とは限らない。
-    en: Eysenck's order was blue, red, green, violet, orange, yellow. Yellow and orange attract attention but rank low in preference. This is an average for colors in the abstract and need not hold for a particular product.
+    en: Eysenck’s order was blue, red, green, violet, orange, yellow. Yellow and orange attract attention but rank low in preference. This is an average for colors in the abstract and need not hold for a particular product.
   basis:
     ja: アイゼンクの色彩嗜好研究（1941年）
-    en: Eysenck's study of color preference (1941)
+    en: Eysenck’s study of color preference (1941)
 
 - id: q3-084
   type: choice
   stem:
     ja: 案内用の図記号について、「あることには遠くから気づくが、何の形かが分からない」という指摘があった。不足している性質はどれか。
-    en: Users say of a wayfinding pictogram, "I notice it from far off, but I can't make out its shape." Which property is lacking?
+    en: Users say of a wayfinding pictogram, “I notice it from far off, but I can’t make out its shape.” Which property is lacking?
   choices:
     - ja: 誘目性
       en: Conspicuity (誘目性)
@@ -386,7 +386,7 @@
   type: choice
   stem:
     ja: ある製品の色を、図のPからQへ変更した。一般に予想される印象の変化として、誤っているものはどれか。
-    en: A product's color is changed from P to Q. Which change in impression would not generally be expected?
+    en: A product’s color is changed from P to Q. Which change in impression would not generally be expected?
   figure:
     kind: swatches
     layout: separate

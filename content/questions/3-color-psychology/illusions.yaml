@@ -42,7 +42,7 @@
   type: recall
   stem:
     ja: ベンハムのこまのように、白と黒だけの模様を回転させたときに見える淡い色を何というか。
-    en: What is the term for the faint colors seen when a purely black-and-white pattern such as Benham's top spins?
+    en: What is the term for the faint colors seen when a purely black-and-white pattern such as Benham’s top spins?
   recallAnswer:
     ja: 主観色
     en: Subjective colors (Fechner colors)
@@ -51,7 +51,7 @@
     en: The stimulus has no hue, but its alternation of light and dark over time produces color within the visual system. Ordinary spinning-disk mixture, which averages the sectors, could make only gray from black and white.
   basis:
     ja: ベンハムのこま（主観色）
-    en: Benham's top (subjective color)
+    en: Benham’s top (subjective color)
 
 - id: q3-048
   type: recall
@@ -66,7 +66,7 @@
     en: Cues such as notched disks suggest a shape in front that hides what lies behind, so vision fills in its outline. The enclosed region looks brighter and nearer than the identical white around it.
   basis:
     ja: カニッツァの主観的輪郭
-    en: Kanizsa's subjective contours
+    en: Kanizsa’s subjective contours
 
 - id: q3-049
   type: recall
@@ -162,7 +162,7 @@
   type: choice
   stem:
     ja: カッツの分類における表面色の特徴として、最も適切なものはどれか。
-    en: Which best describes surface color in Katz's classification?
+    en: Which best describes surface color in Katz’s classification?
   choices:
     - ja: 距離が定まらず、柔らかく入り込めそうに見える
       en: It has no definite distance and looks soft and penetrable
@@ -284,7 +284,7 @@
   type: choice
   stem:
     ja: カッツの色の現れ方とその例の組み合わせとして、誤っているものはどれか。
-    en: Which pairing of one of Katz's modes of appearance with an example is wrong?
+    en: Which pairing of one of Katz’s modes of appearance with an example is wrong?
   choices:
     - ja: 鏡映色：静かな水面に映った木々の色
       en: 'Mirrored color: trees reflected in still water'
@@ -346,9 +346,9 @@
     en: A uniformly dark area joins a uniformly light one through a smooth luminance ramp. Where do Mach bands appear?
   choices:
     - ja: 傾斜の明るい端に明るい帯、暗い端に暗い帯
-      en: A bright band at the ramp's light end and a dark one at its dark end
+      en: A bright band at the ramp’s light end and a dark one at its dark end
     - ja: 傾斜の明るい端に暗い帯、暗い端に明るい帯
-      en: A dark band at the ramp's light end and a bright one at its dark end
+      en: A dark band at the ramp’s light end and a bright one at its dark end
     - ja: 傾斜のちょうど中央に、明暗一対の帯
       en: A pair of bright and dark bands at the middle of the ramp
     - ja: 傾斜の全体にわたって、等間隔に並ぶ明暗の帯
@@ -370,7 +370,7 @@
     - ja: ネオンカラー効果：事前に色を長く見つめておく
       en: 'Neon color spreading: a long prior stare at a color'
     - ja: ベンハムのこま：白黒の模様が時間的に変化する
-      en: "Benham's top: a black-and-white pattern changing over time"
+      en: 'Benham’s top: a black-and-white pattern changing over time'
     - ja: マッカロー効果：色のついた縞に順応しておく
       en: 'McCollough effect: prior adaptation to colored stripes'
     - ja: エーレンシュタイン効果：線の端が空白を囲む
@@ -378,10 +378,10 @@
   answerIndex: 0
   explanation:
     ja: ネオンカラー効果は、線の一部の色が変わっているという空間的な配置だけで生じ、見た瞬間から現れる。事前の順応を必要とするのは、マッカロー効果や陰性残像である。ベンハムのこまの色は、回転を止めると消える。
-    en: Neon color spreading depends only on a spatial arrangement, a change of color along lines, and is visible at once. It is the McCollough effect and negative afterimages that need prior adaptation. The colors of Benham's top vanish when it stops spinning.
+    en: Neon color spreading depends only on a spatial arrangement, a change of color along lines, and is visible at once. It is the McCollough effect and negative afterimages that need prior adaptation. The colors of Benham’s top vanish when it stops spinning.
   basis:
     ja: ネオンカラー効果、マッカロー効果、ベンハムのこまの生起条件
-    en: Conditions for neon color spreading, the McCollough effect and Benham's top
+    en: Conditions for neon color spreading, the McCollough effect and Benham’s top
 
 - id: q3-064
   type: choice
@@ -400,10 +400,10 @@
   answerIndex: 3
   explanation:
     ja: 水彩錯視では、暗い線に添えた明るい線の色が、その線のある側の広い領域へ薄く広がって見える。線と同じ色みが広がる同化の一種であり、補色の青が誘導される対比ではない。外側への広がりは、濃い紫の線でせき止められる。
-    en: In the watercolor illusion, the color of a light line that flanks a dark one spreads faintly over a wide area on its own side. It is a kind of assimilation, spreading the line's own hue, and not contrast inducing the complementary blue. The dark purple line stops the orange from spreading outward.
+    en: In the watercolor illusion, the color of a light line that flanks a dark one spreads faintly over a wide area on its own side. It is a kind of assimilation, spreading the line’s own hue, and not contrast inducing the complementary blue. The dark purple line stops the orange from spreading outward.
   basis:
     ja: ピンナの水彩錯視
-    en: Pinna's watercolor illusion
+    en: Pinna’s watercolor illusion
 
 - id: q3-065
   type: choice

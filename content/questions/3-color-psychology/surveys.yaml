@@ -8,10 +8,10 @@
     en: The semantic differential (SD) method
   explanation:
     ja: オズグッドが言葉の情緒的な意味を測るために考案した方法で、色や製品のイメージを多面的に数値化できる。一つの基準について試料の優劣を決める順位法や一対比較法とは、目的が異なる。
-    en: Osgood devised it to measure the affective meaning of words, and it quantifies many facets of a color's or product's image. Ranking and paired comparison instead order samples on a single criterion.
+    en: Osgood devised it to measure the affective meaning of words, and it quantifies many facets of a color’s or product’s image. Ranking and paired comparison instead order samples on a single criterion.
   basis:
     ja: オズグッドのSD法
-    en: Osgood's semantic differential
+    en: Osgood’s semantic differential
 
 - id: q3-090
   type: recall
@@ -56,7 +56,7 @@
     en: The numbers are mere labels, with no meaningful order or difference. Frequencies and the mode can be found, but averaging the codes means nothing. If their order carried meaning, the scale would be ordinal.
   basis:
     ja: スティーヴンスの尺度水準
-    en: Stevens's levels of measurement
+    en: Stevens’s levels of measurement
 
 - id: q3-093
   type: recall
@@ -101,7 +101,7 @@
     en: Overlaying the lines of several samples shows on which adjective pairs their impressions differ. Unlike an image map, which plots samples as points on a few axes, it shows the result on every scale.
   basis:
     ja: オズグッドのSD法
-    en: Osgood's semantic differential
+    en: Osgood’s semantic differential
 
 - id: q3-096
   type: recall
@@ -125,13 +125,13 @@
     en: Which law states that the magnitude of a sensation is proportional to the logarithm of stimulus intensity?
   recallAnswer:
     ja: フェヒナーの法則（ウェーバー・フェヒナーの法則）
-    en: Fechner's law (the Weber-Fechner law)
+    en: Fechner’s law (the Weber-Fechner law)
   explanation:
     ja: 刺激が2倍、4倍、8倍と等比的に増えるとき、感覚は等間隔に増えることになる。弁別閾に関するウェーバーの法則から導かれた。感覚を刺激のべき乗で表すのは、スティーヴンスの法則である。
-    en: It means that sensation rises in equal steps as the stimulus is multiplied by 2, 4 and 8. It was derived from Weber's law on difference thresholds. Describing sensation as a power of the stimulus is Stevens's law.
+    en: It means that sensation rises in equal steps as the stimulus is multiplied by 2, 4 and 8. It was derived from Weber’s law on difference thresholds. Describing sensation as a power of the stimulus is Stevens’s law.
   basis:
     ja: フェヒナーの法則
-    en: Fechner's law
+    en: Fechner’s law
 
 - id: q3-098
   type: recall
@@ -143,7 +143,7 @@
     en: Point of subjective equality (PSE)
   explanation:
     ja: 主観的等価点と標準刺激の物理的な値との差をとれば、対比や錯視の大きさを数値で表せる。弁別閾が違いの分かる限界を表すのに対し、主観的等価点は等しく見える位置を表す。
-    en: The gap between this point and the standard's physical value measures the size of a contrast effect or illusion. A difference threshold marks where a difference becomes noticeable, whereas this point marks where the two look equal.
+    en: The gap between this point and the standard’s physical value measures the size of a contrast effect or illusion. A difference threshold marks where a difference becomes noticeable, whereas this point marks where the two look equal.
   basis:
     ja: フェヒナーに始まる精神物理学的測定法
     en: The classical psychophysical methods, after Fechner
@@ -168,7 +168,7 @@
     en: An SD scale runs between opposites at the two ends of one dimension. Refined and graceful are near synonyms, so they are not poles. Bright and heavy, or new and cold, belong to different dimensions, which leaves a middle rating without meaning.
   basis:
     ja: オズグッドのSD法
-    en: Osgood's semantic differential
+    en: Osgood’s semantic differential
 
 - id: q3-100
   type: choice
@@ -213,10 +213,10 @@
   answerIndex: 0
   explanation:
     ja: 評価性は「良い―悪い」、力量性は「強い―弱い」、活動性は「速い―遅い」などの尺度に代表される。信頼性と妥当性は測定の質を表す概念である。誘目性などは色の機能的効果、秩序や明瞭性はジャッドの調和の原理に含まれる。
-    en: Evaluation is typified by good-bad, potency by strong-weak and activity by fast-slow. Reliability and validity describe the quality of a measurement. Conspicuity and the like are functional effects of color, and order and clarity are among Judd's principles of harmony.
+    en: Evaluation is typified by good-bad, potency by strong-weak and activity by fast-slow. Reliability and validity describe the quality of a measurement. Conspicuity and the like are functional effects of color, and order and clarity are among Judd’s principles of harmony.
   basis:
     ja: オズグッドのSD法
-    en: Osgood's semantic differential
+    en: Osgood’s semantic differential
 
 - id: q3-102
   type: choice
@@ -238,7 +238,7 @@
     en: Ratings are affected by the color just seen and by fatigue. Varying the order among respondents spreads those effects evenly over the colors. Even an order drawn by lot confounds color with position if everyone gets the same one.
   basis:
     ja: フィッシャーの実験計画法（無作為化）
-    en: Fisher's design of experiments (randomization)
+    en: Fisher’s design of experiments (randomization)
 
 - id: q3-103
   type: choice
@@ -266,7 +266,7 @@
   type: choice
   stem:
     ja: 図は、ある売り場の売れ筋8点の色である。PCCSの色相とトーンで集計したときの傾向として、最も適切なものはどれか。
-    en: The figure shows the colors of a store's eight best sellers. Tallied by PCCS hue and tone, what pattern do they show?
+    en: The figure shows the colors of a store’s eight best sellers. Tallied by PCCS hue and tone, what pattern do they show?
   figure:
     kind: swatches
     layout: separate
@@ -292,7 +292,7 @@
   type: choice
   stem:
     ja: 一対比較法のうち、サーストンの方法と比べたときのシェッフェの方法の特徴はどれか。
-    en: In paired comparison, what distinguishes Scheffé's method from Thurstone's?
+    en: In paired comparison, what distinguishes Scheffé’s method from Thurstone’s?
   choices:
     - ja: どちらがどの程度好ましいかを段階で答えさせる
       en: It asks for a graded rating of how much one is preferred
@@ -305,10 +305,10 @@
   answerIndex: 0
   explanation:
     ja: シェッフェの方法では、「やや」「かなり」のように差の程度まで評点で答えさせる。どちらかを選ばせるだけで、選択された割合から尺度値を求めるのがサーストンの方法である。全試料を並べるのは順位法、三つから異なる一つを選ぶのは3点識別法である。
-    en: Scheffé's method has respondents score the degree of difference, such as "slightly" or "much." Thurstone's asks only which is preferred and derives scale values from the choice proportions. Ordering all samples is ranking, and finding the odd one of three is the triangle test.
+    en: Scheffé’s method has respondents score the degree of difference, such as “slightly” or “much.” Thurstone’s asks only which is preferred and derives scale values from the choice proportions. Ordering all samples is ranking, and finding the odd one of three is the triangle test.
   basis:
     ja: 一対比較法（サーストンの方法とシェッフェの方法）
-    en: Paired comparison (Thurstone's and Scheffé's methods)
+    en: Paired comparison (Thurstone’s and Scheffé’s methods)
 
 - id: q3-106
   type: choice
@@ -330,7 +330,7 @@
     en: Ranks form an ordinal scale, which shows only what comes above what. Claims of equal gaps need an interval scale, and claims of multiples need a ratio scale. Last place is only relative to these four colors and does not imply dislike.
   basis:
     ja: スティーヴンスの尺度水準
-    en: Stevens's levels of measurement
+    en: Stevens’s levels of measurement
 
 - id: q3-107
   type: choice
@@ -357,8 +357,8 @@
 - id: q3-108
   type: choice
   stem:
-    ja: 輝度100 cd/m²の面では、2 cd/m²増えたときに初めて違いが分かった。ウェーバーの法則が成り立つとき、400 cd/m²の面で違いが分かる最小の増分はどれか。
-    en: On a surface of 100 cd/m², an increase of 2 cd/m² is just noticeable. If Weber's law holds, what increase is just noticeable at 400 cd/m²?
+    ja: 輝度100cd/m²の面では、2cd/m²増えたときに初めて違いが分かった。ウェーバーの法則が成り立つとき、400cd/m²の面で違いが分かる最小の増分はどれか。
+    en: On a surface of 100 cd/m², an increase of 2 cd/m² is just noticeable. If Weber’s law holds, what increase is just noticeable at 400 cd/m²?
   choices:
     - 2 cd/m²
     - 4 cd/m²
@@ -366,11 +366,11 @@
     - 32 cd/m²
   answerIndex: 2
   explanation:
-    ja: ウェーバーの法則では、弁別閾と元の刺激の強さの比が一定になる。比は2÷100＝0.02なので、400×0.02＝8 cd/m²である。2 cd/m²のままと考えるのは、比ではなく差が一定だとする誤りである。
-    en: Weber's law says that the difference threshold is a constant fraction of the starting intensity. The fraction is 2 ÷ 100 = 0.02, so the answer is 400 × 0.02 = 8 cd/m². Keeping 2 cd/m² wrongly treats the difference, not the ratio, as constant.
+    ja: ウェーバーの法則では、弁別閾と元の刺激の強さの比が一定になる。比は2÷100＝0.02なので、400×0.02＝8cd/m²である。2cd/m²のままと考えるのは、比ではなく差が一定だとする誤りである。
+    en: Weber’s law says that the difference threshold is a constant fraction of the starting intensity. The fraction is 2 ÷ 100 = 0.02, so the answer is 400 × 0.02 = 8 cd/m². Keeping 2 cd/m² wrongly treats the difference, not the ratio, as constant.
   basis:
     ja: ウェーバーの法則
-    en: Weber's law
+    en: Weber’s law
 
 - id: q3-109
   type: choice
@@ -414,4 +414,4 @@
     en: A loading shows how strongly a scale relates to a factor, and the factor is named from the scales with large absolute loadings. These are the scales of motion and noise, so it is activity. Liking, which belongs to evaluation, and weight, which belongs to potency, load near zero.
   basis:
     ja: オズグッドのSD法と因子分析
-    en: Osgood's semantic differential and factor analysis
+    en: Osgood’s semantic differential and factor analysis

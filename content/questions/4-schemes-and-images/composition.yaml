@@ -59,7 +59,7 @@
   type: recall
   stem:
     ja: 図の白い帯のように、色と色の境界に別の色を細く挟んで関係を調整する技法を何というか。
-    en: What is the technique of adjusting two colors' relationship by putting a narrow band of another color between them, like the white band shown?
+    en: What is the technique of adjusting two colors’ relationship by putting a narrow band of another color between them, like the white band shown?
   figure:
     kind: swatches
     colors:
@@ -411,7 +411,7 @@
   answerIndex: 1
   explanation:
     ja: 配色の印象は、最も広い色に大きく左右される。低彩度のRをベースにし、高彩度のPを小面積のアクセントに回せば、落ち着きと焦点を両立できる。等面積では鮮やかな赤がなお全体を支配し、並び順やQとRの入れ替えでは赤の量が変わらない。
-    en: A scheme's impression depends heavily on its largest color. Making the muted R the base and the vivid P a small accent gives both calm and a focal point. At equal areas the vivid red still dominates, and reordering or swapping Q and R leaves the amount of red unchanged.
+    en: A scheme’s impression depends heavily on its largest color. Making the muted R the base and the vivid P a small accent gives both calm and a focal point. At equal areas the vivid red still dominates, and reordering or swapping Q and R leaves the amount of red unchanged.
   explanationFigure:
     kind: swatches
     colors:
@@ -528,4 +528,4 @@
     caption: { ja: Pは5R 4/12、Qは5BG 6/2, en: P is 5R 4/12 and Q is 5BG 6/2 }
   basis:
     ja: マンセルの色彩のバランスの考え方
-    en: Munsell's principle of color balance
+    en: Munsell’s principle of color balance

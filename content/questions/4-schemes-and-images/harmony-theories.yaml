@@ -56,7 +56,7 @@
     en: Ostwald described colors by their white, black and full-color content and held that colors sharing one of these relations harmonize. Chevreul, also a chemist, built his theory on observations of simultaneous contrast instead.
   basis:
     ja: オストワルトの色彩調和論
-    en: Ostwald's theory of color harmony
+    en: Ostwald’s theory of color harmony
 
 - id: q4-071
   type: recall
@@ -86,22 +86,22 @@
     en: The four principles are order, familiarity, similarity and unambiguity. Unlike Ostwald or Moon and Spencer, who proposed their own color solids or formulas, Judd summarized existing theories.
   basis:
     ja: ジャッドの色彩調和の4原理
-    en: Judd's four principles of color harmony
+    en: Judd’s four principles of color harmony
 
 - id: q4-073
   type: recall
   stem:
     ja: ムーンとスペンサーが、配色の美しさを秩序の要素と複雑さの要素から計算するために用いた指標を何というか。
-    en: What is the index that Moon and Spencer used to calculate a scheme's beauty from its elements of order and complexity?
+    en: What is the index that Moon and Spencer used to calculate a scheme’s beauty from its elements of order and complexity?
   recallAnswer:
     ja: 美度
     en: Aesthetic measure
   explanation:
     ja: 美度Mは、秩序の要素Oを複雑さの要素Cで割って求める。調和を数値で評価しようとした試みであるが、計算値が実際の人の評価と一致するとは限らない。
-    en: The aesthetic measure M is the elements of order O divided by the elements of complexity C. It was an attempt to rate harmony numerically, though the result does not always agree with people's judgments.
+    en: The aesthetic measure M is the elements of order O divided by the elements of complexity C. It was an attempt to rate harmony numerically, though the result does not always agree with people’s judgments.
   basis:
     ja: ムーンとスペンサーの色彩調和論（1944年）
-    en: Moon and Spencer's theory of color harmony (1944)
+    en: Moon and Spencer’s theory of color harmony (1944)
 
 - id: q4-074
   type: recall
@@ -116,13 +116,13 @@
     en: It treats color differences as distances, and the interval between two colors decides whether they harmonize. Differences of hue, value and chroma are stated on Munsell scales rather than as XYZ values.
   basis:
     ja: ムーンとスペンサーの色彩調和論（1944年）
-    en: Moon and Spencer's theory of color harmony (1944)
+    en: Moon and Spencer’s theory of color harmony (1944)
 
 - id: q4-075
   type: recall
   stem:
     ja: オストワルトの調和論で、色相は異なるが、白色量と黒色量がともに等しい色の系列を何というか。
-    en: In Ostwald's theory, what is a series of colors that differ in hue but share both white content and black content?
+    en: In Ostwald’s theory, what is a series of colors that differ in hue but share both white content and black content?
   recallAnswer:
     ja: 等価値色系列
     en: Isovalent series
@@ -131,12 +131,12 @@
     en: These colors lie on a horizontal ring around the axis of the solid, an idea close to the PCCS identical-tone scheme. The equal-white, equal-black and equal-purity series all lie within the triangle of a single hue.
   basis:
     ja: オストワルトの色彩調和論
-    en: Ostwald's theory of color harmony
+    en: Ostwald’s theory of color harmony
 
 - id: q4-076
   type: recall
   stem:
-    ja: 純色・白・黒を頂点とする三角形にティント、シェード、トーン、グレイを配し、直線上に並ぶものは調和するとしたアメリカの色彩研究家は誰か。
+    ja: 純色・白・黒を頂点とする三角形にティント、シェード、トーン、グレーを配し、直線上に並ぶものは調和するとしたアメリカの色彩研究家は誰か。
     en: Which American colorist placed tint, shade, tone and gray in a triangle of pure color, white and black, and held that any straight line across it is harmonious?
   recallAnswer:
     ja: ビレン（フェイバー・ビレン）
@@ -152,13 +152,13 @@
       - { color: W, label: { ja: 白, en: White } }
   basis:
     ja: ビレンのカラートライアングル
-    en: Birren's color triangle
+    en: Birren’s color triangle
 
 - id: q4-077
   type: choice
   stem:
     ja: ムーンとスペンサーの色彩調和論で、不調和とされる2色の関係はどれか。
-    en: In Moon and Spencer's theory, which relation between two colors counts as disharmonious?
+    en: In Moon and Spencer’s theory, which relation between two colors counts as disharmonious?
   choices:
     - ja: 色相がまったく同じで、明度にはっきりした差がある関係
       en: Exactly the same hue with a clear difference in value
@@ -174,13 +174,13 @@
     en: Moon and Spencer counted the clear relations of identity, similarity and contrast as harmonious. The in-between gaps, from identity to similarity and from similarity to contrast, are zones of ambiguity and count as disharmonious. A large hue difference is not in itself a cause of disharmony.
   basis:
     ja: ムーンとスペンサーの色彩調和論（1944年）
-    en: Moon and Spencer's theory of color harmony (1944)
+    en: Moon and Spencer’s theory of color harmony (1944)
 
 - id: q4-078
   type: choice
   stem:
     ja: 図のように、色相環から等間隔になる色を選ぶという方法が直接よりどころとするジャッドの原理はどれか。
-    en: Choosing hues at equal intervals on the circle, as shown, rests most directly on which of Judd's principles?
+    en: Choosing hues at equal intervals on the circle, as shown, rests most directly on which of Judd’s principles?
   figure:
     kind: hueCircle
     system: pccs
@@ -201,13 +201,13 @@
     en: The principle of order says that colors picked from a system by a regular, geometric plan harmonize. Familiarity rests on well-known sequences and similarity on a shared element. Unambiguity asks only that differences be clear, not that the intervals be regular.
   basis:
     ja: ジャッドの色彩調和の4原理
-    en: Judd's four principles of color harmony
+    en: Judd’s four principles of color harmony
 
 - id: q4-079
   type: choice
   stem:
     ja: 「夕焼け空や紅葉で日ごろ目にしている色の移り変わりだから、心地よく受け入れられる」という説明は、ジャッドのどの原理に基づくか。
-    en: '"People accept this sequence of colors because they see it all the time in sunsets and fall leaves." Which of Judd''s principles is this argument based on?'
+    en: '“People accept this sequence of colors because they see it all the time in sunsets and fall leaves.” Which of Judd’s principles is this argument based on?'
   choices:
     - ja: 秩序の原理
       en: The principle of order
@@ -223,13 +223,13 @@
     en: The principle of familiarity says that combinations we know from nature harmonize. An argument from what the colors have in common would be similarity, and one from a regular plan of selection would be order.
   basis:
     ja: ジャッドの色彩調和の4原理
-    en: Judd's four principles of color harmony
+    en: Judd’s four principles of color harmony
 
 - id: q4-080
   type: choice
   stem:
     ja: イッテンが挙げた7種類の色彩対比に含まれないものはどれか。
-    en: Which is not one of Itten's seven color contrasts?
+    en: Which is not one of Itten’s seven color contrasts?
   choices:
     - ja: 寒暖対比
       en: Cold-warm contrast
@@ -242,7 +242,7 @@
   answerIndex: 1
   explanation:
     ja: イッテンの7種類は、色相、明暗、寒暖、補色、同時、彩度、面積の対比である。縁辺対比は色の境界で差が強まる知覚現象で、この中にはない。イッテンの対比は、寒暖や面積のような表現の手段を含む点に特徴がある。
-    en: Itten's seven are the contrasts of hue, light and dark, cold and warm, complements, simultaneity, saturation and extension. Edge contrast, the perceptual sharpening of a border, is not among them. His list is notable for including means of expression such as temperature and area.
+    en: Itten’s seven are the contrasts of hue, light and dark, cold and warm, complements, simultaneity, saturation and extension. Edge contrast, the perceptual sharpening of a border, is not among them. His list is notable for including means of expression such as temperature and area.
   basis:
     ja: イッテン『色彩の芸術』
     en: Itten, The Art of Color
@@ -256,20 +256,20 @@
     - { ja: 自然光の下での色相の連鎖, en: The sequence of hues in natural light }
     - { ja: 調和する色の幾何学的な関係, en: The geometric relations of harmonious colors }
     - { ja: 配色における面積の釣り合い, en: The balance of areas in a scheme }
-    - { ja: 配色の美しさの数値化, en: A numerical measure of a scheme's beauty }
+    - { ja: 配色の美しさの数値化, en: A numerical measure of a scheme’s beauty }
   answerIndex: 0
   explanation:
     ja: 3編は、色の間隔から調和と不調和を区分する幾何学的な理論、釣り合いのとれた面積比の求め方、美度の計算をそれぞれ扱う。自然光の下での色相の連鎖を配色に結びつけたのは、19世紀のルードである。
     en: The three papers cover a geometric theory that sorts color intervals into harmony and disharmony, the calculation of balanced areas, and the aesthetic measure. It was Rood, in the nineteenth century, who linked schemes to the sequence of hues in natural light.
   basis:
     ja: ムーンとスペンサーの色彩調和論（1944年）
-    en: Moon and Spencer's theory of color harmony (1944)
+    en: Moon and Spencer’s theory of color harmony (1944)
 
 - id: q4-082
   type: choice
   stem:
     ja: イッテンの12色相環で、橙を含む正三角形の3色調和をつくる。残りの2色はどれか。
-    en: On Itten's 12-hue circle, an equilateral triad includes orange. What are the other two colors?
+    en: On Itten’s 12-hue circle, an equilateral triad includes orange. What are the other two colors?
   choices:
     - ja: 黄と赤
       en: Yellow and red
@@ -282,7 +282,7 @@
   answerIndex: 1
   explanation:
     ja: イッテンの色相環では一次色の黄・赤・青が正三角形をなし、その間にある二次色の橙・紫・緑も正三角形をなす。青緑と青紫は橙の補色である青の両隣で、二等辺三角形になる。黄と赤は、混ぜて橙をつくる一次色である。
-    en: On Itten's circle the primaries yellow, red and blue form one equilateral triangle, and the secondaries orange, violet and green form another. Blue-green and blue-violet flank orange's complement, blue, and make an isosceles triangle. Yellow and red are the primaries that mix to orange.
+    en: On Itten’s circle the primaries yellow, red and blue form one equilateral triangle, and the secondaries orange, violet and green form another. Blue-green and blue-violet flank orange’s complement, blue, and make an isosceles triangle. Yellow and red are the primaries that mix to orange.
   basis:
     ja: イッテン『色彩の芸術』
     en: Itten, The Art of Color
@@ -304,7 +304,7 @@
   answerIndex: 2
   explanation:
     ja: ゲーテの『色彩論』は1810年、シュヴルールの同時対比の著作は1839年、ルードの『現代色彩学』は1879年である。オストワルトの調和論は20世紀に入ってから発表された。その後、1944年にムーンとスペンサーの理論が続く。
-    en: Goethe's Theory of Colors appeared in 1810, Chevreul's book on simultaneous contrast in 1839 and Rood's Modern Chromatics in 1879. Ostwald's theory came in the twentieth century. Moon and Spencer followed in 1944.
+    en: Goethe’s Theory of Colors appeared in 1810, Chevreul’s book on simultaneous contrast in 1839 and Rood’s Modern Chromatics in 1879. Ostwald’s theory came in the twentieth century. Moon and Spencer followed in 1944.
   basis:
     ja: ゲーテ、シュヴルール、ルード、オストワルトの各著作
     en: The works of Goethe, Chevreul, Rood and Ostwald
@@ -313,7 +313,7 @@
   type: choice
   stem:
     ja: 図の2色の配色が「同じ色のつもりで色合わせに失敗したように見える」と評された。ジャッドの明瞭性の原理に沿った修正はどれか。
-    en: The pair shown is criticized for looking like a failed attempt to match one color. Which fix follows Judd's principle of unambiguity?
+    en: The pair shown is criticized for looking like a failed attempt to match one color. Which fix follows Judd’s principle of unambiguity?
   figure:
     kind: swatches
     colors: [5PB 3/6, 5.5PB 3.3/6]
@@ -336,13 +336,13 @@
     caption: { ja: 明度差をつけた配色, en: With a clear lightness difference }
   basis:
     ja: ジャッドの色彩調和の4原理
-    en: Judd's four principles of color harmony
+    en: Judd’s four principles of color harmony
 
 - id: q4-085
   type: choice
   stem:
     ja: イッテンの面積対比の考え方で、図の純色の黄（P）と紫（Q）が釣り合う面積比P:Qはどれか。
-    en: By Itten's contrast of extension, what area ratio P:Q balances the pure yellow (P) and violet (Q) shown?
+    en: By Itten’s contrast of extension, what area ratio P:Q balances the pure yellow (P) and violet (Q) shown?
   figure:
     kind: swatches
     layout: separate
@@ -387,7 +387,7 @@
     en: 'The measure is order divided by complexity: 4.8 ÷ 8 = 0.6 for P and 4.0 ÷ 5 = 0.8 for Q. More order does not help if complexity grows faster. The values 1.7 and 1.25 invert the fraction, and taking a product or difference is also wrong.'
   basis:
     ja: ムーンとスペンサーの色彩調和論（1944年）
-    en: Moon and Spencer's theory of color harmony (1944)
+    en: Moon and Spencer’s theory of color harmony (1944)
 
 - id: q4-087
   type: choice
@@ -409,13 +409,13 @@
     en: The notation gives hue number, white content and black content in that order, so 8na, 8ne and 8ni, which share a hue and a first letter, are equal in white. The set 8gc, 8lc, 8pc shares its second letter and is equal in black. The set 8ga, 8ic, 8le runs parallel to the gray axis and is the equal-purity, or shadow, series.
   basis:
     ja: オストワルトの色彩調和論
-    en: Ostwald's theory of color harmony
+    en: Ostwald’s theory of color harmony
 
 - id: q4-088
   type: choice
   stem:
     ja: マンセル色相環で図の位置にある2色相は、ムーンとスペンサーの色相差の区分ではどれに当たるか。
-    en: In Moon and Spencer's division of hue intervals, where do the two hues marked on the Munsell circle fall?
+    en: In Moon and Spencer’s division of hue intervals, where do the two hues marked on the Munsell circle fall?
   figure:
     kind: hueCircle
     system: munsell
@@ -436,4 +436,4 @@
     en: Hues 5R and 5Y are 20 of the 100 hue steps apart, or 72 degrees. Similarity runs from about 25 to 43 degrees and contrast begins at about 100, and the gap between them is the disharmonious second ambiguity. The first ambiguity is the very small gap between identity and similarity.
   basis:
     ja: ムーンとスペンサーの色彩調和論（1944年）
-    en: Moon and Spencer's theory of color harmony (1944)
+    en: Moon and Spencer’s theory of color harmony (1944)

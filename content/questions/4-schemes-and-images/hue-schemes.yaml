@@ -143,7 +143,7 @@
     en: Natural harmony
   explanation:
     ja: ルードが指摘した色相の自然連鎖に沿う配色で、見慣れた明暗関係のためなじみやすい。ベージュや緑で自然らしさを表す「ナチュラル」のイメージとは別の概念で、どの色相域でもつくれる。
-    en: It follows the natural order of hues described by Rood, so its light-dark relation feels familiar. It is not the same as the "natural" image of beiges and greens, and it can be built anywhere on the hue circle.
+    en: It follows the natural order of hues described by Rood, so its light-dark relation feels familiar. It is not the same as the “natural” image of beiges and greens, and it can be built anywhere on the hue circle.
   explanationFigure:
     kind: swatches
     colors:
@@ -308,7 +308,7 @@
   answerIndex: 2
   explanation:
     ja: トライアドは色相差8ずつの3色なので、4、12に続くのは20である。16:gBは4の補色、24:RPは12の補色であり、どちらを加えても正三角形にならない。8:Yは2色相の中間にすぎない。
-    en: A triad's hues are 8 steps apart, so 4 and 12 are followed by 20. Hue 16:gB is the complement of 4 and 24:RP the complement of 12; neither makes an equilateral triangle. Hue 8:Y merely lies midway between the two.
+    en: A triad’s hues are 8 steps apart, so 4 and 12 are followed by 20. Hue 16:gB is the complement of 4 and 24:RP the complement of 12; neither makes an equilateral triangle. Hue 8:Y merely lies midway between the two.
   explanationFigure:
     kind: hueCircle
     system: pccs
@@ -435,9 +435,9 @@
     - ja: 彩度が低いと、類似色相配色に分類されるから
       en: Low saturation reclassifies the pair as similar hues
     - ja: 2色の明度差が、Pよりも大きくなっているから
-      en: Its two colors differ more in lightness than P's do
+      en: Its two colors differ more in lightness than P’s do
     - ja: 2色の彩度差が、Pよりも大きくなっているから
-      en: Its two colors differ more in saturation than P's do
+      en: Its two colors differ more in saturation than P’s do
     - ja: 彩度が低いと、色相の違いが印象に与える影響が弱まるから
       en: Low saturation weakens the impact of a difference in hue
   answerIndex: 3

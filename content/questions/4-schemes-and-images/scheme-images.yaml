@@ -20,7 +20,7 @@
   type: recall
   stem:
     ja: 日本カラーデザイン研究所のイメージスケールのうち、単色や配色と共通の軸の上に形容詞を配置したものを何というか。
-    en: Which of the Nippon Color & Design Research Institute's image scales plots adjectives on the same axes as single colors and schemes?
+    en: Which of the Nippon Color & Design Research Institute’s image scales plots adjectives on the same axes as single colors and schemes?
   recallAnswer: { ja: 言語イメージスケール, en: The word image scale }
   explanation:
     ja: 単色イメージスケールや配色イメージスケールと軸が共通なので、近い位置にある言葉と色は似たイメージをもつ。この対応を使うと、コンセプトの言葉を配色に置き換えたり、配色の印象を言葉で説明したりできる。
@@ -142,7 +142,7 @@
   type: recall
   stem:
     ja: 日本カラーデザイン研究所のカラーイメージスケールの平面で、横軸の「ウォーム―クール」と直交する縦軸は何か。
-    en: On the plane of the Nippon Color & Design Research Institute's Color Image Scale, the horizontal axis is warm-cool. What is the vertical axis?
+    en: On the plane of the Nippon Color & Design Research Institute’s Color Image Scale, the horizontal axis is warm-cool. What is the vertical axis?
   recallAnswer:
     ja: ソフト―ハード
     en: Soft-hard
@@ -157,7 +157,7 @@
   type: recall
   stem:
     ja: 日本カラーデザイン研究所のカラーイメージスケールで、寒暖と硬軟に次ぐ第3の心理軸は何か。
-    en: In the Nippon Color & Design Research Institute's Color Image Scale, what is the third psychological axis, after temperature and hardness?
+    en: In the Nippon Color & Design Research Institute’s Color Image Scale, what is the third psychological axis, after temperature and hardness?
   recallAnswer:
     ja: クリア―グレイッシュ（清濁）
     en: Clear-grayish
@@ -178,7 +178,7 @@
   type: choice
   stem:
     ja: 麻や木を使った生活雑貨のブランドに、素朴で穏やかな「ナチュラル」のイメージを与えたい。最も適切な配色はどれか。
-    en: A brand of linen and wood housewares wants a simple, gentle "natural" image. Which scheme fits best?
+    en: A brand of linen and wood housewares wants a simple, gentle “natural” image. Which scheme fits best?
   choices:
     - ja: W・v18・Bk
       en: W, v18, Bk
@@ -205,7 +205,7 @@
   type: choice
   stem:
     ja: 格闘技大会のポスターを、力強く激しい「ダイナミック」のイメージにしたい。最も適切な配色はどれか。
-    en: A martial arts poster needs a powerful, intense "dynamic" image. Which scheme fits best?
+    en: A martial arts poster needs a powerful, intense “dynamic” image. Which scheme fits best?
   choices:
     - ja: p2+・W・p8+
       en: p2+, W, p8+
@@ -232,7 +232,7 @@
   type: choice
   stem:
     ja: ミネラルウォーターのラベルで、透明感のあるさわやかな「クリア」のイメージを表したい。最も適切な配色はどれか。
-    en: A mineral water label needs a transparent, refreshing "clear" image. Which scheme fits best?
+    en: A mineral water label needs a transparent, refreshing “clear” image. Which scheme fits best?
   choices:
     - ja: lt16・W・p14+
       en: lt16, W, p14+
@@ -357,7 +357,7 @@
   type: choice
   stem:
     ja: 日本カラーデザイン研究所の単色イメージスケールの軸は、どのような方法で導かれたか。
-    en: How were the axes of the Nippon Color & Design Research Institute's single-color image scale derived?
+    en: How were the axes of the Nippon Color & Design Research Institute’s single-color image scale derived?
   choices:
     - {
         ja: SD法による印象の評定を因子分析した,
@@ -481,7 +481,7 @@
   answerIndex: 2
   explanation:
     ja: 競合の配色は暗く濃い暖色なので、ウォームでハードな領域にある。両方の軸で反対になるのは、淡い青と白によるクールでソフトな配色である。淡い暖色は硬軟だけ、暗い青と黒は寒暖だけが反対で、暗い赤や茶は競合と同じ領域に入る。
-    en: The rivals' dark, rich warm colors lie in the warm and hard region. The opposite on both axes is the cool, soft scheme of pale blues and white. Pale warm colors reverse only hardness, dark blues with black reverse only temperature, and dark reds and browns share the rivals' region.
+    en: The rivals’ dark, rich warm colors lie in the warm and hard region. The opposite on both axes is the cool, soft scheme of pale blues and white. Pale warm colors reverse only hardness, dark blues with black reverse only temperature, and dark reds and browns share the rivals’ region.
   basis:
     ja: 小林重順『カラーイメージスケール』
     en: Shigenobu Kobayashi, Color Image Scale

@@ -62,7 +62,7 @@
   type: recall
   stem:
     ja: 多色配色で、色相は自由に選びながら全体を一つの色調で統一する技法を、「支配的な」を意味する語を用いて何というか。
-    en: Which technique, named with a word meaning "ruling," unifies a many-color scheme under a single tone while hues are chosen freely?
+    en: Which technique, named with a word meaning “ruling,” unifies a many-color scheme under a single tone while hues are chosen freely?
   recallAnswer:
     ja: ドミナントトーン配色
     en: Dominant tone scheme
@@ -154,7 +154,7 @@
   type: recall
   stem:
     ja: ほぼ1色に見える配色よりも色相やトーンをわずかにずらした配色を、「偽りの」を意味するフランス語をつけて何というか。
-    en: Which scheme, named with the French word for "false," shifts hue or tone slightly more than one that reads as a single color?
+    en: Which scheme, named with the French word for “false,” shifts hue or tone slightly more than one that reads as a single color?
   recallAnswer:
     ja: フォカマイユ配色
     en: Faux camaïeu
@@ -180,7 +180,7 @@
     en: Lightness
   explanation:
     ja: トーン図の縦方向は明度、横方向は彩度に対応する。pとdkgは同じ低彩度の列の上端と下端にあるので、彩度は共通で明度だけが大きく異なる。
-    en: The tone map's vertical direction is lightness and its horizontal direction saturation. The p and dkg tones are the top and bottom of the same low-saturation column, so they share saturation and differ greatly only in lightness.
+    en: The tone map’s vertical direction is lightness and its horizontal direction saturation. The p and dkg tones are the top and bottom of the same low-saturation column, so they share saturation and differ greatly only in lightness.
   explanationFigure:
     kind: toneMap
     hue: 22

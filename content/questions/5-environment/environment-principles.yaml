@@ -8,7 +8,7 @@
     en: Color noise (sōshoku)
   explanation:
     ja: 騒色は騒音になぞらえた語で、建物の外壁や屋外広告物、車体などの色が問題になってきた。特定の色そのものが騒色なのではなく、面積や場所、周囲との関係によって決まる。
-    en: The word echoes sōon, "noise," and has been applied to building walls, outdoor signs and vehicle liveries. No color is noise in itself; its size, location and relation to its surroundings make it so.
+    en: The word echoes sōon, “noise,” and has been applied to building walls, outdoor signs and vehicle liveries. No color is noise in itself; its size, location and relation to its surroundings make it so.
   basis:
     ja: 三星宗雄「騒色公害と景観問題」
     en: Muneo Mitsuboshi, on color noise and landscape disputes
@@ -17,7 +17,7 @@
   type: recall
   stem:
     ja: 各地の土や建材の色を採集して地域ごとの色の特徴を示し、「色彩の地理学」を提唱したフランスのカラリストは誰か。
-    en: Which French colorist collected the colors of soils and building materials region by region and proposed a "geography of color"?
+    en: Which French colorist collected the colors of soils and building materials region by region and proposed a “geography of color”?
   recallAnswer:
     ja: ジャン・フィリップ・ランクロ
     en: Jean-Philippe Lenclos
@@ -32,13 +32,13 @@
   type: recall
   stem:
     ja: その土地の気候や土、石、木などの地場の材料に根ざし、長い年月をかけて形づくられた地域固有の色を何というか。
-    en: What is the term for a region's own colors, shaped over a long time by its climate and by local materials such as soil, stone and wood?
+    en: What is the term for a region’s own colors, shaped over a long time by its climate and by local materials such as soil, stone and wood?
   recallAnswer:
     ja: 風土色
     en: Vernacular color (fūdoshoku)
   explanation:
     ja: 伝統的な建物は近くで採れる材料で造られたため、町並みの色は大地の色とつながっている。風土色は、自治体などが意図して定めるシンボルカラーとは異なり、調査によって見いだされるものである。
-    en: Traditional buildings were made of materials found nearby, so a town's colors are continuous with those of its ground. Unlike a symbol color that a city adopts on purpose, vernacular color is discovered by surveying.
+    en: Traditional buildings were made of materials found nearby, so a town’s colors are continuous with those of its ground. Unlike a symbol color that a city adopts on purpose, vernacular color is discovered by surveying.
   basis:
     ja: 環境色彩の原則（地域性）
     en: Principles of environmental color (regional character)
@@ -53,7 +53,7 @@
     en: Color conditioning
   explanation:
     ja: 色彩調節は、好みや装飾ではなく、疲労の軽減や事故の防止といった機能を根拠に色を決める。製品の色を目標の範囲に保つ色彩管理とは別の概念である。
-    en: Color conditioning chooses colors for function, such as reducing fatigue and preventing accidents, rather than for taste or decoration. It is distinct from color control, which keeps a product's color within tolerance.
+    en: Color conditioning chooses colors for function, such as reducing fatigue and preventing accidents, rather than for taste or decoration. It is distinct from color control, which keeps a product’s color within tolerance.
   basis:
     ja: 色彩調節
     en: Color conditioning
@@ -68,10 +68,10 @@
     en: The viewpoint field (shitenba)
   explanation:
     ja: 景観は、見る側の視点場と、見られる側の視対象との関係で成り立つ。同じ建物でも視点場が変われば距離や背景が変わるため、色彩計画では主要な視点場を先に定める。
-    en: A view is a relation between the viewpoint field and the object seen from it. A building's distance and backdrop change with the viewpoint, so a color plan identifies the main viewpoints first.
+    en: A view is a relation between the viewpoint field and the object seen from it. A building’s distance and backdrop change with the viewpoint, so a color plan identifies the main viewpoints first.
   basis:
     ja: 篠原修の景観把握モデル
-    en: Osamu Shinohara's model of landscape perception
+    en: Osamu Shinohara’s model of landscape perception
 
 - id: q5-006
   type: recall
@@ -107,7 +107,7 @@
   type: recall
   stem:
     ja: ケヴィン・リンチが挙げた都市のイメージの5要素のうち、海岸線や城壁のように、二つの領域の境界として認識される線状の要素は何か。
-    en: Of Kevin Lynch's five elements of the city image, which is the linear one perceived as a boundary between two areas, such as a shoreline or a city wall?
+    en: Of Kevin Lynch’s five elements of the city image, which is the linear one perceived as a boundary between two areas, such as a shoreline or a city wall?
   recallAnswer:
     ja: エッジ
     en: The edge
@@ -137,7 +137,7 @@
   type: recall
   stem:
     ja: 来待石を原料とする釉薬による赤褐色で知られ、山陰地方の集落の屋根景観を特徴づけている瓦は何か。
-    en: Which roof tile, known for the reddish brown of a glaze made from Kimachi stone, gives villages of the San'in region their distinctive roofscape?
+    en: Which roof tile, known for the reddish brown of a glaze made from Kimachi stone, gives villages of the San’in region their distinctive roofscape?
   recallAnswer:
     ja: 石州瓦
     en: Sekishū tile
@@ -179,7 +179,7 @@
   type: choice
   stem:
     ja: 「自然界の色の秩序」にならって街の色彩を計画する。高彩度色を使う対象として、最も適切なものはどれか。
-    en: A town's colors are planned after the order of color in nature. Which is the most appropriate place for high-chroma color?
+    en: A town’s colors are planned after the order of color in nature. Which is the most appropriate place for high-chroma color?
   choices:
     - { ja: 季節ごとに掛け替えるバナー, en: Banners that change with the seasons }
     - { ja: 通り沿いに連続する防護柵, en: Barriers that line the whole street }
@@ -203,7 +203,7 @@
   type: choice
   stem:
     ja: 図は、山林を背景に建つ倉庫の外壁色を示す。倉庫を景観の「地」になじませる修正として、最も効果が大きいものはどれか。
-    en: The figure shows a warehouse wall against a wooded hillside. Which change would do most to make the warehouse part of the landscape's "ground"?
+    en: The figure shows a warehouse wall against a wooded hillside. Which change would do most to make the warehouse part of the landscape’s “ground”?
   figure:
     kind: contrastComparison
     pattern: patch
@@ -216,11 +216,11 @@
     - ja: 彩度を0にして無彩色にする
       en: Drop the chroma to 0
     - ja: 色相を背景と同じ5GYにする
-      en: Match the backdrop's hue, 5GY
+      en: Match the backdrop’s hue, 5GY
     - ja: 明度を5程度まで下げる
       en: Lower the value to about 5
     - ja: 彩度を背景と同じ4まで上げる
-      en: Raise the chroma to the backdrop's 4
+      en: Raise the chroma to the backdrop’s 4
   answerIndex: 2
   explanation:
     ja: この外壁が「図」として浮き出る原因は、背景との5.5もの明度差である。彩度0.5では色相を変えても無彩色にしても見え方はほとんど変わらず、彩度をそろえても明度差は残る。白に近い色は、暗い緑の中では目立つ色になる。
@@ -252,7 +252,7 @@
   answerIndex: 0
   explanation:
     ja: 距離が増すほど大気の散乱光が重なり、暗い緑は明るく低彩度になって、色相は空の青に近づく。樹木本来の黄みの緑が残る山が最も近く、淡い青灰色の山が最も遠い。
-    en: With distance, more scattered light is laid over the hill, so its dark green grows lighter and weaker and its hue moves toward the blue of the sky. The hill that keeps the foliage's own yellowish green is nearest, and the pale blue-gray one is farthest.
+    en: With distance, more scattered light is laid over the hill, so its dark green grows lighter and weaker and its hue moves toward the blue of the sky. The hill that keeps the foliage’s own yellowish green is nearest, and the pale blue-gray one is farthest.
   explanationFigure:
     kind: swatches
     colors:
@@ -436,7 +436,7 @@
   choices: [P, Q, R, S]
   answerIndex: 2
   explanation:
-    ja: 明度5の視感反射率は約20%で、低彩度のYR系は長波長側へ緩やかに上がる曲線になる。500 nm付近で急に立ち上がる曲線は鮮やかな黄色の花、550 nm付近に小さな山がある曲線は葉、全域で高い曲線は白い漆喰に当たる。
+    ja: 明度5の視感反射率は約20%で、低彩度のYR系は長波長側へ緩やかに上がる曲線になる。500nm付近で急に立ち上がる曲線は鮮やかな黄色の花、550nm付近に小さな山がある曲線は葉、全域で高い曲線は白い漆喰に当たる。
     en: Value 5 means a luminous reflectance near 20%, and a low-chroma YR color rises gently toward long wavelengths. The curve that climbs steeply near 500 nm is a vivid yellow flower, the one with a small hump near 550 nm is a leaf, and the uniformly high one is white plaster.
   basis:
     ja: 分光反射率とマンセル表色系（JIS Z 8721）

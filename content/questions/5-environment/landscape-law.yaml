@@ -2,7 +2,7 @@
   type: recall
   stem:
     ja: 日本で初めての、景観についての総合的な法律である景観法が公布されたのは何年か。
-    en: In what year was the Landscape Act, Japan's first comprehensive law on landscape, promulgated?
+    en: In what year was the Landscape Act, Japan’s first comprehensive law on landscape, promulgated?
   recallAnswer:
     ja: 2004年（平成16年）
     en: '2004'
@@ -47,7 +47,7 @@
   type: recall
   stem:
     ja: 景観法の基本理念は、現在と将来の国民が恵沢を受けられるよう、良好な景観を何として整備・保全すべきだと定めているか。
-    en: The Landscape Act's basic principles say that good landscape must be developed and conserved for present and future generations as what?
+    en: The Landscape Act’s basic principles say that good landscape must be developed and conserved for present and future generations as what?
   recallAnswer:
     ja: 国民共通の資産
     en: A common asset of the people
@@ -137,7 +137,7 @@
   type: recall
   stem:
     ja: 国立マンション訴訟の2006年の最高裁判決が、良好な景観の近くに住む人について「法律上保護に値する」と認めたものは何か。
-    en: In the Kunitachi condominium case of 2006, what did Japan's Supreme Court recognize as deserving legal protection for people who live near a good landscape?
+    en: In the Kunitachi condominium case of 2006, what did Japan’s Supreme Court recognize as deserving legal protection for people who live near a good landscape?
   recallAnswer:
     ja: 景観利益
     en: The landscape interest (keikan rieki)
@@ -181,13 +181,13 @@
     - ja: 都市計画で定め、建築物の色彩などは市町村長が認定する
       en: It is set in city planning, and the mayor certifies building designs
     - ja: 住民の協定で定め、建築物の色彩などは市町村長が認定する
-      en: It is set by residents' agreement, and the mayor certifies building designs
+      en: It is set by residents’ agreement, and the mayor certifies building designs
     - ja: 国の告示で定め、建築物の色彩などは知事が許可する
       en: It is set by national notice, and the governor permits building designs
   answerIndex: 1
   explanation:
     ja: 景観地区は市町村が都市計画として定める地区で、景観計画区域より積極的に景観を誘導する。建築などの前に、色彩を含む形態意匠が制限に適合するという市町村長の認定を受けなければならない。住民どうしの合意で定めるのは景観協定である。
-    en: A municipality sets a landscape district through city planning to guide design more actively than a plan area can. Before building, the owner needs the mayor's certification that the design, color included, meets the restrictions. Rules set by residents themselves are a landscape agreement.
+    en: A municipality sets a landscape district through city planning to guide design more actively than a plan area can. Before building, the owner needs the mayor’s certification that the design, color included, meets the restrictions. Rules set by residents themselves are a landscape agreement.
   basis:
     ja: 景観法、都市計画法
     en: Landscape Act; City Planning Act
@@ -199,13 +199,13 @@
     en: Landowners in a neighborhood conclude a landscape agreement on wall colors and have it approved. What consent does it need, and whom does it bind?
   choices:
     - ja: 全員の合意が必要で、後から土地を買った人には及ばない
-      en: Everyone's consent; it does not bind later buyers
+      en: Everyone’s consent; it does not bind later buyers
     - ja: 3分の2の合意で足り、後から土地を買った人にも及ぶ
       en: Two-thirds consent; it also binds later buyers
     - ja: 3分の2の合意で足り、後から土地を買った人には及ばない
       en: Two-thirds consent; it does not bind later buyers
     - ja: 全員の合意が必要で、後から土地を買った人にも及ぶ
-      en: Everyone's consent; it also binds later buyers
+      en: Everyone’s consent; it also binds later buyers
   answerIndex: 3
   explanation:
     ja: 景観協定は区域内の土地所有者等の全員の合意で結ぶ自主的なルールであり、多数決では成立しない。認可と公告の後は、新たに土地を取得した人にも効力が及ぶ点が、当事者だけを縛る通常の契約と異なる。
@@ -225,7 +225,7 @@
     - ja: 都市だけでなく、農山漁村の景観も対象とする
       en: It covers farming, mountain and fishing villages as well as cities
     - ja: 地域の個性を伸ばすよう、多様な景観の形成を図る
-      en: It seeks varied landscapes that develop each region's character
+      en: It seeks varied landscapes that develop each region’s character
     - ja: 景観が観光や地域間の交流に果たす役割を重視する
       en: It values the role of landscape in tourism and regional exchange
   answerIndex: 0
@@ -247,7 +247,7 @@
     - ja: 建築基準法の用途地域別の色彩表
       en: A zoning table in the Building Standards Act
     - ja: 出店地ごとの自治体の景観形成基準
-      en: Each local government's own criteria
+      en: Each local government’s own criteria
     - ja: 外壁色の上限を定めた日本産業規格
       en: A JIS standard on wall color limits
   answerIndex: 2
@@ -262,7 +262,7 @@
   type: choice
   stem:
     ja: 景観計画区域内で届け出た建築物の外壁色が、基準に適合しなかった。景観行政団体の長が取れる措置として正しいものはどれか。
-    en: A wall color notified in a landscape plan area fails to meet the plan's criteria. What can the head of the landscape administrative body do?
+    en: A wall color notified in a landscape plan area fails to meet the plan’s criteria. What can the head of the landscape administrative body do?
   choices:
     - ja: 勧告はできるが、条例で定めても変更命令は出せない
       en: Recommend a change, but never order one even under an ordinance
@@ -297,7 +297,7 @@
   answerIndex: 1
   explanation:
     ja: 景観重要建造物は、景観計画区域内の建造物を景観行政団体の長が指定するもので、増改築や除却、色彩の変更にはその許可が要る。国宝や重要文化財は文化財保護法で保護されるため、指定の対象から除かれている。
-    en: The head of the landscape administrative body designates such a structure within a plan area, and altering, removing or recoloring it needs that official's permit. National Treasures and Important Cultural Properties are excluded because another law already protects them.
+    en: The head of the landscape administrative body designates such a structure within a plan area, and altering, removing or recoloring it needs that official’s permit. National Treasures and Important Cultural Properties are excluded because another law already protects them.
   basis:
     ja: 景観法第19条・第22条
     en: Landscape Act, Articles 19 and 22
@@ -306,10 +306,10 @@
   type: choice
   stem:
     ja: 屋外広告物法にいう「屋外広告物」に当たらないものはどれか。
-    en: Which of these is not an "outdoor advertisement" as defined by Japan's Outdoor Advertisement Act?
+    en: Which of these is not an “outdoor advertisement” as defined by Japan’s Outdoor Advertisement Act?
   choices:
     - ja: 非営利団体が道路沿いに立てた行事の看板
-      en: A nonprofit's event sign standing by a road
+      en: A nonprofit’s event sign standing by a road
     - ja: 自社ビルの外壁に直接描いた社名とマーク
       en: A company name and logo painted on its own wall
     - ja: 店の窓の内側に、通りへ向けて貼ったポスター
@@ -350,7 +350,7 @@
   type: choice
   stem:
     ja: 棚田や水郷のように、人々の生活や生業と風土によって形づくられた景観地を、文化財保護法は何として保護しているか。
-    en: Under which category does Japan's cultural properties law protect places such as rice terraces and canal villages, shaped by local life, livelihood and climate?
+    en: Under which category does Japan’s cultural properties law protect places such as rice terraces and canal villages, shaped by local life, livelihood and climate?
   choices:
     - ja: 名勝
       en: Places of scenic beauty
@@ -372,7 +372,7 @@
   type: choice
   stem:
     ja: 国立公園の特別地域内にある民間の建物で、屋根を別の色に塗り替える。自然公園法上の原則として正しいものはどれか。
-    en: The roof of a private building in a national park's special zone is to be repainted a different color. What is the general rule under the Natural Parks Act?
+    en: The roof of a private building in a national park’s special zone is to be repainted a different color. What is the general rule under the Natural Parks Act?
   choices:
     - ja: 色彩の変更だけでも、事前の許可が必要である
       en: Even a change of color alone needs a permit in advance

@@ -2,7 +2,7 @@
   type: recall
   stem:
     ja: 国土交通省が鋼製防護柵の基本色としたダークブラウン、グレーベージュ、ダークグレーに共通するマンセル色相は何か。
-    en: Which Munsell hue is shared by dark brown, gray beige and dark gray, the basic colors that Japan's land ministry set for steel road barriers?
+    en: Which Munsell hue is shared by dark brown, gray beige and dark gray, the basic colors that Japan’s land ministry set for steel road barriers?
   recallAnswer: 10YR
   explanation:
     ja: 日本の町並みや土、樹皮の色はYR系が中心であるため、防護柵もこれになじむ10YRの低彩度色が基本とされた。ダークグレーも完全な無彩色ではなく、10YRの色みをわずかに含む。
@@ -19,7 +19,7 @@
   type: recall
   stem:
     ja: 2017年の「景観に配慮した道路附属物等ガイドライン」で、周辺が比較的明るい地域向けに基本色へ加えられた色は何か。
-    en: Which color did Japan's 2017 guideline on landscape-conscious road fittings add to the basic colors for relatively bright surroundings?
+    en: Which color did Japan’s 2017 guideline on landscape-conscious road fittings add to the basic colors for relatively bright surroundings?
   recallAnswer:
     ja: オフグレー
     en: Off-gray
@@ -34,13 +34,13 @@
   type: recall
   stem:
     ja: 防護柵を白から目立たない色に変えるとき、夜間に道路の線形を運転者へ示す役割を補うため、路側に設ける反射式の施設は何か。
-    en: When barriers change from white to an unobtrusive color, which reflective roadside device takes over the job of showing drivers the road's alignment at night?
+    en: When barriers change from white to an unobtrusive color, which reflective roadside device takes over the job of showing drivers the road’s alignment at night?
   recallAnswer:
     ja: 視線誘導標（デリニエーター）
     en: Delineators
   explanation:
     ja: 白い防護柵には運転者の視線を導く効果があるが、景観からは浮きやすい。国のガイドラインは、柵の色は景観に合わせて選び、視線誘導は視線誘導標など別の手段で確保するという考え方をとる。
-    en: A white barrier guides the driver's eye but stands out from the landscape. The national guideline has the barrier's color chosen for its setting and leaves visual guidance to other means such as delineators.
+    en: A white barrier guides the driver’s eye but stands out from the landscape. The national guideline has the barrier’s color chosen for its setting and leaves visual guidance to other means such as delineators.
   basis:
     ja: 景観に配慮した防護柵の整備ガイドライン
     en: Guideline for Landscape-Conscious Road Barriers
@@ -64,7 +64,7 @@
   type: recall
   stem:
     ja: 国のガイドラインで、車道上の自転車の通行位置を示す矢羽根型の路面表示に、標準として用いる色は何系か。
-    en: Under Japan's national guideline, what is the standard color family for the chevron road markings that show where bicycles ride?
+    en: Under Japan’s national guideline, what is the standard color family for the chevron road markings that show where bicycles ride?
   recallAnswer:
     ja: 青系
     en: Blue
@@ -79,12 +79,12 @@
   type: recall
   stem:
     ja: 航空法で、煙突や鉄塔などに昼間障害標識が原則として求められるのは、地表からの高さが何m以上の場合か。
-    en: Under Japan's Civil Aeronautics Act, from what height above ground do chimneys, pylons and similar structures normally need daytime obstacle marking?
+    en: Under Japan’s Civil Aeronautics Act, from what height above ground do chimneys, pylons and similar structures normally need daytime obstacle marking?
   recallAnswer:
-    ja: 60 m以上
+    ja: 60m以上
     en: 60 m
   explanation:
-    ja: 煙突や鉄塔のように細く、昼間に航空機から見つけにくい物件は、高さ60 m以上で塗色などによる標識が必要になる。これは航空の安全のための規定で、景観への配慮だけを理由に省くことはできない。
+    ja: 煙突や鉄塔のように細く、昼間に航空機から見つけにくい物件は、高さ60m以上で塗色などによる標識が必要になる。これは航空の安全のための規定で、景観への配慮だけを理由に省くことはできない。
     en: Slender structures such as chimneys and pylons are hard for pilots to spot by day and need marking, usually paint, from 60 m up. The rule is for aviation safety and cannot be waived on landscape grounds alone.
   basis:
     ja: 航空法（昼間障害標識）
@@ -100,10 +100,10 @@
     en: The luminance ratio
   explanation:
     ja: ロービジョンの人は、ブロックを足裏だけでなく路面との明暗の差でもたどっている。道路のガイドラインは、周囲の路面との輝度比を2.0程度確保することを目安としている。色相が違っても、輝度が近ければ見分けにくい。
-    en: People with low vision follow the paving by its light-dark contrast as well as by touch. Japan's road guideline suggests a luminance ratio of about 2.0 against the surrounding surface. A different hue is little help if the luminances are close.
+    en: People with low vision follow the paving by its light-dark contrast as well as by touch. Japan’s road guideline suggests a luminance ratio of about 2.0 against the surrounding surface. A different hue is little help if the luminances are close.
   basis:
     ja: 道路の移動等円滑化に関するガイドライン
-    en: Japan's guideline on accessible roads
+    en: Japan’s guideline on accessible roads
 
 - id: q5-074
   type: recall
@@ -151,7 +151,7 @@
     en: Yamaguchi Prefecture
   explanation:
     ja: 山口県の黄色いガードレールは、特産品の色を地域の象徴として道路施設に使った例である。周囲になじむ低彩度色を基本とする国の景観ガイドラインとは、色を選ぶ発想が異なる。
-    en: Yamaguchi's yellow guardrails use the color of a local product as a regional emblem. That is a different idea from the national landscape guideline, which starts from low-chroma colors that blend in.
+    en: Yamaguchi’s yellow guardrails use the color of a local product as a regional emblem. That is a different idea from the national landscape guideline, which starts from low-chroma colors that blend in.
   basis:
     ja: 山口県の道路施設の色彩
     en: Colors of road fittings in Yamaguchi Prefecture
@@ -160,7 +160,7 @@
   type: choice
   stem:
     ja: 2004年の国のガイドラインが、景観に配慮した鋼製防護柵の基本とした3色の組はどれか。
-    en: Which set shows the three basic colors that Japan's 2004 guideline gave for landscape-conscious steel road barriers?
+    en: Which set shows the three basic colors that Japan’s 2004 guideline gave for landscape-conscious steel road barriers?
   choices:
     - ja: こげ茶、薄い灰茶、濃い灰色
       en: Dark brown, gray beige, dark gray
@@ -187,7 +187,7 @@
   type: choice
   stem:
     ja: 道路の防護柵について、国の景観ガイドラインの考え方に合わないものはどれか。
-    en: Which practice goes against Japan's national landscape guideline for road barriers?
+    en: Which practice goes against Japan’s national landscape guideline for road barriers?
   choices:
     - ja: 植樹帯などで代えられないかを先に検討する
       en: First asking whether a planted strip could serve instead
@@ -238,12 +238,12 @@
   type: choice
   stem:
     ja: アルミ製やステンレス製の防護柵の色について、国の景観ガイドラインが基本としている扱いはどれか。
-    en: What is the national landscape guideline's basic approach to the color of aluminum and stainless steel barriers?
+    en: What is the national landscape guideline’s basic approach to the color of aluminum and stainless steel barriers?
   choices:
     - ja: 鋼製と同じこげ茶に塗る
       en: Paint them dark brown like steel ones
     - ja: 素材そのものの色を生かす
-      en: Keep the material's own color
+      en: Keep the material’s own color
     - ja: 視線誘導のため白く塗る
       en: Paint them white to guide drivers
     - ja: 樹木に合わせて深緑に着色する
@@ -260,7 +260,7 @@
   type: choice
   stem:
     ja: 2017年の「景観に配慮した道路附属物等ガイドライン」が、2004年の防護柵のガイドラインから変えた点はどれか。
-    en: What did Japan's 2017 guideline on landscape-conscious road fittings change from the 2004 guideline on barriers?
+    en: What did Japan’s 2017 guideline on landscape-conscious road fittings change from the 2004 guideline on barriers?
   choices:
     - ja: 標識の表示板も低彩度色にすると定めた
       en: It called for low-chroma colors on sign faces
@@ -311,7 +311,7 @@
   type: choice
   stem:
     ja: 航空法に基づく昼間障害標識として、鉄塔や煙突を帯状に塗り分ける配色はどれか。
-    en: Which banding is used on pylons and chimneys as daytime obstacle marking under Japan's Civil Aeronautics Act?
+    en: Which banding is used on pylons and chimneys as daytime obstacle marking under Japan’s Civil Aeronautics Act?
   choices:
     - ja: 黄と黒
       en: Yellow and black
@@ -337,7 +337,7 @@
 - id: q5-084
   type: choice
   stem:
-    ja: 昼間障害標識の対象となる高さ100 mの細い煙突を、縞に塗らず淡い灰色で仕上げたい。航空法上の方法はどれか。
+    ja: 昼間障害標識の対象となる高さ100mの細い煙突を、縞に塗らず淡い灰色で仕上げたい。航空法上の方法はどれか。
     en: A slender 100 m chimney is subject to daytime obstacle marking, but the owner wants it pale gray instead of banded. How can this be done under the Civil Aeronautics Act?
   choices:
     - ja: 夜間だけ点灯する赤色航空障害灯を設ける
@@ -345,7 +345,7 @@
     - ja: 頂部に再帰性反射材の帯を巻く
       en: Wrap the top in a retroreflective band
     - ja: 景観計画の色彩基準への適合を届け出る
-      en: File notice that it meets the landscape plan's colors
+      en: File notice that it meets the landscape plan’s colors
     - ja: 昼間も点灯する所定の白色航空障害灯を設ける
       en: Fit approved white obstacle lights that also run by day
   answerIndex: 3
@@ -381,7 +381,7 @@
     en: Under the same light the luminance ratio is the ratio of reflectances, which depends on value, not hue or chroma. Value 8 reflects about 58% and value 4 about 12%, a ratio near 5. Pale blue contrasts in hue but is close in value, giving only about 1.2.
   basis:
     ja: 道路の移動等円滑化に関するガイドライン、マンセル明度
-    en: Japan's guideline on accessible roads; Munsell value
+    en: Japan’s guideline on accessible roads; Munsell value
 
 - id: q5-086
   type: choice
@@ -423,7 +423,7 @@
   type: choice
   stem:
     ja: 歩道の視覚障害者誘導用ブロックの色について、国の道路のガイドラインの考え方に合うものはどれか。
-    en: Which statement matches Japan's national road guideline on the color of tactile paving on sidewalks?
+    en: Which statement matches Japan’s national road guideline on the color of tactile paving on sidewalks?
   choices:
     - ja: 黄色が基本だが、対比が得られない路面では他の色も使える
       en: Yellow is basic, but another color may be used where yellow lacks contrast
@@ -432,20 +432,20 @@
     - ja: 線状ブロックは黄色、点状ブロックは赤と決められている
       en: Bar-type blocks must be yellow and dot-type blocks must be red
     - ja: 景観を重視する地区では、路面と同じ色にするのが基本である
-      en: In scenic areas the basic rule is to match the pavement's color
+      en: In scenic areas the basic rule is to match the pavement’s color
   answerIndex: 0
   explanation:
     ja: 黄色は広く認知され、一般的な舗装との対比も大きいため基本とされる。ただし目的は見分けやすさなので、黄色では対比が出ない路面では、輝度比や明度差を確保できる他の色を使う。誘導と警告の区別は、色ではなく突起の形で示す。
     en: Yellow is the basic color because it is widely recognized and contrasts with ordinary pavement. The goal is visibility, so where yellow would not stand out, another color with enough luminance contrast is used. Guidance and warning are told apart by the shape of the studs, not by color.
   basis:
     ja: 道路の移動等円滑化に関するガイドライン
-    en: Japan's guideline on accessible roads
+    en: Japan’s guideline on accessible roads
 
 - id: q5-088
   type: choice
   stem:
     ja: 渓谷の風景を主役にするため、鋼橋を背景に融和させる方針を立てた。図の環境色に対して、方針に最も合う橋の色はどれか。
-    en: To let a gorge's scenery take the lead, a steel bridge is to blend into its backdrop. Given the site colors in the figure, which bridge color best fits that policy?
+    en: To let a gorge’s scenery take the lead, a steel bridge is to blend into its backdrop. Given the site colors in the figure, which bridge color best fits that policy?
   figure:
     kind: swatches
     layout: separate

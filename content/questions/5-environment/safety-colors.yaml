@@ -129,7 +129,7 @@
   type: recall
   stem:
     ja: 日本の容器保安規則で、酸素ガスの高圧ガス容器（ボンベ）に定められている塗色は何か。
-    en: What color must a high-pressure oxygen cylinder be painted under Japan's Container Safety Regulations?
+    en: What color must a high-pressure oxygen cylinder be painted under Japan’s Container Safety Regulations?
   recallAnswer:
     ja: 黒
     en: Black
@@ -445,7 +445,7 @@
   type: choice
   stem:
     ja: JISの配管系の識別表示では、管内の物質が危険物であることを、物質の識別色に添える「危険表示」で示す。その主となる色はどれか。
-    en: In JIS pipe marking, a "danger marking" is added beside the identification color when the contents are hazardous. Which is its main color?
+    en: In JIS pipe marking, a “danger marking” is added beside the identification color when the contents are hazardous. Which is its main color?
   choices:
     - ja: 赤
       en: Red

@@ -8,7 +8,7 @@
     en: The Munsell system
   explanation:
     ja: 「落ち着いた色」のような言葉だけでは、人によって解釈が分かれる。JISに採用されているマンセル表色系なら、色相ごとに明度と彩度の範囲を示すことができ、現場でも色票で確かめられる。
-    en: Words such as "subdued" mean different things to different people. The Munsell system, adopted in JIS, lets a plan give value and chroma limits for each hue, and the result can be checked on site with chips.
+    en: Words such as “subdued” mean different things to different people. The Munsell system, adopted in JIS, lets a plan give value and chroma limits for each hue, and the result can be checked on site with chips.
   basis:
     ja: 自治体の景観計画、JIS Z 8721
     en: Local landscape plans; JIS Z 8721
@@ -62,7 +62,7 @@
   type: recall
   stem:
     ja: 景観計画の色彩基準に「色相0R〜4.9YR」とある。この0Rを、マンセル表色系の通常の表記に直すと何になるか。
-    en: A landscape plan's color rule covers "hues 0R to 4.9YR." How is 0R written in ordinary Munsell notation?
+    en: A landscape plan’s color rule covers “hues 0R to 4.9YR.” How is 0R written in ordinary Munsell notation?
   recallAnswer: 10RP
   explanation:
     ja: マンセル色相は各色相を10に分けて連続しているので、Rの始点の0Rは、一つ前のRPの終点である10RPと同じ色相である。同様に0YRは10R、0Yは10YRに当たる。
@@ -109,7 +109,7 @@
   type: recall
   stem:
     ja: 東京都などの色彩基準では、外壁各面の5分の4以上に外壁基本色を使う。残る5分の1以下で、外壁に表情をつけるために使える色の区分を何というか。
-    en: In color rules such as Tokyo's, the base color covers at least four-fifths of each wall. What is the class of color that may articulate up to the remaining fifth?
+    en: In color rules such as Tokyo’s, the base color covers at least four-fifths of each wall. What is the class of color that may articulate up to the remaining fifth?
   recallAnswer:
     ja: 強調色
     en: Emphasis color (kyōchōshoku)
@@ -150,7 +150,7 @@
     en: The near infrared
   explanation:
     ja: 太陽光のエネルギーの約半分は、目に見えない近赤外域にある。色は可視域の反射で決まるので、近赤外域の反射率だけを高めれば、見た目の色を変えずに熱の吸収を減らせる。
-    en: About half of the sun's energy lies in the invisible near infrared. Color depends only on visible reflectance, so raising near-infrared reflectance cuts heat gain without changing the look.
+    en: About half of the sun’s energy lies in the invisible near infrared. Color depends only on visible reflectance, so raising near-infrared reflectance cuts heat gain without changing the look.
   basis:
     ja: JIS K 5675
     en: JIS K 5675
@@ -203,7 +203,7 @@
   type: choice
   stem:
     ja: ある市の外壁の基準は「色相10R〜5Yは、明度4以上8.5未満なら彩度3以下、明度8.5以上なら彩度1.5以下。その他の色相は明度4以上、彩度1以下」である。適合する色はどれか。
-    en: 'A city''s wall rule reads "Hues 10R to 5Y: chroma up to 3 at value 4 to under 8.5, chroma up to 1.5 at value 8.5 or more. Other hues: value 4 or more, chroma up to 1." Which color complies?'
+    en: 'A city’s wall rule reads “Hues 10R to 5Y: chroma up to 3 at value 4 to under 8.5, chroma up to 1.5 at value 8.5 or more. Other hues: value 4 or more, chroma up to 1.” Which color complies?'
   choices: [2.5Y 9/2, 7.5Y 7/2, 7.5YR 6/3, 5YR 3/2]
   answerIndex: 2
   explanation:
@@ -278,7 +278,7 @@
   type: choice
   stem:
     ja: 新しい住宅地で「トーンをそろえ、色相で各戸の個性を出す」という方針を立てた。方針に合う4戸の外壁色はどれか。
-    en: A new subdivision adopts the policy "share one tone, and let hue give each house its identity." Which set of four wall colors follows it?
+    en: A new subdivision adopts the policy “share one tone, and let hue give each house its identity.” Which set of four wall colors follows it?
   choices:
     - ja: 高明度・低彩度で、色相が異なる4色
       en: Four light, weak colors of different hues
@@ -372,17 +372,17 @@
     ja: 日陰にある外壁の色を、直射日光の当たる位置にかざした色票と見比べ、同じ明るさに見える色票を選んだ。記録される明度はどうなりやすいか。
     en: A shaded wall is compared with chips held out in direct sunlight, and the chip that looks equally bright is chosen. How is the recorded value likely to turn out?
   choices:
-    - { ja: 外壁の実際の明度より高くなる, en: Higher than the wall's true value }
-    - { ja: 外壁の実際の明度と一致する, en: Equal to the wall's true value }
+    - { ja: 外壁の実際の明度より高くなる, en: Higher than the wall’s true value }
+    - { ja: 外壁の実際の明度と一致する, en: Equal to the wall’s true value }
     - {
         ja: 暖色の壁では高く、寒色の壁では低くなる,
         en: Too high for warm walls and too low for cool ones,
       }
-    - { ja: 外壁の実際の明度より低くなる, en: Lower than the wall's true value }
+    - { ja: 外壁の実際の明度より低くなる, en: Lower than the wall’s true value }
   answerIndex: 3
   explanation:
     ja: 眼に届く光の量は、照度と反射率の積で決まる。色票のほうが強く照らされていると、壁より反射率の低い色票が同じ明るさに見えるため、色相によらず明度を低く読み誤る。色票は壁と同じ向きにし、同じ光の下で比べる。
-    en: The light reaching the eye is proportional to illuminance times reflectance. When the chips are lit more strongly, one of lower reflectance than the wall looks equally bright, so the value is read too low whatever the hue. Chips should be held in the wall's plane, under the same light.
+    en: The light reaching the eye is proportional to illuminance times reflectance. When the chips are lit more strongly, one of lower reflectance than the wall looks equally bright, so the value is read too low whatever the hue. Chips should be held in the wall’s plane, under the same light.
   basis:
     ja: 環境色彩調査の手法、表面色の視感比較
     en: Environmental color surveying; visual comparison of surface colors
@@ -400,17 +400,17 @@
       - { color: 10YR 8.5/0.5, label: { ja: 高層部, en: Upper }, ratio: 40 }
   choices:
     - ja: 空との明度差を縮め、圧迫感を減らす
-      en: To lessen its bulk by nearing the sky's lightness
+      en: To lessen its bulk by nearing the sky’s lightness
     - ja: 空との明度差を広げ、輪郭を際立たせる
-      en: To sharpen its outline by contrasting with the sky's lightness
+      en: To sharpen its outline by contrasting with the sky’s lightness
     - ja: 収縮色の効果で、建物の幅を細く見せる
       en: To make it look slimmer with a contracting color
     - ja: 海と色相をそろえ、水辺との連続性を出す
-      en: To tie it to the waterfront by sharing the sea's hue
+      en: To tie it to the waterfront by sharing the sea’s hue
   answerIndex: 0
   explanation:
     ja: 高層部は明るい空を背景に見られるので、高明度・低彩度にすると対比が弱まり、軽く見える。低層部は地面や街路樹に近い明度にして安定感を出す。高明度色は収縮色ではなく膨張色であり、色相も海の青とは異なる。
-    en: Upper floors are seen against a bright sky, so a light, weak color lowers the contrast and looks less heavy. The lower floors take a value near that of the ground and street trees for stability. A light color expands rather than contracts, and this one does not share the sea's hue.
+    en: Upper floors are seen against a bright sky, so a light, weak color lowers the contrast and looks less heavy. The lower floors take a value near that of the ground and street trees for stability. A light color expands rather than contracts, and this one does not share the sea’s hue.
   basis:
     ja: 環境色彩設計（背景との対比、色の軽重感）
     en: Environmental color design (backdrop contrast and apparent weight)

@@ -137,13 +137,13 @@
   type: recall
   stem:
     ja: 目標色の分光反射率と色材の基礎データから、染料や顔料の配合をコンピュータで算出する技術を何というか。
-    en: What is the technique that calculates a dye or pigment recipe from the target's spectral reflectance and a database of colorants?
+    en: What is the technique that calculates a dye or pigment recipe from the target’s spectral reflectance and a database of colorants?
   recallAnswer:
     ja: CCM（コンピュータ・カラー・マッチング）
     en: Computer color matching (CCM)
   explanation:
     ja: CCMは、色材ごとの光の吸収と散乱のデータから混合後の反射率を予測し、目標に合う処方を求める。計算には主にクベルカ・ムンクの理論が使われてきた。熟練者の勘に頼る調色より、試作の回数を減らせる。
-    en: CCM predicts a mixture's reflectance from each colorant's absorption and scattering and solves for a recipe that meets the target. The calculation has mostly relied on Kubelka-Munk theory. It needs fewer trials than matching by experience alone.
+    en: CCM predicts a mixture’s reflectance from each colorant’s absorption and scattering and solves for a recipe that meets the target. The calculation has mostly relied on Kubelka-Munk theory. It needs fewer trials than matching by experience alone.
   basis:
     ja: クベルカ・ムンクの理論
     en: Kubelka-Munk theory
@@ -218,7 +218,7 @@
   type: choice
   stem:
     ja: 紺色の生地の洗濯堅ろう度が「変退色4-5級、汚染2級」であった。この結果の解釈として正しいものはどれか。
-    en: A navy fabric's fastness to washing is reported as "color change 4-5, staining 2." What does this mean?
+    en: A navy fabric’s fastness to washing is reported as “color change 4-5, staining 2.” What does this mean?
   choices:
     - ja: 生地の色は変わりにくいが、他の布へ色が移りやすい
       en: It keeps its color well but readily stains other cloth
@@ -261,7 +261,7 @@
       en: An optical brightener
   answerIndex: 3
   explanation:
-    ja: 加工後は紫外に近い側が下がり、440 nm付近に山ができているので、紫外線を吸収して青い光を出す蛍光増白剤である。青色の染料は黄の波長域を吸収するだけで光を足せない。漂白は短波長側をなだらかに上げ、紫外線吸収剤は紫外側を下げるが、どちらも山はつくらない。
+    ja: 加工後は紫外に近い側が下がり、440nm付近に山ができているので、紫外線を吸収して青い光を出す蛍光増白剤である。青色の染料は黄の波長域を吸収するだけで光を足せない。漂白は短波長側をなだらかに上げ、紫外線吸収剤は紫外側を下げるが、どちらも山はつくらない。
     en: The treated cloth dips near the ultraviolet and peaks near 440 nm, the mark of a brightener that absorbs UV and emits blue. A blue dye can only absorb yellow light, not add any. Bleach lifts the short-wave end smoothly and a UV absorber lowers it, but neither creates a peak.
   basis:
     ja: 蛍光増白の原理
@@ -322,7 +322,7 @@
   type: choice
   stem:
     ja: 同じ濃紺の樹脂で、鏡面仕上げとつや消し仕上げの板をつくった。光源が映り込まない角度で比べたとき、つや消し面は鏡面に対してどう見えるか。
-    en: Two plaques of the same navy resin are given a mirror finish and a matte finish. Viewed at an angle that avoids the lamp's reflection, how does the matte one compare?
+    en: Two plaques of the same navy resin are given a mirror finish and a matte finish. Viewed at an angle that avoids the lamp’s reflection, how does the matte one compare?
   choices:
     - ja: 明度が高く、彩度も高く見える
       en: Lighter and more saturated
@@ -372,7 +372,7 @@
       en: An orange dye; P
   answerIndex: 0
   explanation:
-    ja: 600 nm前後の黄から橙の光を吸収し、450 nm付近を多く反射しているので青の染料である。谷の位置は吸収される光を示し、見える色ではない。染料は光を吸収するだけなので、濃度が高いほど反射率は全体に下がる。
+    ja: 600nm前後の黄から橙の光を吸収し、450nm付近を多く反射しているので青の染料である。谷の位置は吸収される光を示し、見える色ではない。染料は光を吸収するだけなので、濃度が高いほど反射率は全体に下がる。
     en: The dye absorbs yellow to orange light around 600 nm and reflects most near 450 nm, so it is blue. The trough marks the light absorbed, not the color seen. A dye only absorbs, so more of it lowers the whole curve.
   basis:
     ja: 染料の選択吸収
@@ -412,13 +412,13 @@
     en: Extender pigments such as calcium carbonate are white as powders but turn translucent when mixed into resin. Why?
   choices:
     - ja: 樹脂との屈折率の差が大きく、光が直進するから
-      en: Their refractive index is far from the resin's, so light goes straight
+      en: Their refractive index is far from the resin’s, so light goes straight
     - ja: 染料と同じように、樹脂に分子として溶けるから
       en: They dissolve in the resin as molecules, the way a dye does
     - ja: 粒子の表面で、反射光が干渉して消えるから
       en: Light reflected at their surfaces cancels by interference
     - ja: 樹脂との屈折率の差が小さく、光の散乱が減るから
-      en: Their refractive index is close to the resin's, so they scatter little
+      en: Their refractive index is close to the resin’s, so they scatter little
   answerIndex: 3
   explanation:
     ja: 白さと隠ぺい力は、粒子と周囲との屈折率の差による散乱から生じる。体質顔料は空気とは屈折率の差があるが樹脂とはほぼ同じなので、粒子のまま残っていても光を散乱しにくい。差が大きい酸化チタンは、樹脂の中でも白く見える。

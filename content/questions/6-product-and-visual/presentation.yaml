@@ -8,7 +8,7 @@
     en: A mood board (image board)
   explanation:
     ja: 「上品」「自然な」といった言葉から思い浮かべる色は人によって異なる。具体的なデザインに入る前に視覚的な資料で方向性を確かめておくと、後の手戻りを減らせる。
-    en: Words such as "refined" or "natural" call up different colors for different people. Confirming the direction visually before detailed design begins reduces rework later.
+    en: Words such as “refined” or “natural” call up different colors for different people. Confirming the direction visually before detailed design begins reduces rework later.
   basis:
     ja: デザイン提案の手法
     en: Methods of design presentation
@@ -62,7 +62,7 @@
   type: recall
   stem:
     ja: カラーコーディネーターの実務のうち、製造の段階で、量産品の色が設計で決めた許容範囲に収まるよう確認し調整する業務を何というか。
-    en: Which of a color coordinator's duties belongs to the manufacturing stage and keeps production colors within the tolerance set by the design?
+    en: Which of a color coordinator’s duties belongs to the manufacturing stage and keeps production colors within the tolerance set by the design?
   recallAnswer:
     ja: 色彩管理
     en: Color control
@@ -86,7 +86,7 @@
     en: Things alike in color or shape are perceived as belonging together. Giving unrelated items the same color therefore implies a link that is not there. Grouping by nearness is the principle of proximity.
   basis:
     ja: ヴェルトハイマーの群化の法則
-    en: Wertheimer's laws of grouping
+    en: Wertheimer’s laws of grouping
 
 - id: q6-095
   type: recall
@@ -105,13 +105,13 @@
     colors: [N6, N6, N6, N6, v2, N6]
   basis:
     ja: トリーズマンの特徴統合理論
-    en: Treisman's feature integration theory
+    en: Treisman’s feature integration theory
 
 - id: q6-096
   type: recall
   stem:
     ja: タフティが提唱した、グラフに使われたインク全体のうち、データそのものを表す部分が占める割合を何というか。
-    en: What did Edward Tufte call the share of a graphic's total ink that actually represents the data?
+    en: What did Edward Tufte call the share of a graphic’s total ink that actually represents the data?
   recallAnswer:
     ja: データインク比
     en: The data-ink ratio
@@ -126,7 +126,7 @@
   type: recall
   stem:
     ja: 商品政策を、色の並べ方や陳列、照明によって売り場で視覚的に表現する手法を何というか。
-    en: What is the practice of expressing a store's merchandise strategy on the sales floor through color arrangement, display and lighting?
+    en: What is the practice of expressing a store’s merchandise strategy on the sales floor through color arrangement, display and lighting?
   recallAnswer:
     ja: VMD（ビジュアルマーチャンダイジング）
     en: Visual merchandising (VMD)
@@ -177,7 +177,7 @@
     en: A quantity that grows in one direction calls for a sequential palette whose lightness changes in one direction. Hues have no natural order of magnitude. A palette that is lightest in the middle makes both extremes dark and implies that the midpoint is special.
   basis:
     ja: ブルーワーの配色の分類（連続）
-    en: Brewer's palette types (sequential)
+    en: Brewer’s palette types (sequential)
 
 - id: q6-100
   type: choice
@@ -204,7 +204,7 @@
     en: Data with a meaningful midpoint such as zero call for a diverging palette, neutral in the center and deepening in a different hue each way. Hue shows the direction and depth the size. A one-hue ramp hides the midpoint, and identical ends hide the direction.
   basis:
     ja: ブルーワーの配色の分類（発散）
-    en: Brewer's palette types (diverging)
+    en: Brewer’s palette types (diverging)
 
 - id: q6-101
   type: choice
@@ -217,9 +217,9 @@
     colors: [5YR 6.5/9, 5PB 5.5/8, 5G 6/6, 5RP 5.5/8]
   choices:
     - ja: 各地域の顧客満足度の4段階評価
-      en: Each region's four-level satisfaction rating
+      en: Each region’s four-level satisfaction rating
     - ja: 各地域の平均気温の平年との差
-      en: Each region's departure from normal temperature
+      en: Each region’s departure from normal temperature
     - ja: 各地域の世帯あたりの年間支出額
       en: Annual spending per household in each region
     - ja: 各地域で最も売れた商品の種類
@@ -230,7 +230,7 @@
     en: Colors that differ widely in hue but little in lightness and chroma carry equal weight, which suits categories with no order. Ratings and spending are ordered and need steps of lightness, and departures from normal need a diverging palette.
   basis:
     ja: ブルーワーの配色の分類（定性）
-    en: Brewer's palette types (qualitative)
+    en: Brewer’s palette types (qualitative)
 
 - id: q6-102
   type: choice
@@ -257,7 +257,7 @@
     en: Attention goes to difference from the surroundings rather than to a color as such, so the other bars are muted and only the subject is colored. The same blue is lost among other vivid colors. A deepening ramp leads the eye to the darkest bar at the end.
   basis:
     ja: 誘目性、トリーズマンの特徴統合理論
-    en: Conspicuity; Treisman's feature integration theory
+    en: Conspicuity; Treisman’s feature integration theory
 
 - id: q6-103
   type: choice
@@ -335,7 +335,7 @@
   type: choice
   stem:
     ja: 店の入口のショーウインドーで、今季のテーマカラーを打ち出して通行人を店内へ誘う。VMDでこの役割を担う区分はどれか。
-    en: A show window at the entrance presents the season's theme color to draw passersby inside. Which component of visual merchandising has this role?
+    en: A show window at the entrance presents the season’s theme color to draw passersby inside. Which component of visual merchandising has this role?
   choices:
     - ja: PP（ポイント・オブ・セールス・プレゼンテーション）
       en: PP (point-of-sale presentation)
@@ -348,7 +348,7 @@
   answerIndex: 2
   explanation:
     ja: VPは、ウインドーやステージで店全体のテーマやイメージを伝える。PPは棚の上などで各コーナーの代表商品を見せ、IPは商品を色やサイズの順に並べて選びやすくする。POPは商品のそばに置く広告物である。
-    en: VP conveys the theme of the whole store in windows and on stages. PP features each section's key items, for example on top of shelves, and IP orders the stock by color and size for easy choice. POP is advertising placed beside the goods.
+    en: VP conveys the theme of the whole store in windows and on stages. PP features each section’s key items, for example on top of shelves, and IP orders the stock by color and size for easy choice. POP is advertising placed beside the goods.
   basis:
     ja: ビジュアルマーチャンダイジング
     en: Visual merchandising
@@ -423,7 +423,7 @@
 - id: q6-109
   type: choice
   stem:
-    ja: 暗室では、スクリーン上の照度が白で400 lx、黒で2 lxになるプロジェクターがある。室内の照明がスクリーン全面に100 lx加わると、白と黒の明るさの比はどうなるか。
+    ja: 暗室では、スクリーン上の照度が白で400lx、黒で2lxになるプロジェクターがある。室内の照明がスクリーン全面に100lx加わると、白と黒の明るさの比はどうなるか。
     en: In a dark room a projector puts 400 lx on the screen for white and 2 lx for black. If room lighting adds 100 lx over the whole screen, what is the ratio of white to black?
   choices:
     - ja: 約50:1

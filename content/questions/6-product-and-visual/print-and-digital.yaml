@@ -8,7 +8,7 @@
     en: Key plate
   explanation:
     ja: Kは輪郭や細部を担う基準の版、キープレートに由来し、日本語の「黒」の頭文字ではない。実際のC・M・Yのインキを重ねても暗い灰色にしかならないため、文字や暗部を引き締める墨版を加える。
-    en: K comes from the key plate, which carries outline and detail, and not from the Japanese kuro or the last letter of "black." Real C, M and Y inks overprint to only a dark gray, so black is added for text and shadows.
+    en: K comes from the key plate, which carries outline and detail, and not from the Japanese kuro or the last letter of “black.” Real C, M and Y inks overprint to only a dark gray, so black is added for text and shadows.
   basis:
     ja: プロセス印刷
     en: Process printing
@@ -62,7 +62,7 @@
   type: recall
   stem:
     ja: 多色印刷でCMYKの網点の角度を版ごとに変えるのは、規則的な網点どうしの干渉で生じる何を目立たなくするためか。
-    en: In four-color printing, each plate's halftone screen is set at a different angle. Which interference artifact is this meant to minimize?
+    en: In four-color printing, each plate’s halftone screen is set at a different angle. Which interference artifact is this meant to minimize?
   recallAnswer:
     ja: モアレ
     en: Moiré
@@ -77,7 +77,7 @@
   type: recall
   stem:
     ja: 画像のデジタル化で、標本化した各画素の連続的な明るさを、256段階などのとびとびの値に置き換える工程を何というか。
-    en: In digitizing an image, which step converts each sampled pixel's continuous brightness into one of a fixed set of levels, such as 256?
+    en: In digitizing an image, which step converts each sampled pixel’s continuous brightness into one of a fixed set of levels, such as 256?
   recallAnswer:
     ja: 量子化
     en: Quantization
@@ -107,7 +107,7 @@
   type: recall
   stem:
     ja: ディスプレイやプリンタのRGB値・CMYK値を、XYZやCIELABの値に対応づける、機器の色特性を記述した標準形式のデータを何というか。
-    en: What is the standard-format file that describes a display's or printer's color behavior by mapping its RGB or CMYK values to XYZ or CIELAB?
+    en: What is the standard-format file that describes a display’s or printer’s color behavior by mapping its RGB or CMYK values to XYZ or CIELAB?
   recallAnswer:
     ja: ICCプロファイル
     en: An ICC profile
@@ -125,7 +125,7 @@
     en: Which CIE illuminant does ISO 3664, the international standard for viewing prints and proofs, specify as its reference light?
   recallAnswer: D50
   explanation:
-    ja: D50は相関色温度が約5000 Kの昼光である。sRGBの白色点や一般の測色に使うD65（約6500 K）より黄みが強いため、画面と印刷物を並べて比べるときは白の条件をそろえる必要がある。
+    ja: D50は相関色温度が約5000Kの昼光である。sRGBの白色点や一般の測色に使うD65（約6500K）より黄みが強いため、画面と印刷物を並べて比べるときは白の条件をそろえる必要がある。
     en: D50 is daylight with a correlated color temperature of about 5000 K. It is yellower than the D65, about 6500 K, used for sRGB and general colorimetry, so the whites must be matched before a screen and a print are compared side by side.
   basis:
     ja: ISO 3664
@@ -140,7 +140,7 @@
     ja: GCR（グレー成分置換）
     en: Gray component replacement (GCR)
   explanation:
-    ja: 3色で作っていたグレーを墨1色で表すため、総インキ量が減り、印刷中の色相のぶれも小さくなる。同じ置き換えを主に暗部に限って行う手法は、UCR（下色除去）と呼ばれる。
+    ja: 3色でつくっていたグレーを墨1色で表すため、総インキ量が減り、印刷中の色相のぶれも小さくなる。同じ置き換えを主に暗部に限って行う手法は、UCR（下色除去）と呼ばれる。
     en: Printing the gray with one black ink instead of three colors lowers total ink coverage and steadies hue on press. The same substitution limited mainly to the shadows is called undercolor removal (UCR).
   basis:
     ja: 印刷の色分解
@@ -226,7 +226,7 @@
   type: choice
   stem:
     ja: 数千色の滑らかな階調と半透明の影を含むロゴを、画素の色を変えずにウェブ用に保存したい。適切な形式はどれか。
-    en: A logo has smooth gradients of thousands of colors and a semitransparent shadow. Which format saves it for the web without altering any pixel's color?
+    en: A logo has smooth gradients of thousands of colors and a semitransparent shadow. Which format saves it for the web without altering any pixel’s color?
   choices:
     - ja: フルカラーのPNG
       en: Full-color PNG
@@ -339,7 +339,7 @@
 - id: q6-062
   type: choice
   stem:
-    ja: 画像の解像度をスクリーン線数の2倍とする。175線の印刷で、写真を幅101.6 mm（4インチ）で載せるのに必要な横の画素数はどれか。
+    ja: 画像の解像度をスクリーン線数の2倍とする。175線の印刷で、写真を幅101.6mm（4インチ）で載せるのに必要な横の画素数はどれか。
     en: Image resolution is to be twice the screen ruling. How many pixels wide must a photo be to print 101.6 mm (4 inches) wide with a 175-line screen?
   choices:
     - ja: 350画素
@@ -352,7 +352,7 @@
       en: 3,556 pixels
   answerIndex: 2
   explanation:
-    ja: 線数は1インチあたりの網点の数なので、必要な解像度は175×2=350 ppi、幅4インチでは1,400画素になる。700画素は2倍にするのを忘れた値、3,556画素は350を1 cmあたりの数と取り違えた値である。
+    ja: 線数は1インチあたりの網点の数なので、必要な解像度は175×2=350 ppi、幅4インチでは1,400画素になる。700画素は2倍にするのを忘れた値、3,556画素は350を1cmあたりの数と取り違えた値である。
     en: Screen ruling counts halftone lines per inch, so the image needs 175×2 = 350 ppi, or 1,400 pixels across 4 inches. The figure 700 omits the doubling, and 3,556 mistakes 350 for a count per centimeter.
   basis:
     ja: スクリーン線数と画像解像度
@@ -370,8 +370,8 @@
     points:
       - { x: 0.68, y: 0.31, label: P }
       - { x: 0.23, y: 0.56, label: Q }
-      - { x: 0.45, y: 0.17, label: R }
-      - { x: 0.25, y: 0.07, label: S }
+      - { x: 0.5, y: 0.19, label: R }
+      - { x: 0.34, y: 0.115, label: S }
   choices: [P, Q, R, S]
   answerIndex: 1
   explanation:
@@ -385,8 +385,8 @@
     points:
       - { x: 0.68, y: 0.31, label: P }
       - { x: 0.23, y: 0.56, label: Q }
-      - { x: 0.45, y: 0.17, label: R }
-      - { x: 0.25, y: 0.07, label: S }
+      - { x: 0.5, y: 0.19, label: R }
+      - { x: 0.34, y: 0.115, label: S }
   basis:
     ja: IEC 61966-2-1、Adobe RGB (1998)
     en: IEC 61966-2-1; Adobe RGB (1998)
@@ -452,7 +452,7 @@
   answerIndex: 2
   explanation:
     ja: 絶対的な色域を維持する方式は、元の紙の白を測色値のまま再現するので、校正用紙に薄くインキをのせて紙の色を模擬する。相対的な方式は元の白を出力用紙の白に置き換える。知覚的は階調の関係を保つ写真向け、彩度は鮮やかさを優先するグラフ向けである。
-    en: The absolute colorimetric intent reproduces the source's paper white as measured, laying a light tint on the proof to simulate it. The relative intent maps that white to the proofing stock's own. Perceptual preserves tonal relationships for photographs, and saturation favors vividness for charts.
+    en: The absolute colorimetric intent reproduces the source’s paper white as measured, laying a light tint on the proof to simulate it. The relative intent maps that white to the proofing stock’s own. Perceptual preserves tonal relationships for photographs, and saturation favors vividness for charts.
   basis:
     ja: ICCのプロファイル仕様
     en: ICC profile specification

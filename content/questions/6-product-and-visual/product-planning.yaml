@@ -2,7 +2,7 @@
   type: recall
   stem:
     ja: 製品の表面を構成する色・素材・仕上げを一体として計画するデザイン領域を、アルファベット3文字で何というか。
-    en: Which three-letter abbreviation names the design field that plans a product's surface as a whole, covering its hue and tone, what it is made of and how it is treated?
+    en: Which three-letter abbreviation names the design field that plans a product’s surface as a whole, covering its hue and tone, what it is made of and how it is treated?
   recallAnswer: CMF
   explanation:
     ja: CMFはColor、Material、Finishの頭文字である。同じ測色値でも、金属か樹脂か、光沢かつや消しかで印象は大きく変わるため、製品の色は素材や仕上げと切り離さずに決める。
@@ -36,7 +36,7 @@
     en: Visual identity (VI)
   explanation:
     ja: CIは、理念の統一であるMI、行動の統一であるBI、視覚の統一であるVIからなる。VIのマニュアルでは、企業の色を印刷用や画面用など媒体ごとの値で定め、使い方と禁止例を示す。
-    en: Corporate identity comprises mind identity, behavior identity and visual identity. A VI manual specifies the company's colors for each medium, such as print and screen, and shows permitted and forbidden uses.
+    en: Corporate identity comprises mind identity, behavior identity and visual identity. A VI manual specifies the company’s colors for each medium, such as print and screen, and shows permitted and forbidden uses.
   basis:
     ja: コーポレート・アイデンティティ
     en: Corporate identity
@@ -54,7 +54,7 @@
     en: Segmentation is followed by targeting, which picks a group, and positioning, which sets the product against its rivals; together they are known as STP. Color preferences differ between groups, so the audience is defined first.
   basis:
     ja: コトラーのSTP
-    en: Kotler's STP framework
+    en: Kotler’s STP framework
 
 - id: q6-027
   type: recall
@@ -66,7 +66,7 @@
     en: A persona
   explanation:
     ja: 「30代の会社員」のような属性の範囲で示すターゲットに対し、ペルソナは一人の人物として描く。色の候補を、担当者の好みではなく「この人が選ぶか」という共通の基準で評価できる。
-    en: A target is a range of attributes, such as office workers in their thirties, whereas a persona is drawn as one individual. Candidate colors can then be judged by whether this person would choose them, not by the team's own taste.
+    en: A target is a range of attributes, such as office workers in their thirties, whereas a persona is drawn as one individual. Candidate colors can then be judged by whether this person would choose them, not by the team’s own taste.
   basis:
     ja: マーケティングの手法（ペルソナ）
     en: Marketing methods (personas)
@@ -75,7 +75,7 @@
   type: recall
   stem:
     ja: 量産の前に色や形、質感を立体で確かめるためにつくる、内部の機構をもたない外観模型を何というか。
-    en: What is the term for a nonworking model made before production to check a product's color, shape and texture in three dimensions?
+    en: What is the term for a nonworking model made before production to check a product’s color, shape and texture in three dimensions?
   recallAnswer:
     ja: モックアップ
     en: A mock-up
@@ -141,7 +141,7 @@
     en: The original iMac
   explanation:
     ja: アップルのiMacは、半透明の樹脂と鮮やかな色によって、事務機器だったパソコンを色で選ぶ生活用品に変えた。その後は多色展開され、家電や文具にも半透明の色が広がった。
-    en: Apple's iMac used translucent plastic and bright color to turn an office machine into a household item chosen by color. It later came in many colors, and the translucent look spread to appliances and stationery.
+    en: Apple’s iMac used translucent plastic and bright color to turn an office machine into a household item chosen by color. It later came in many colors, and the translucent look spread to appliances and stationery.
   basis:
     ja: プロダクトの色彩の歴史
     en: History of product color
@@ -186,7 +186,7 @@
   type: choice
   stem:
     ja: 2017年に、日本で初めて「色彩のみからなる商標」として登録が認められた消しゴムの配色はどれか。
-    en: Which eraser's colors were among the first to be accepted in Japan as a color-only trademark, in 2017?
+    en: Which eraser’s colors were among the first to be accepted in Japan as a color-only trademark, in 2017?
   choices:
     - ja: 赤・白・黒
       en: Red, white, black
@@ -204,7 +204,7 @@
   answerIndex: 3
   explanation:
     ja: トンボ鉛筆のMONO消しゴムの青・白・黒の縞が、セブン-イレブンの配色とともに最初の登録例となった。いずれも長年使い続けた結果、色だけで誰の商品やサービスかが分かると認められたものである。
-    en: The blue, white and black stripes of Tombow's MONO eraser were accepted first, along with Seven-Eleven's stripes. In both cases long use had made the colors alone identify the source.
+    en: The blue, white and black stripes of Tombow’s MONO eraser were accepted first, along with Seven-Eleven’s stripes. In both cases long use had made the colors alone identify the source.
   basis:
     ja: 特許庁の発表（2017年3月1日）
     en: Japan Patent Office announcement, March 1, 2017
@@ -266,7 +266,7 @@
   type: choice
   stem:
     ja: 菓子のシリーズで「トーンの共通性でシリーズ感を出し、色相で味を伝える」と決めた。左からいちご味、レモン味、抹茶味の包装色として方針に合うものはどれか。
-    en: A candy line's policy is "one tone for the family, with hue signaling flavor." Which set of wrappers, strawberry, lemon and matcha from left to right, follows it?
+    en: A candy line’s policy is “one tone for the family, with hue signaling flavor.” Which set of wrappers, strawberry, lemon and matcha from left to right, follows it?
   choices:
     - ja: lt12・lt2・lt8
       en: lt12, lt2, lt8
@@ -314,7 +314,7 @@
   answerIndex: 2
   explanation:
     ja: 消化率は販売数を投入数で割った値で、白60%、黒70%、赤90%、青80%となる。販売数では黒が最も多く、残数では青が最も少ないが、同じ勢いで売れれば最初に尽きるのは赤である。色の評価は販売数だけで行わない。
-    en: Sell-through is units sold divided by units supplied, giving 60% for white, 70% for black, 90% for red and 80% for blue. Black sold the most and blue has the fewest left, but at the current pace red runs out first. Unit sales alone do not measure a color's demand.
+    en: Sell-through is units sold divided by units supplied, giving 60% for white, 70% for black, 90% for red and 80% for blue. Black sold the most and blue has the fewest left, but at the current pace red runs out first. Unit sales alone do not measure a color’s demand.
   basis:
     ja: 商品管理の指標（消化率）
     en: Merchandise metrics (sell-through rate)
@@ -377,7 +377,7 @@
     - ja: 同じ色材のまま、工場の照明での色差を0に近づける
       en: Keep the colorants and cut the color difference under factory light
     - ja: 工場の検査台の照度を上げ、目視の精度を高める
-      en: Brighten the factory's inspection booth for finer visual checks
+      en: Brighten the factory’s inspection booth for finer visual checks
     - ja: 透明な上塗りを加え、二つの部品の光沢をそろえる
       en: Add a clear topcoat so that both parts have the same gloss
   answerIndex: 0
@@ -439,7 +439,7 @@
     en: A company wants its color to look the same in print, on the web and on signs. How should its visual identity manual define the color?
   choices:
     - ja: RGB値を一つ決め、各業者の機器で自動変換させる
-      en: Fix one RGB value and let each vendor's equipment convert it
+      en: Fix one RGB value and let each vendor’s equipment convert it
     - ja: CMYK値を一つ決め、塗料もその比率で混ぜさせる
       en: Fix one CMYK value and have paints mixed in those proportions
     - ja: JISの慣用色名を一つ決め、数値は各業者に任せる

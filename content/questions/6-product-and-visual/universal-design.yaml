@@ -8,7 +8,7 @@
     en: Ronald Mace
   explanation:
     ja: メイスの考えは、後に7つの原則にまとめられた。すでにある障壁を後から取り除くバリアフリーに対し、ユニバーサルデザインは年齢や能力の違いを計画の出発点に置く。
-    en: Mace's ideas were later set out as seven principles. Barrier-free design removes obstacles that already exist, whereas universal design takes differences in age and ability as its starting point.
+    en: Mace’s ideas were later set out as seven principles. Barrier-free design removes obstacles that already exist, whereas universal design takes differences in age and ability as its starting point.
   basis:
     ja: ユニバーサルデザインの7原則
     en: The seven principles of universal design
@@ -17,7 +17,7 @@
   type: recall
   stem:
     ja: カラーユニバーサルデザイン機構の呼称で、眼科でいう2型色覚に当たるものは何型か。
-    en: In the naming used by Japan's Color Universal Design Organization, which type corresponds to what ophthalmologists call type 2 color vision?
+    en: In the naming used by Japan’s Color Universal Design Organization, which type corresponds to what ophthalmologists call type 2 color vision?
   recallAnswer:
     ja: D型
     en: Type D
@@ -26,7 +26,7 @@
     en: Type 2, in which the M cones are absent or altered, is called type D, for deutan. Type 1, involving the L cones, is P, and type 3, involving the S cones, is T. The majority is called type C, so that no type is labeled normal or abnormal.
   basis:
     ja: カラーユニバーサルデザイン機構の色覚の呼称
-    en: Color Universal Design Organization's names for vision types
+    en: Color Universal Design Organization’s names for vision types
 
 - id: q6-069
   type: recall
@@ -62,7 +62,7 @@
   type: recall
   stem:
     ja: 赤と緑の光の混合比を変えて黄色の光と等色させ、色覚の型を確定する検査機器は何か。
-    en: Which instrument establishes a person's color vision type by having them match a yellow light with a mixture of red and green?
+    en: Which instrument establishes a person’s color vision type by having them match a yellow light with a mixture of red and green?
   recallAnswer:
     ja: アノマロスコープ
     en: The anomaloscope
@@ -233,7 +233,7 @@
   type: choice
   stem:
     ja: 入力フォームで、誤りのある欄を枠の色を赤に変えるだけで示している。WCAGの達成基準「色の使用」を満たす修正はどれか。
-    en: A form marks invalid fields only by turning their borders red. Which change satisfies the WCAG criterion "Use of Color"?
+    en: A form marks invalid fields only by turning their borders red. Which change satisfies the WCAG criterion “Use of Color”?
   choices:
     - ja: 枠の赤を、同じ明度でより高い彩度にする
       en: Make the red more saturated at the same lightness
@@ -268,7 +268,7 @@
   answerIndex: 3
   explanation:
     ja: 「認知できる情報」は、利用者の感覚の特性や周囲の状況にかかわらず必要な情報が伝わることを求め、複数の手段の併用を勧める。「失敗に対する寛容さ」は、誤った操作が危険や重大な結果につながらないようにする原則である。
-    en: Perceptible information means that essential information gets through regardless of the user's senses or the surroundings, and it calls for redundant modes. Tolerance for error is about keeping mistakes from causing harm.
+    en: Perceptible information means that essential information gets through regardless of the user’s senses or the surroundings, and it calls for redundant modes. Tolerance for error is about keeping mistakes from causing harm.
   basis:
     ja: ユニバーサルデザインの7原則
     en: The seven principles of universal design
@@ -384,7 +384,7 @@
   type: choice
   stem:
     ja: 「カラーユニバーサルデザイン推奨配色セット」のうち、図の色が属するグループの本来の用途はどれか。
-    en: The colors in the figure belong to one group of Japan's Color Universal Design Recommended Color Set. What is that group meant for?
+    en: The colors in the figure belong to one group of Japan’s Color Universal Design Recommended Color Set. What is that group meant for?
   figure:
     kind: swatches
     layout: separate
@@ -401,7 +401,7 @@
   answerIndex: 2
   explanation:
     ja: 図の高明度・低彩度の色は、広い面積に使うベースカラーのグループである。文字やサインなど小さな面積には、高彩度のアクセントカラーのグループを使う。面積が小さいほど色は見分けにくくなるため、用途で色を分けている。
-    en: These light, low-chroma colors are the set's base colors, intended for large areas. Small items such as text and signs take its high-chroma accent colors. The two are separated because colors get harder to distinguish as their area shrinks.
+    en: These light, low-chroma colors are the set’s base colors, intended for large areas. Small items such as text and signs take its high-chroma accent colors. The two are separated because colors get harder to distinguish as their area shrinks.
   basis:
     ja: カラーユニバーサルデザイン推奨配色セット
     en: Color Universal Design Recommended Color Set
@@ -426,7 +426,7 @@
     en: Magenta is red light plus blue, so these viewers can tell it from green by its blueness. Orange, yellow and brown contain almost no blue and tend to look like the same yellowish color as the green.
   basis:
     ja: 色覚バリアフリーの提案（岡部正隆・伊藤啓）
-    en: Masataka Okabe and Kei Ito's proposals on barrier-free color
+    en: Masataka Okabe and Kei Ito’s proposals on barrier-free color
 
 - id: q6-088
   type: choice

@@ -2,7 +2,7 @@
   type: recall
   stem:
     ja: 1963年に発足し、加盟国が提案色を持ち寄って、実シーズンの約2年前にトレンドカラーを選定する国際組織は何か。
-    en: Which international body, founded in 1963, pools its member countries' proposals and selects trend colors about two years before the selling season?
+    en: Which international body, founded in 1963, pools its member countries’ proposals and selects trend colors about two years before the selling season?
   recallAnswer:
     ja: インターカラー（国際流行色委員会）
     en: Intercolor
@@ -23,7 +23,7 @@
     en: Basic (staple) colors
   explanation:
     ja: ベーシックカラーは無彩色や低彩度の色が中心で、ほかの色と合わせやすく需要が安定している。シーズンの新鮮さはトレンドカラーが受け持つ。一つの配色の中で最大の面積を占める色を指すベースカラーとは別の用語である。
-    en: Basic colors are mostly neutral or low in chroma, so they combine easily and sell steadily. Trend colors supply the season's novelty. Do not confuse the term with base color, which is the largest area within a single scheme.
+    en: Basic colors are mostly neutral or low in chroma, so they combine easily and sell steadily. Trend colors supply the season’s novelty. Do not confuse the term with base color, which is the largest area within a single scheme.
   explanationFigure:
     kind: swatches
     layout: separate
@@ -45,7 +45,7 @@
     en: JAFCA takes the international selection made about 24 months ahead and issues colors suited to Japan about 18 months ahead. Mills use them to prepare for the fabric fairs, which come about 12 months before the season.
   basis:
     ja: JAFCAによるカラートレンド情報の流れ
-    en: JAFCA's timeline of color trend information
+    en: JAFCA’s timeline of color trend information
 
 - id: q7-004
   type: recall
@@ -57,16 +57,16 @@
     en: Première Vision
   explanation:
     ja: プルミエール・ヴィジョンは年2回開かれる素材展で、先行するカラー情報がここで具体的な生地になる。アパレル企業はその生地をもとに商品を企画する。イタリアのピッティ・フィラティは糸の見本市である。
-    en: Première Vision is held twice a year and is where earlier color forecasts take shape as real cloth. Apparel companies then plan garments from those fabrics. Italy's Pitti Filati, by contrast, is a yarn fair.
+    en: Première Vision is held twice a year and is where earlier color forecasts take shape as real cloth. Apparel companies then plan garments from those fabrics. Italy’s Pitti Filati, by contrast, is a yarn fair.
   basis:
     ja: JAFCAによるカラートレンド情報の流れ
-    en: JAFCA's timeline of color trend information
+    en: JAFCA’s timeline of color trend information
 
 - id: q7-005
   type: recall
   stem:
     ja: ロジャーズの普及理論で、全体の13.5%を占め、オピニオンリーダーとして流行を多数派へ橋渡しする層を何というか。
-    en: In Rogers's diffusion theory, which group makes up 13.5% of the market and, as opinion leaders, carries a trend to the majority?
+    en: In Rogers’s diffusion theory, which group makes up 13.5% of the market and, as opinion leaders, carries a trend to the majority?
   recallAnswer:
     ja: アーリーアダプター（初期採用者）
     en: Early adopters
@@ -156,7 +156,7 @@
     en: For Simmel, fashion satisfies the need to belong and the need to stand out at the same time. Once everyone wears a color it no longer distinguishes anyone, and the fashion ends. It was Rogers who sorted people into five groups by how early they adopt.
   basis:
     ja: ジンメルの流行論（1904年）
-    en: Simmel, "Fashion" (1904)
+    en: Simmel, “Fashion” (1904)
 
 - id: q7-011
   type: choice
@@ -178,12 +178,12 @@
     en: 'Information follows the order of manufacture: color, then cloth, then clothes. Intercolor comes about two years before the season, fabric fairs about one year, and designer collections about six months. The collections draw the most attention, but by then the direction of color and fabric is already set.'
   basis:
     ja: JAFCAによるカラートレンド情報の流れ
-    en: JAFCA's timeline of color trend information
+    en: JAFCA’s timeline of color trend information
 
 - id: q7-012
   type: choice
   stem:
-    ja: インターカラーの発足を呼びかけた3か国の組合せはどれか。
+    ja: インターカラーの発足を呼びかけた3か国の組み合わせはどれか。
     en: Which three countries took the initiative in founding Intercolor?
   choices:
     - ja: フランス・イタリア・イギリス
@@ -200,13 +200,13 @@
     en: Intercolor began in 1963 on the initiative of France, Switzerland and Japan, and eleven countries attended its first meeting in Paris. Japan was an initiator, not a later member. Italy and Britain take part but were not among the three.
   basis:
     ja: JAFCAによるインターカラーの沿革
-    en: JAFCA's history of Intercolor
+    en: JAFCA’s history of Intercolor
 
 - id: q7-013
   type: choice
   stem:
     ja: あるニットを4色で展開する。「ベーシックカラー3色で売上を支え、高彩度のトレンドカラー1色を売場の見せ色にする」という方針に合う色展開はどれか。
-    en: A sweater will come in four colors. Which range follows the plan "three basic colors to carry sales, plus one high-chroma trend color to catch the eye in the store"?
+    en: A sweater will come in four colors. Which range follows the plan “three basic colors to carry sales, plus one high-chroma trend color to catch the eye in the store”?
   choices:
     - ja: 黒・グレー・ネイビー・ベージュ
       en: Black, gray, navy, beige
@@ -254,7 +254,7 @@
 - id: q7-015
   type: choice
   stem:
-    ja: 「色相は上下でそろえ、上半身はふっくらと、下半身は引き締めて見せたい」という顧客に勧める組合せはどれか。色は左がトップス、右がボトムスである。
+    ja: 「色相は上下でそろえ、上半身はふっくらと、下半身は引き締めて見せたい」という顧客に勧める組み合わせはどれか。色は左がトップス、右がボトムスである。
     en: A client wants one hue from top to bottom, with her upper body looking fuller and her lower body slimmer. Which outfit fits? The top is on the left and the bottom on the right.
   choices:
     - ja: 暗い青のトップスと薄い青のボトムス
@@ -304,7 +304,7 @@
   type: choice
   stem:
     ja: ある流行色を、最終的に取り入れる人のうち累計25%がすでに取り入れた。ロジャーズの普及理論で、いま新たに取り入れているのはどの層か。
-    en: Of all the people who will eventually wear a trend color, 25% have now adopted it. In Rogers's diffusion theory, which group is taking it up at this point?
+    en: Of all the people who will eventually wear a trend color, 25% have now adopted it. In Rogers’s diffusion theory, which group is taking it up at this point?
   choices:
     - { ja: イノベーター, en: The innovators }
     - { ja: アーリーアダプター, en: The early adopters }
@@ -321,7 +321,7 @@
 - id: q7-018
   type: choice
   stem:
-    ja: トラッドなスカートの企画で、生地にタータンの「ブラックウォッチ」が指定された。用意する糸の色の組合せはどれか。
+    ja: トラッドなスカートの企画で、生地にタータンの「ブラックウォッチ」が指定された。用意する糸の色の組み合わせはどれか。
     en: The plan for a traditional skirt specifies Black Watch tartan. Which set of yarn colors is needed?
   choices:
     - { ja: 赤・黄・黒, en: 'Red, yellow, black' }
@@ -341,7 +341,7 @@
   type: choice
   stem:
     ja: あるブランドのテーマカラーが、前シーズンの1〜3から今シーズンの4〜6に変わった。この変化をPCCSで分析した記述として適切なものはどれか。
-    en: A brand's theme colors changed from 1–3 last season to 4–6 this season. Which statement describes the change correctly in PCCS terms?
+    en: A brand’s theme colors changed from 1–3 last season to 4–6 this season. Which statement describes the change correctly in PCCS terms?
   figure:
     kind: swatches
     layout: separate
@@ -364,7 +364,7 @@
   answerIndex: 0
   explanation:
     ja: どちらのシーズンも橙・緑・青の3色相で、トーンだけがブライト（明清色）からダル（中間色）へ変わっている。前シーズンの色には灰みがないので、中間色からの変化ではない。流行色の動きは、色相とトーンに分けると読み取りやすい。
-    en: Both seasons use the same orange, green and blue; only the tone has moved, from bright (a clear tint) to dull (a grayed tone). Last season's colors contain no gray, so the shift did not start from grayed tones. Separating hue from tone makes a trend easier to read.
+    en: Both seasons use the same orange, green and blue; only the tone has moved, from bright (a clear tint) to dull (a grayed tone). Last season’s colors contain no gray, so the shift did not start from grayed tones. Separating hue from tone makes a trend easier to read.
   explanationFigure:
     kind: toneMap
     hue: 4
@@ -382,7 +382,7 @@
     - ja: 摩擦の熱で染料が還元され、無色に変わるから
       en: Frictional heat reduces the dye to a colorless form
     - ja: たて糸の表面が削れ、染まっていない芯が現れるから
-      en: The warp's surface wears off, baring its undyed core
+      en: The warp’s surface wears off, baring its undyed core
     - ja: よこ糸だけが染めてあり、先にすり切れてなくなるから
       en: Only the weft is dyed, and it is the first to wear through
     - ja: 織った後に表面へ塗った青い顔料が、はがれ落ちるから

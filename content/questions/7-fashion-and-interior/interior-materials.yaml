@@ -216,7 +216,7 @@
   answerIndex: 0
   explanation:
     ja: 本磨きは光沢が出るまで研磨した仕上げで、表面で白っぽく散乱する光が少ないため、石本来の色が濃く現れる。水磨きはつやが出る手前で止めるので、色がやや淡い。ジェットバーナーやサンドブラストは表面を粗くし、滑りにくい反面、白っぽく見える。
-    en: A polished surface is ground to a gloss and scatters little whitish light, so the stone's own color shows at full depth. Honing stops short of a gloss and looks somewhat paler. Flaming and sandblasting roughen the surface, which resists slipping but looks grayer.
+    en: A polished surface is ground to a gloss and scatters little whitish light, so the stone’s own color shows at full depth. Honing stops short of a gloss and looks somewhat paler. Flaming and sandblasting roughen the surface, which resists slipping but looks grayer.
   basis:
     ja: 石材の表面仕上げと色の見え
     en: Stone finishes and color appearance
@@ -277,7 +277,7 @@
   type: choice
   stem:
     ja: 図のP〜Sは、4種の照明光の色度で、内側の曲線は黒体軌跡である。夜の寝室を75lx程度で照らすとき、クルーゾフの考え方で最も快適とされる光はどれか。
-    en: P to S are the chromaticities of four lights, and the inner curve is the blackbody locus. By Kruithof's principle, which is most pleasant for a bedroom lit at about 75 lx in the evening?
+    en: P to S are the chromaticities of four lights, and the inner curve is the blackbody locus. By Kruithof’s principle, which is most pleasant for a bedroom lit at about 75 lx in the evening?
   figure:
     kind: chromaticity
     blackbodyLocus: true
@@ -377,7 +377,7 @@
   answerIndex: 3
   explanation:
     ja: 物体から届く光は、波長ごとの光源の強さと反射率の積で決まる。Qは張り地がよく反射する長波長の光が少ないので、赤は暗くくすむ。照度は主に中波長の光で決まる量であり、照度が同じでも色の見え方が同じになるとは限らない。
-    en: The light from an object is the lamp's power times the object's reflectance at each wavelength. Q has little power at the long wavelengths this fabric reflects, so the red turns dark and dull. Illuminance depends mostly on middle wavelengths, so equal illuminance does not ensure equal color.
+    en: The light from an object is the lamp’s power times the object’s reflectance at each wavelength. Q has little power at the long wavelengths this fabric reflects, so the red turns dark and dull. Illuminance depends mostly on middle wavelengths, so equal illuminance does not ensure equal color.
   basis:
     ja: 光源の分光分布と物体色（演色）
     en: Lamp spectra and object color (color rendering)
@@ -453,7 +453,7 @@
 - id: q7-110
   type: choice
   stem:
-    ja: つや消しの壁について、壁面の照度と反射率の組合せを4案比べる。壁の輝度が最も高くなる案はどれか。
+    ja: つや消しの壁について、壁面の照度と反射率の組み合わせを4案比べる。壁の輝度が最も高くなる案はどれか。
     en: Four combinations of wall illuminance and reflectance are proposed for a matte wall. Which gives the wall the highest luminance?
   choices:
     - ja: 照度600lx、反射率20%

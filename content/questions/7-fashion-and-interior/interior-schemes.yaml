@@ -23,10 +23,10 @@
     en: The white cube
   explanation:
     ja: 1929年に開館したニューヨーク近代美術館が採用し、展示空間の標準として広まった。無彩色の壁は、反射光や対比によって作品に色みを加えることがない。ただし明度対比は働くので、暗い作品は白い壁の上でいっそう暗く見える。
-    en: New York's Museum of Modern Art, opened in 1929, adopted it, and it became the standard for exhibitions. A neutral wall adds no tint to a work, either by reflection or by contrast. Lightness contrast still operates, however, so a dark picture looks even darker on white.
+    en: New York’s Museum of Modern Art, opened in 1929, adopted it, and it became the standard for exhibitions. A neutral wall adds no tint to a work, either by reflection or by contrast. Lightness contrast still operates, however, so a dark picture looks even darker on white.
   basis:
     ja: オドハティ『Inside the White Cube』、明度対比
-    en: O'Doherty, Inside the White Cube; lightness contrast
+    en: O’Doherty, Inside the White Cube; lightness contrast
 
 - id: q7-069
   type: recall
@@ -83,7 +83,7 @@
     en: The service zone
   explanation:
     ja: サービスゾーンは家事や衛生のための空間で、清潔感や作業のしやすさが色彩計画の条件になる。居間や食堂はパブリックゾーン、寝室や子ども部屋はプライベートゾーンに属する。
-    en: The service zone is for housework and hygiene, so its colors should look clean and make tasks easy. Living and dining rooms belong to the public zone, and bedrooms and children's rooms to the private zone.
+    en: The service zone is for housework and hygiene, so its colors should look clean and make tasks easy. Living and dining rooms belong to the public zone, and bedrooms and children’s rooms to the private zone.
   basis:
     ja: 住宅のゾーニング
     en: Residential zoning
@@ -191,7 +191,7 @@
   type: choice
   stem:
     ja: 図は、ある居間の配色を面積比で示したものである。Rの色を使う場所として最も適切なものはどれか。
-    en: The figure shows a living room's colors in proportion to their areas. Where is color R best used?
+    en: The figure shows a living room’s colors in proportion to their areas. Where is color R best used?
   figure:
     kind: swatches
     colors:
@@ -241,7 +241,7 @@
   type: choice
   stem:
     ja: 入居者の家具を選ばない、一般的な賃貸住宅の居間の壁の色を指定する。マンセル値として最も適切なものはどれか。
-    en: You are specifying the living-room walls of a typical rental home so that they suit any tenant's furniture. Which Munsell notation is most suitable?
+    en: You are specifying the living-room walls of a typical rental home so that they suit any tenant’s furniture. Which Munsell notation is most suitable?
   choices:
     - 10YR 8/8
     - 10YR 3/1
@@ -305,7 +305,7 @@
     - ja: トーンは変えず、壁と寝具の色を入れ替える
       en: Swap the wall and bedding colors without changing tone
     - ja: トーンは変えず、寝具を壁の補色に替える
-      en: Change the bedding to the walls' complement in the same tone
+      en: Change the bedding to the walls’ complement in the same tone
     - ja: 壁と寝具の彩度を下げ、明度差も小さくする
       en: Mute the walls and bedding and narrow their lightness gap
     - ja: 壁と寝具はそのままで、床を白に替える
@@ -331,7 +331,7 @@
   type: choice
   stem:
     ja: 高齢者の住まいで、図の色の階段の踏み面に、段の先端を示す滑り止めを付ける。段差が最も分かりやすくなる色はどれか。
-    en: In an older person's home, a nonslip strip will mark the edge of stair treads of the color shown. Which strip makes the steps easiest to see?
+    en: In an older person’s home, a nonslip strip will mark the edge of stair treads of the color shown. Which strip makes the steps easiest to see?
   figure:
     kind: swatches
     colors:
@@ -439,7 +439,7 @@
   answerIndex: 0
   explanation:
     ja: ベージュの壁（p6）と茶色の床（dk6）は、どちらもPCCSの色相6である。同じ色相で中間の明度のsf6を加えると同系色の濃淡になり、まとまりを保ちながら各部位の形がはっきりする。p14は壁と、dk18は床とトーンが同じであるが、sf22とともに色相が離れている。
-    en: The beige walls (p6) and the brown floor (dk6) are both PCCS hue 6. Adding sf6, the same hue at a lightness between them, keeps the room unified while each element stays distinct. Although p14 shares the walls' tone and dk18 the floor's, their hues are far away, as is that of sf22.
+    en: The beige walls (p6) and the brown floor (dk6) are both PCCS hue 6. Adding sf6, the same hue at a lightness between them, keeps the room unified while each element stays distinct. Although p14 shares the walls’ tone and dk18 the floor’s, their hues are far away, as is that of sf22.
   explanationFigure:
     kind: swatches
     colors:

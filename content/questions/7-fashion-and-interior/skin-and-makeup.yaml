@@ -53,7 +53,7 @@
     en: Drapes
   explanation:
     ja: 色相・明度・彩度の異なるドレープを替えながら、肌の明るさや色みの見え方がどう変わるかを比べる。肌の色そのものを測るのではなく、隣り合う色との関係を見る方法である。照明や化粧の影響を受けるので、条件をそろえて行う。
-    en: The analyst swaps drapes of different hue, lightness and chroma and watches how the skin's apparent brightness and tint change. The method judges skin in relation to a neighboring color instead of measuring it. Lighting and makeup affect the result, so conditions must be kept constant.
+    en: The analyst swaps drapes of different hue, lightness and chroma and watches how the skin’s apparent brightness and tint change. The method judges skin in relation to a neighboring color instead of measuring it. Lighting and makeup affect the result, so conditions must be kept constant.
   basis:
     ja: パーソナルカラー診断の実務
     en: Personal color analysis practice
@@ -67,7 +67,7 @@
     ja: 外観色
     en: Appearance color (mass tone)
   explanation:
-    ja: 外観色は厚い層の色であり、塗布色は薄い膜を通して肌や唇の色が加わった色である。外観色が同じでも、色材の組合せや隠ぺい力が違えば塗布色は変わる。そのため、メイクアップ製品では両方を管理する。
+    ja: 外観色は厚い層の色であり、塗布色は薄い膜を通して肌や唇の色が加わった色である。外観色が同じでも、色材の組み合わせや隠ぺい力が違えば塗布色は変わる。そのため、メイクアップ製品では両方を管理する。
     en: The appearance color is that of a thick layer, while the applied color is a thin film with skin or lip showing through. Two products that look alike in bulk can differ once applied if their colorants or coverage differ. Makers therefore control both.
   basis:
     ja: メイクアップ製品の色彩管理（外観色と塗布色）
@@ -183,7 +183,7 @@
 - id: q7-056
   type: choice
   stem:
-    ja: ファンデーションの肌色は、白色顔料に3色の酸化鉄を加えて調色するのが基本である。その3色の組合せはどれか。
+    ja: ファンデーションの肌色は、白色顔料に3色の酸化鉄を加えて調色するのが基本である。その3色の組み合わせはどれか。
     en: Foundation shades are normally made by adding three iron oxides to a white pigment. Which set shows those three?
   choices:
     - ja: 赤・黄・黒
@@ -201,7 +201,7 @@
     - [8R 3.5/7, 2.5G 4.5/6, N1.5]
   answerIndex: 0
   explanation:
-    ja: 赤酸化鉄（ベンガラ）と黄酸化鉄の比で色相を決め、黒酸化鉄と白色顔料で明度と彩度を整える。肌の色は黄赤を中心とする狭い範囲にあるため、三原色をそろえる必要はない。青や緑の顔料は群青や酸化クロムなどで、酸化鉄ではない。
+    ja: 赤酸化鉄（弁柄）と黄酸化鉄の比で色相を決め、黒酸化鉄と白色顔料で明度と彩度を整える。肌の色は黄赤を中心とする狭い範囲にあるため、三原色をそろえる必要はない。青や緑の顔料は群青や酸化クロムなどで、酸化鉄ではない。
     en: The ratio of red to yellow iron oxide sets the hue, and black iron oxide and the white pigment adjust lightness and chroma. Skin colors lie in a narrow range around yellow red, so a full set of primaries is unnecessary. Blue and green pigments, such as ultramarine and chromium oxide, are not iron oxides.
   basis:
     ja: ファンデーションの調色（酸化鉄と酸化チタン）
@@ -237,7 +237,7 @@
 - id: q7-058
   type: choice
   stem:
-    ja: 図の色のファンデーションで仕上げた顔に、自然な立体感をつけたい。鼻筋に使う色（左）と、フェイスラインに使う色（右）の組合せとして適切なものはどれか。
+    ja: 図の色のファンデーションで仕上げた顔に、自然な立体感をつけたい。鼻筋に使う色（左）と、フェイスラインに使う色（右）の組み合わせとして適切なものはどれか。
     en: A face is made up with the foundation shown. For natural-looking contour, which pair gives the color for the bridge of the nose (left) and for the jawline (right)?
   figure:
     kind: swatches
@@ -269,7 +269,7 @@
   type: choice
   stem:
     ja: 目の下のくまが、周囲の肌に比べて図の印の色相の方向に偏って見える。補色の関係で打ち消すとき、コンシーラーに加える色みのPCCS色相はどれか。
-    en: Compared with the surrounding skin, a client's under-eye circles lean toward the hue marked in the figure. Which PCCS hue should the concealer lean toward to cancel this by complementary color?
+    en: Compared with the surrounding skin, a client’s under-eye circles lean toward the hue marked in the figure. Which PCCS hue should the concealer lean toward to cancel this by complementary color?
   figure:
     kind: hueCircle
     system: pccs
@@ -413,7 +413,7 @@
   type: choice
   stem:
     ja: 同じ人の同じ部位の分光反射率が、図のPからQに変わった。この変化の主な原因として最も適切なものはどれか。
-    en: The spectral reflectance of one area of a person's skin changed from P to Q. What is the most likely main cause?
+    en: The spectral reflectance of one area of a person’s skin changed from P to Q. What is the most likely main cause?
   figure:
     kind: spectrum
     yAxis: reflectance

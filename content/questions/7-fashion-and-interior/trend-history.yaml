@@ -11,7 +11,7 @@
     en: The word joins cinema and mode. Before television spread, films were the main window on foreign dress, and the colors of their titles and costumes became trend colors. In the 1960s corporate campaigns took over that role.
   basis:
     ja: JAFCA「戦後流行色年表」
-    en: JAFCA's chronology of postwar trend colors
+    en: JAFCA’s chronology of postwar trend colors
 
 - id: q7-024
   type: recall
@@ -22,11 +22,11 @@
     ja: ガブリエル（ココ）・シャネル
     en: Gabrielle (Coco) Chanel
   explanation:
-    ja: シャネルのリトル・ブラック・ドレスは、装飾を抑え、小物しだいで幅広い場面に着られる服であった。アメリカ版『ヴォーグ』は、誰もが持つ定番になるとして、これを量産車のフォードになぞらえた。
-    en: Chanel's little black dress had almost no ornament and suited many occasions with a change of accessories. American Vogue likened it to the mass-produced Ford, predicting that everyone would own one.
+    ja: シャネルのリトル・ブラック・ドレスは、装飾を抑え、小物しだいで幅広い場面に着られる服であった。アメリカ版『ヴォーグ』は、誰もがもつ定番になるとして、これを量産車のフォードになぞらえた。
+    en: Chanel’s little black dress had almost no ornament and suited many occasions with a change of accessories. American Vogue likened it to the mass-produced Ford, predicting that everyone would own one.
   basis:
     ja: 20世紀服飾史（シャネルのリトル・ブラック・ドレス）
-    en: 20th-century fashion history (Chanel's little black dress)
+    en: 20th-century fashion history (Chanel’s little black dress)
 
 - id: q7-025
   type: recall
@@ -38,7 +38,7 @@
     en: Karasu-zoku (the crow tribe)
   explanation:
     ja: コム・デ・ギャルソンやワイズの黒い服をまとう姿が、カラスにたとえられた。この流れはDCブランドのブームとともに広がり、黒は日常のファッションカラーとして定着した。
-    en: People in the black clothes of Comme des Garçons and Y's were likened to crows. The look spread with the boom in designer and character (DC) brands and established black as an everyday fashion color.
+    en: People in the black clothes of Comme des Garçons and Y’s were likened to crows. The look spread with the boom in designer and character (DC) brands and established black as an everyday fashion color.
   basis:
     ja: JAFCAによる戦後流行色の解説（モノトーン）
     en: JAFCA on postwar trend colors (monotone)
@@ -56,7 +56,7 @@
     en: The name points out that the male peacock is the showy one and invited men to enjoy color too. The idea is credited to Ernest Dichter in the United States, and in Japan it led to campaigns for colored shirts.
   basis:
     ja: JAFCA「戦後流行色年表」
-    en: JAFCA's chronology of postwar trend colors
+    en: JAFCA’s chronology of postwar trend colors
 
 - id: q7-027
   type: recall
@@ -74,7 +74,7 @@
     en: Sherbet tones
   explanation:
     ja: シャーベットトーンは氷菓を思わせる淡い色調で、JAFCAが発表した春夏向けの色がもとになった。高度経済成長期に、企業の販売促進が流行色をつくり出した代表例である。
-    en: Sherbet tones were pale colors reminiscent of the frozen dessert, based on a spring/summer palette issued by JAFCA. They are the classic case of a trend color created by corporate promotion during Japan's high-growth years.
+    en: Sherbet tones were pale colors reminiscent of the frozen dessert, based on a spring/summer palette issued by JAFCA. They are the classic case of a trend color created by corporate promotion during Japan’s high-growth years.
   basis:
     ja: JAFCAによる戦後流行色の解説（1960年代）
     en: JAFCA on postwar trend colors (1960s)
@@ -83,7 +83,7 @@
   type: recall
   stem:
     ja: シュルレアリスムの芸術家と交流し、1930年代に図のような強烈な色を「ショッキングピンク」と名づけたデザイナーは誰か。
-    en: Which designer, a collaborator of the Surrealists, gave the name "shocking pink" to an intense color like this one in the 1930s?
+    en: Which designer, a collaborator of the Surrealists, gave the name “shocking pink” to an intense color like this one in the 1930s?
   figure:
     kind: swatches
     colors: [3RP 5/16]
@@ -101,7 +101,7 @@
   type: recall
   stem:
     ja: 旧日本陸軍の軍服の色で、1940年に制定された男性の国民服にも使われたカーキ系の色は、当時何と呼ばれたか。
-    en: What was the wartime name for the khaki of Japanese army uniforms, which was also used for the men's national uniform introduced in 1940?
+    en: What was the wartime name for the khaki of Japanese army uniforms, which was also used for the men’s national uniform introduced in 1940?
   recallAnswer:
     ja: 国防色
     en: Kokubo-shoku (national defense color)
@@ -110,43 +110,43 @@
     en: This greenish brown spread to civilians as clothing came under state control. People went on wearing such uniforms just after the war, so the chronology of postwar trend colors opens with khaki. Scarcity, not taste, set the color of the streets.
   basis:
     ja: 国民服令（1940年）、JAFCA「戦後流行色年表」
-    en: National Uniform Ordinance (1940); JAFCA's chronology of postwar trend colors
+    en: National Uniform Ordinance (1940); JAFCA’s chronology of postwar trend colors
 
 - id: q7-030
   type: recall
   stem:
     ja: 1959年の日本で、皇太子のご成婚を記念して打ち出された流行色を何というか。
-    en: What name was given to the trend colors promoted in Japan in 1959 to mark the Crown Prince's wedding?
+    en: What name was given to the trend colors promoted in Japan in 1959 to mark the Crown Prince’s wedding?
   recallAnswer:
     ja: 慶祝カラー
     en: Keishuku (celebration) colors
   explanation:
     ja: 慶祝カラーは、ご成婚を祝う社会の気分を色の提案に結びつけたものである。国家的な行事が色の提案の契機になった例には、1953年のイギリスの戴冠式にちなむコロネーションカラーもある。
-    en: The keishuku colors tied a color proposal to the festive public mood around the wedding. Britain's coronation colors of 1953 are another example of a national event prompting a palette.
+    en: The keishuku colors tied a color proposal to the festive public mood around the wedding. Britain’s coronation colors of 1953 are another example of a national event prompting a palette.
   basis:
     ja: JAFCA「戦後流行色年表」
-    en: JAFCA's chronology of postwar trend colors
+    en: JAFCA’s chronology of postwar trend colors
 
 - id: q7-031
   type: recall
   stem:
     ja: アメリカ映画『初恋』の主人公の名にちなみ、1958年の日本でアパレル企業のキャンペーンによって流行した青を何というか。
-    en: Which blue, named after the heroine of an American film released in Japan as Hatsukoi, became a hit there in 1958 through an apparel company's campaign?
+    en: Which blue, named after the heroine of an American film released in Japan as Hatsukoi, became a hit there in 1958 through an apparel company’s campaign?
   recallAnswer:
     ja: モーニングスターブルー
     en: Morningstar blue
   explanation:
     ja: 主人公のドレスの色をもとにレナウンがキャンペーンを展開し、大きな流行になった。映画から生まれた色であると同時に、企業が色名を掲げて売り出す1960年代の手法を先取りした例でもある。
-    en: The apparel maker Renown built a campaign around the color of the heroine's dress, with great success. It was a film-born color, and it also anticipated the 1960s practice of companies marketing a named color.
+    en: The apparel maker Renown built a campaign around the color of the heroine’s dress, with great success. It was a film-born color, and it also anticipated the 1960s practice of companies marketing a named color.
   basis:
     ja: JAFCA「戦後流行色年表」
-    en: JAFCA's chronology of postwar trend colors
+    en: JAFCA’s chronology of postwar trend colors
 
 - id: q7-032
   type: recall
   stem:
     ja: レオン・バクストによる東洋風の鮮烈な色彩の舞台で、1910年前後のパリのモードに大きな影響を与えたバレエ団は何か。
-    en: Which dance company, with Léon Bakst's brilliantly colored Orientalist sets and costumes, strongly influenced Paris fashion around 1910?
+    en: Which dance company, with Léon Bakst’s brilliantly colored Orientalist sets and costumes, strongly influenced Paris fashion around 1910?
   recallAnswer:
     ja: バレエ・リュス（ロシア・バレエ団）
     en: The Ballets Russes
@@ -178,7 +178,7 @@
     - [dk18, W, dp2, dk12]
   answerIndex: 1
   explanation:
-    ja: サイケデリックカラーは幻覚を思わせる蛍光的な色で、黄、紫、ピンク、黄緑などを激しくぶつけ合う。淡い色の組合せは同じ1960年代でも前半のシャーベットトーンに、茶やカーキは1970年代のアースカラーに当たる。
+    ja: サイケデリックカラーは幻覚を思わせる蛍光的な色で、黄、紫、ピンク、黄緑などを激しくぶつけ合う。淡い色の組み合わせは同じ1960年代でも前半のシャーベットトーンに、茶やカーキは1970年代のアースカラーに当たる。
     en: Psychedelic colors evoke hallucination by clashing fluorescent-looking yellow, purple, pink and yellow green. The pale palette belongs to the sherbet tones of the early 1960s, and the browns and khakis to the earth colors of the 1970s.
   basis:
     ja: JAFCAによる戦後流行色の解説（サイケデリックカラー）
@@ -211,7 +211,7 @@
   answerIndex: 2
   explanation:
     ja: サンローランのモンドリアン・ルックは、白地を黒い線で分割して赤・青・黄を配したもので、美術とモードを結びつけた。ディオールは1947年のニュールックで知られる。同じ1960年代でも、クワントはミニスカート、カルダンは未来的なデザインが代表作である。
-    en: Saint Laurent's Mondrian dresses split a white ground with black lines and filled it with red, blue and yellow, linking art and fashion. Dior is known for the New Look of 1947. In the 1960s Quant stood for the miniskirt and Cardin for futuristic design.
+    en: Saint Laurent’s Mondrian dresses split a white ground with black lines and filled it with red, blue and yellow, linking art and fashion. Dior is known for the New Look of 1947. In the 1960s Quant stood for the miniskirt and Cardin for futuristic design.
   basis:
     ja: 20世紀服飾史（モンドリアン・ルック）
     en: 20th-century fashion history (the Mondrian dress)
@@ -244,7 +244,7 @@
 - id: q7-036
   type: choice
   stem:
-    ja: 1960年代半ば、アンドレ・クレージュが発表した「スペースエイジ」のスタイルを象徴する色の組合せはどれか。
+    ja: 1960年代半ば、アンドレ・クレージュが発表した「スペースエイジ」のスタイルを象徴する色の組み合わせはどれか。
     en: Which pair of colors is the signature of the Space Age look that André Courrèges launched in the mid-1960s?
   choices:
     - ja: 黒と金
@@ -267,7 +267,7 @@
   type: choice
   stem:
     ja: 1990年前後の「渋カジ」「キレカジ」で、金ボタンのブレザーの色として大流行したものはどれか。
-    en: Around 1990, gold-buttoned blazers were the key item of Tokyo's Shibu-kaji and Kire-kaji casual styles. In which color were they a hit?
+    en: Around 1990, gold-buttoned blazers were the key item of Tokyo’s Shibu-kaji and Kire-kaji casual styles. In which color were they a hit?
   choices:
     - ja: キャメル
       en: Camel
@@ -294,7 +294,7 @@
   type: choice
   stem:
     ja: 1962年のシャーベットトーンの流行は、どのような仕組みで生まれたか。
-    en: How did Japan's sherbet-tone trend of 1962 come about?
+    en: How did Japan’s sherbet-tone trend of 1962 come about?
   choices:
     - ja: 人気映画の衣装の色を、観客がまねて広めた
       en: Moviegoers copied the costume colors of a popular film
@@ -303,7 +303,7 @@
     - ja: 合繊メーカーを中心に、異業種が共同で宣伝した
       en: A fiber maker led a joint campaign across many industries
     - ja: インターカラーの選定色を、各国が一斉に売り出した
-      en: Member countries all launched Intercolor's selection together
+      en: Member countries all launched Intercolor’s selection together
   answerIndex: 2
   explanation:
     ja: 東レを中心に、資生堂、東芝、西武百貨店などが同じ色のテーマで口紅や家電まで売り出した。このような異業種の共同宣伝はコンビナートキャンペーンと呼ばれる。映画が色を広めたのは主に1950年代で、インターカラーの発足は翌1963年である。
@@ -316,7 +316,7 @@
   type: choice
   stem:
     ja: JAFCAは、1970年代に流行した自然志向の色を「ナチュラルカラー」と「アースカラー」に分けている。ナチュラルカラーに当たる色群はどれか。
-    en: JAFCA divides the nature-minded colors of the 1970s into "natural colors" and "earth colors." Which group shows the natural colors?
+    en: JAFCA divides the nature-minded colors of the 1970s into “natural colors” and “earth colors.” Which group shows the natural colors?
   choices:
     - ja: 生成り・アイボリー・ベージュ
       en: Unbleached white, ivory, beige
@@ -355,7 +355,7 @@
     en: Ecology colors were beiges and other nature-like shades that spread with concern for the global environment. They revived the natural colors of the 1970s, but the worry had shifted from local pollution to the planet as a whole. Coronation colors date from 1953, sherbet tones from 1962 and psychedelic colors from the late 1960s.
   basis:
     ja: JAFCA「戦後流行色年表」
-    en: JAFCA's chronology of postwar trend colors
+    en: JAFCA’s chronology of postwar trend colors
 
 - id: q7-041
   type: choice
@@ -399,7 +399,7 @@
   answerIndex: 2
   explanation:
     ja: 選ばれたのは淡いピンクのローズクォーツと淡い青のセレニティで、安らぎへの欲求とともに、ジェンダーの平等と流動性が理由に挙げられた。女性の色、男性の色とされがちな2色を溶け合わせて示した点に意味がある。環境問題や仮想空間は、この年の選定理由ではない。
-    en: The pair was Rose Quartz, a pale pink, and Serenity, a pale blue, chosen to reflect a wish for calm and a movement toward gender equality and fluidity. The point was to blend two colors conventionally assigned to women and to men. Neither the oceans nor virtual life figured in that year's rationale.
+    en: The pair was Rose Quartz, a pale pink, and Serenity, a pale blue, chosen to reflect a wish for calm and a movement toward gender equality and fluidity. The point was to blend two colors conventionally assigned to women and to men. Neither the oceans nor virtual life figured in that year’s rationale.
   basis:
     ja: パントン「カラー・オブ・ザ・イヤー2016」
     en: Pantone Color of the Year 2016
@@ -436,7 +436,7 @@
       en: An impression of the palettes
   basis:
     ja: JAFCA「戦後流行色年表」
-    en: JAFCA's chronology of postwar trend colors
+    en: JAFCA’s chronology of postwar trend colors
 
 - id: q7-044
   type: choice
@@ -466,4 +466,4 @@
       - { color: Bk, label: { ja: 80年代, en: 1980s } }
   basis:
     ja: JAFCA「戦後流行色年表」
-    en: JAFCA's chronology of postwar trend colors
+    en: JAFCA’s chronology of postwar trend colors

@@ -40,7 +40,7 @@
   type: recall
   stem:
     ja: 「土ぼこり」を意味する語に由来し、軍服の色として広まった、くすんだ赤みの黄の外来色名は何か。
-    en: Which borrowed color name, from a word meaning "dusty," denotes a dull reddish yellow that spread as a color for military uniforms?
+    en: Which borrowed color name, from a word meaning “dusty,” denotes a dull reddish yellow that spread as a color for military uniforms?
   recallAnswer:
     ja: カーキー（カーキ）
     en: Khaki
@@ -61,7 +61,7 @@
   type: recall
   stem:
     ja: イタリア語で「焼いた土」を意味し、図のようなくすんだ黄みの赤を指す色名は何か。
-    en: Which color name means "baked earth" in Italian and denotes a dull yellowish red like the one shown?
+    en: Which color name means “baked earth” in Italian and denotes a dull yellowish red like the one shown?
   figure:
     kind: swatches
     colors: [7.5R 4.5/8]
@@ -205,7 +205,7 @@
   answerIndex: 2
   explanation:
     ja: 鶯色はウグイスの羽のような、褐色がかったくすんだ黄緑である。菓子などから明るい黄緑を思い浮かべやすいが、それは萌黄や鶸色に近い。鶸色は鶯色と色相が同じで、明度と彩度がずっと高い。
-    en: Uguisu-iro is the dull, brownish yellow green of the bush warbler's plumage. Sweets named for the bird suggest a bright yellow green, but that is closer to moegi or hiwa-iro. Hiwa-iro has the same hue at much higher value and chroma.
+    en: Uguisu-iro is the dull, brownish yellow green of the bush warbler’s plumage. Sweets named for the bird suggest a bright yellow green, but that is closer to moegi or hiwa-iro. Hiwa-iro has the same hue at much higher value and chroma.
   basis:
     ja: JIS Z 8102:2001（慣用色名）
     en: JIS Z 8102:2001 (customary color names)
@@ -296,7 +296,7 @@
   type: choice
   stem:
     ja: エクルベイジュの「エクル（エクリュ）」と、語の意味が最も近い和色名はどれか。
-    en: Which Japanese color name is closest in literal meaning to the "ecru" of ecru beige?
+    en: Which Japanese color name is closest in literal meaning to the “ecru” of ecru beige?
   choices:
     - ja: 象牙色
       en: Zoge-iro (象牙色)
@@ -443,7 +443,7 @@
 - id: q8-042
   type: choice
   stem:
-    ja: 図のPとQは、JISの慣用色名にある2種の紫である。色名の組合せとして正しいものはどれか。
+    ja: 図のPとQは、JISの慣用色名にある2種の紫である。色名の組み合わせとして正しいものはどれか。
     en: P and Q are two purples among the JIS customary names. Which pair of names is correct?
   figure:
     kind: swatches
@@ -499,7 +499,7 @@
 - id: q8-044
   type: choice
   stem:
-    ja: JISの慣用色名には「アンバー」と「ローアンバー」がある。それぞれの名の由来の組合せとして正しいものはどれか。
+    ja: JISの慣用色名には「アンバー」と「ローアンバー」がある。それぞれの名の由来の組み合わせとして正しいものはどれか。
     en: The JIS customary names include anba (アンバー) and ro-anba (ローアンバー). Which statement gives the origin of each?
   choices:
     - ja: どちらも樹脂の化石である琥珀

@@ -17,7 +17,7 @@
   type: recall
   stem:
     ja: 19世紀末から20世紀初めに流行した、植物のような曲線を特徴とし、ミュシャのポスターやガレのガラス器に代表される様式は何か。
-    en: Which style of the years around 1900 is marked by plantlike curves and represented by Mucha's posters and Gallé's glass?
+    en: Which style of the years around 1900 is marked by plantlike curves and represented by Mucha’s posters and Gallé’s glass?
   recallAnswer:
     ja: アール・ヌーヴォー
     en: Art Nouveau
@@ -130,13 +130,13 @@
   type: recall
   stem:
     ja: 「口紅から機関車まで」を手がけ、1952年には濃紺の地に金の鳩を配したたばこ「ピース」の箱をデザインした人物は誰か。
-    en: Which designer, whose work ran from lipsticks to locomotives, created the 1952 pack for Japan's Peace cigarettes, with a gold dove on deep navy?
+    en: Which designer, whose work ran from lipsticks to locomotives, created the 1952 pack for Japan’s Peace cigarettes, with a gold dove on deep navy?
   recallAnswer:
     ja: レイモンド・ローウィ
     en: Raymond Loewy
   explanation:
     ja: フランス生まれのローウィは、アメリカで流線型の機関車や企業のマークを手がけたインダストリアルデザイナーである。ピースは新しい箱で売上を大きく伸ばし、色とデザインが商品の価値を左右することを日本の産業界に印象づけた。
-    en: Born in France, Loewy was an industrial designer in the United States known for streamlined locomotives and corporate marks. Sales of Peace soared with the new pack, showing Japanese industry how much color and design affect a product's value.
+    en: Born in France, Loewy was an industrial designer in the United States known for streamlined locomotives and corporate marks. Sales of Peace soared with the new pack, showing Japanese industry how much color and design affect a product’s value.
   basis:
     ja: 近代デザイン史（インダストリアルデザイン）
     en: History of modern design (industrial design)
@@ -151,7 +151,7 @@
     en: Peter Behrens
   explanation:
     ja: ベーレンスは、芸術と産業の協力を掲げたドイツ工作連盟の創設に加わり、その理念をAEGで実践した。企業の見え方を統一する考え方は、今日のコーポレートカラーの運用にもつながる。彼の事務所では、若き日のグロピウスやル・コルビュジエが働いた。
-    en: Behrens helped found the Deutscher Werkbund, which promoted cooperation between art and industry, and put its ideals into practice at AEG. His unified company image anticipates today's use of corporate colors. The young Gropius and Le Corbusier both worked in his office.
+    en: Behrens helped found the Deutscher Werkbund, which promoted cooperation between art and industry, and put its ideals into practice at AEG. His unified company image anticipates today’s use of corporate colors. The young Gropius and Le Corbusier both worked in his office.
   basis:
     ja: 近代デザイン史（ドイツ工作連盟とAEG）
     en: History of modern design (the Deutscher Werkbund and AEG)
@@ -160,7 +160,7 @@
   type: recall
   stem:
     ja: 1931年、スイスの壁紙会社のために43色を選び、配色を選ぶ道具「色の鍵盤」にまとめた建築家は誰か。
-    en: Which architect selected 43 colors for a Swiss wallpaper company in 1931 and arranged them in "color keyboards" for choosing combinations?
+    en: Which architect selected 43 colors for a Swiss wallpaper company in 1931 and arranged them in “color keyboards” for choosing combinations?
   recallAnswer:
     ja: ル・コルビュジエ
     en: Le Corbusier
@@ -174,7 +174,7 @@
 - id: q8-099
   type: choice
   stem:
-    ja: デ・ステイルの原則に沿って展示空間をつくる。使う色の組合せとして最も適切なものはどれか。
+    ja: デ・ステイルの原則に沿って展示空間をつくる。使う色の組み合わせとして最も適切なものはどれか。
     en: You are designing an exhibition space on the principles of De Stijl. Which palette is most appropriate?
   choices:
     - ja: 赤・緑・青・白・黒
@@ -222,7 +222,7 @@
   answerIndex: 2
   explanation:
     ja: 幾何学模様に黒や金銀、強い色を合わせるのはアール・デコで、ニューヨークのクライスラー・ビルや東京の旧朝香宮邸が代表例である。シュレーダー邸はデ・ステイル、タッセル邸は曲線的なアール・ヌーヴォーの建築である。バウハウスの校舎は幾何学的であるが、装飾を排している。
-    en: Geometric ornament with black, gold, silver and strong color is Art Deco, seen in New York's Chrysler Building and Tokyo's former Prince Asaka residence. The Schröder House is De Stijl, and the Hôtel Tassel is curving Art Nouveau. The Bauhaus building is geometric but rejects ornament.
+    en: Geometric ornament with black, gold, silver and strong color is Art Deco, seen in New York’s Chrysler Building and Tokyo’s former Prince Asaka residence. The Schröder House is De Stijl, and the Hôtel Tassel is curving Art Nouveau. The Bauhaus building is geometric but rejects ornament.
   basis:
     ja: 近代デザイン史（アール・デコ）
     en: History of modern design (Art Deco)
@@ -244,10 +244,10 @@
   answerIndex: 0
   explanation:
     ja: モリスは、当時普及したアニリン染料の色をどぎつく、あせ方も醜いと考えた。そこで古い染色の技法書を研究し、インディゴの抜染などの天然染料の技法をよみがえらせた。三原色と幾何学的な形への限定は、20世紀のデ・ステイルの考え方である。
-    en: Morris found the aniline dyes of his day harsh in color and ugly as they faded. He studied old dyers' manuals and brought back natural-dye methods such as indigo discharge printing. Restriction to primaries and geometry belongs to De Stijl in the 20th century.
+    en: Morris found the aniline dyes of his day harsh in color and ugly as they faded. He studied old dyers’ manuals and brought back natural-dye methods such as indigo discharge printing. Restriction to primaries and geometry belongs to De Stijl in the 20th century.
   basis:
     ja: 近代デザイン史（モリスの染色）
-    en: History of modern design (Morris's dyeing)
+    en: History of modern design (Morris’s dyeing)
 
 - id: q8-102
   type: choice
@@ -324,7 +324,7 @@
   answerIndex: 2
   explanation:
     ja: 亀倉雄策は、白地に大きな赤い円と金の五輪、文字だけを置き、簡潔な形と色で日本と大会を表した。横尾忠則は1960年代後半の極彩色のポスター、柳宗理は工業デザイン、岡本太郎は1970年の大阪万博の「太陽の塔」で知られる。
-    en: Kamekura set only a large red disc, gold rings and lettering on white, expressing both Japan and the Games with minimal form and color. Yokoo is known for riotously colored posters of the later 1960s, Yanagi for industrial design, and Okamoto for the Tower of the Sun at Expo '70.
+    en: Kamekura set only a large red disc, gold rings and lettering on white, expressing both Japan and the Games with minimal form and color. Yokoo is known for riotously colored posters of the later 1960s, Yanagi for industrial design, and Okamoto for the Tower of the Sun at Expo ’70.
   basis:
     ja: 日本のグラフィックデザイン史
     en: History of Japanese graphic design
@@ -352,7 +352,7 @@
   answerIndex: 0
   explanation:
     ja: ロシア構成主義は、赤・黒・白と単純な形で、文字を読めない人にも伝わる強い画面をつくった。リシツキーの『赤いくさびで白を撃て』では、赤が革命側、白が反革命側を表す。ウィーン分離派は1900年前後の装飾的な表現で、シュルレアリスムは夢や無意識を主題とした。
-    en: Russian Constructivism used red, black, white and simple shapes to make images that even the illiterate could grasp. In Lissitzky's Beat the Whites with the Red Wedge, red stands for the revolution and white for its opponents. The Vienna Secession was a decorative movement of around 1900, and Surrealism dealt with dreams and the unconscious.
+    en: Russian Constructivism used red, black, white and simple shapes to make images that even the illiterate could grasp. In Lissitzky’s Beat the Whites with the Red Wedge, red stands for the revolution and white for its opponents. The Vienna Secession was a decorative movement of around 1900, and Surrealism dealt with dreams and the unconscious.
   basis:
     ja: 近代デザイン史（ロシア構成主義）
     en: History of modern design (Russian Constructivism)
@@ -360,7 +360,7 @@
 - id: q8-106
   type: choice
   stem:
-    ja: 図のような強い対比の縞や幾何学模様を反復し、画面が揺れたりちらついたりして見える効果を追究した1960年代の動向と、その作家の組合せはどれか。
+    ja: 図のような強い対比の縞や幾何学模様を反復し、画面が揺れたりちらついたりして見える効果を追究した1960年代の動向と、その作家の組み合わせはどれか。
     en: Which 1960s movement repeated high-contrast stripes and geometric patterns like these to make the picture seem to shimmer and move, and who was one of its artists?
   figure:
     kind: contrastComparison
@@ -424,7 +424,7 @@
   answerIndex: 2
   explanation:
     ja: ウィーン分離派は、保守的な美術家団体から分かれた画家や建築家が結成し、絵画・建築・工芸にまたがる新しい表現を目指した。その展示館も、白い壁に金の装飾を載せている。ドイツ工作連盟は芸術と産業の協力を掲げた団体、ナンシー派はガレらフランスの工芸家の集まりである。
-    en: The Vienna Secession was founded by painters and architects who broke from the conservative artists' association to seek new expression across art, architecture and craft. Its exhibition hall, too, is white crowned with gold. The Werkbund linked art with industry in Germany, and the School of Nancy was the circle of Gallé and other French craftsmen.
+    en: The Vienna Secession was founded by painters and architects who broke from the conservative artists’ association to seek new expression across art, architecture and craft. Its exhibition hall, too, is white crowned with gold. The Werkbund linked art with industry in Germany, and the School of Nancy was the circle of Gallé and other French craftsmen.
   basis:
     ja: 近代デザイン史（ウィーン分離派）
     en: History of modern design (the Vienna Secession)
@@ -454,7 +454,7 @@
     en: Kandinsky linked sharp, outgoing yellow to the triangle, solid red to the square, and quiet, inward blue to the circle. In 1923 he polled the school on the question. A red circle is a natural association with the sun but not his scheme, which has itself never been shown to be universal.
   basis:
     ja: カンディンスキーの形と色の理論（バウハウス）
-    en: Kandinsky's theory of form and color (Bauhaus)
+    en: Kandinsky’s theory of form and color (Bauhaus)
 
 - id: q8-110
   type: choice
@@ -473,7 +473,7 @@
   answerIndex: 3
   explanation:
     ja: アーツ・アンド・クラフツは19世紀後半、アール・ヌーヴォーは1890年代、デ・ステイルは1917年に始まる。前の二つはどちらも植物の文様を用いるが、モリスらの活動がアール・ヌーヴォーに影響を与えたという順である。色は、自然に学んだ色から抽象的な原色へと移った。
-    en: Arts and Crafts arose in the later 19th century, Art Nouveau in the 1890s and De Stijl in 1917. The earlier two both use plant motifs, but it was Morris's circle that influenced Art Nouveau, not the reverse. Over this span color moved from shades learned from nature to abstract primaries.
+    en: Arts and Crafts arose in the later 19th century, Art Nouveau in the 1890s and De Stijl in 1917. The earlier two both use plant motifs, but it was Morris’s circle that influenced Art Nouveau, not the reverse. Over this span color moved from shades learned from nature to abstract primaries.
   basis:
     ja: 近代デザイン史
     en: History of modern design

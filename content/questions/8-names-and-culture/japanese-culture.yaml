@@ -17,12 +17,12 @@
   type: recall
   stem:
     ja: 平安時代の貴族が、衣の表と裏や重ね着の配色に「紅梅」「卯の花」などの名を付け、季節に合わせて用いたものを何というか。
-    en: Heian aristocrats gave names such as "red plum" and "deutzia" to color combinations of a robe and its lining, or of layered robes, and wore them by season. What are these combinations called?
+    en: Heian aristocrats gave names such as “red plum” and “deutzia” to color combinations of a robe and its lining, or of layered robes, and wore them by season. What are these combinations called?
   recallAnswer:
     ja: かさねの色目（襲の色目・重ねの色目）
     en: Kasane no irome
   explanation:
-    ja: かさねの色目は、四季の草花や風物を配色で表したもので、着る時期が決まっていた。一つの色ではなく色の組合せに名が付いている点が特徴で、季節に合った選び方が教養の表れとされた。
+    ja: かさねの色目は、四季の草花や風物を配色で表したもので、着る時期が決まっていた。一つの色ではなく色の組み合わせに名が付いている点が特徴で、季節に合った選び方が教養の表れとされた。
     en: These combinations rendered seasonal plants and scenes in color, and each had its proper time of year. The names belong to combinations rather than single colors, and choosing well for the season was a mark of cultivation.
   basis:
     ja: 日本服飾史（平安時代の装束）
@@ -38,7 +38,7 @@
     en: Kinjiki (forbidden colors)
   explanation:
     ja: 高価な染料を大量に使う濃い紫や濃い紅などは、着用が制限された。これに対し、誰でも着てよい淡い色を「ゆるし色（聴色）」という。自分の位階に定められた色は「当色（とうじき）」である。
-    en: Colors such as deep purple and deep crimson, which consumed great amounts of costly dye, were restricted. Pale shades open to everyone were called yurushi-iro, the permitted colors. The color assigned to one's own rank was tojiki.
+    en: Colors such as deep purple and deep crimson, which consumed great amounts of costly dye, were restricted. Pale shades open to everyone were called yurushi-iro, the permitted colors. The color assigned to one’s own rank was tojiki.
   basis:
     ja: 日本服飾史（禁色とゆるし色）
     en: History of Japanese court dress (forbidden and permitted colors)
@@ -59,9 +59,9 @@
     layout: separate
     colors:
       - { color: 5Y 4/3.5, label: { ja: 鶯茶, en: Uguisu-cha } }
-      - { color: 5YR 3/2, label: { ja: 焦茶, en: Koge-cha } }
-      - { color: N6.5, label: { ja: 銀鼠, en: Gin-nezu } }
-      - { color: 7.5B 4.5/2.5, label: { ja: 藍鼠, en: Ai-nezu } }
+      - { color: 5YR 3/2, label: { ja: 焦茶, en: Kogecha } }
+      - { color: N6.5, label: { ja: 銀鼠, en: Ginnezu } }
+      - { color: 7.5B 4.5/2.5, label: { ja: 藍鼠, en: Ainezu } }
     caption:
       ja: 茶と鼠の色名の例
       en: Examples of named browns and grays
@@ -73,22 +73,22 @@
   type: recall
   stem:
     ja: 平安時代以来、天皇が儀式で着る袍に限って用いられてきた、櫨と蘇芳で染める黄褐色を何というか。
-    en: Which yellowish brown, dyed with wax tree and sappanwood, has been reserved since the Heian period for the emperor's ceremonial robe?
+    en: Which yellowish brown, dyed with wax tree and sappanwood, has been reserved since the Heian period for the emperor’s ceremonial robe?
   recallAnswer:
     ja: 黄櫨染（こうろぜん）
     en: Korozen
   explanation:
     ja: 黄櫨染は、櫨の黄に蘇芳の赤を重ねた色で、天皇だけが着用する。現在も即位の礼などの装束に用いられている。字の似た黄丹は皇太子の袍の色である。
-    en: Korozen layers the red of sappanwood over the yellow of the wax tree and is worn by the emperor alone. It still appears at ceremonies such as the enthronement. Ouni, written with the same first character, is the crown prince's color.
+    en: Korozen layers the red of sappanwood over the yellow of the wax tree and is worn by the emperor alone. It still appears at ceremonies such as the enthronement. Ouni, written with the same first character, is the crown prince’s color.
   basis:
     ja: 日本服飾史（天皇の袍の色）
-    en: History of Japanese court dress (the emperor's robe)
+    en: History of Japanese court dress (the emperor’s robe)
 
 - id: q8-050
   type: recall
   stem:
     ja: 葛飾北斎の『冨嶽三十六景』の青に使われた輸入の合成顔料は、江戸で何と呼ばれたか。
-    en: What did people in Edo call the imported synthetic pigment used for the blues of Hokusai's Thirty-six Views of Mount Fuji?
+    en: What did people in Edo call the imported synthetic pigment used for the blues of Hokusai’s Thirty-six Views of Mount Fuji?
   recallAnswer:
     ja: ベロ藍
     en: Bero-ai (Berlin blue)
@@ -122,7 +122,7 @@
   type: recall
   stem:
     ja: 江戸時代の町人が、羽織の表は地味にしながら、見えない裏地に華やかな色柄や高価な生地を用いたおしゃれを何というか。
-    en: What is the term for the Edo townsman's practice of keeping the outside of a haori coat plain while lining it with showy patterns or costly cloth?
+    en: What is the term for the Edo townsman’s practice of keeping the outside of a haori coat plain while lining it with showy patterns or costly cloth?
   recallAnswer:
     ja: 裏勝り（うらまさり）
     en: Uramasari (the lining outdoes the face)
@@ -212,7 +212,7 @@
   type: choice
   stem:
     ja: 皇太子が儀式で着る袍の色として定められてきたものはどれか。
-    en: Which color has traditionally been reserved for the ceremonial robe of Japan's crown prince?
+    en: Which color has traditionally been reserved for the ceremonial robe of Japan’s crown prince?
   choices:
     - ja: 深紫
       en: Deep purple
@@ -230,7 +230,7 @@
   answerIndex: 2
   explanation:
     ja: 皇太子の袍の色は黄丹（おうに）で、梔子の黄に紅花の赤を重ねた強い黄赤である。深紫は臣下の最上位の色であり、皇太子の色ではない。緑や縹は、それより下位の官人の色である。
-    en: The crown prince's robe is ouni, a strong yellow red dyed with safflower over gardenia yellow. Deep purple marked the highest rank among subjects, not the heir. Green and hanada blue were for lower officials.
+    en: The crown prince’s robe is ouni, a strong yellow red dyed with safflower over gardenia yellow. Deep purple marked the highest rank among subjects, not the heir. Green and hanada blue were for lower officials.
   basis:
     ja: 衣服令、日本服飾史（皇太子の袍の色）
     en: The ritsuryo dress code (Ebukuryo); history of Japanese court dress
@@ -239,7 +239,7 @@
   type: choice
   stem:
     ja: 明治初期に来日したイギリスの化学者アトキンソンが「ジャパン・ブルー」と呼んだとされるのは、何の色か。
-    en: The British chemist Robert Atkinson, who came to Japan in the early Meiji era, is said to have coined "Japan blue." What was he describing?
+    en: The British chemist Robert Atkinson, who came to Japan in the early Meiji era, is said to have coined “Japan blue.” What was he describing?
   choices:
     - ja: 庶民の衣服に広く使われた藍染め
       en: The indigo dye of everyday clothing
@@ -260,8 +260,8 @@
 - id: q8-058
   type: choice
   stem:
-    ja: 明治時代後半、図の色の袴が流行し、それをはいた人々は色名にちなんで「○○式部」と呼ばれた。色名と着用者の組合せとして正しいものはどれか。
-    en: In the later Meiji era, hakama of this color were so popular that their wearers were nicknamed "Shikibu" with the color's name in front. Which pair gives the color and the wearers?
+    ja: 明治時代後半、図の色の袴が流行し、それをはいた人々は色名にちなんで「○○式部」と呼ばれた。色名と着用者の組み合わせとして正しいものはどれか。
+    en: In the later Meiji era, hakama of this color were so popular that their wearers were nicknamed “Shikibu” with the color’s name in front. Which pair gives the color and the wearers?
   figure:
     kind: swatches
     colors: [8R 3/4.5]
@@ -277,10 +277,10 @@
   answerIndex: 3
   explanation:
     ja: 図は暗い黄みの赤の海老茶で、女学生の袴の色として流行した。学問をする新しい時代の女性を紫式部になぞらえて「海老茶式部」と呼んだ。団十郎茶と路考茶は、江戸時代の歌舞伎役者に由来する色である。
-    en: The swatch is ebicha, a dark yellowish red that became the fashion for schoolgirls' hakama. These newly educated women were dubbed Ebicha Shikibu, a play on the author Murasaki (purple) Shikibu. Danjuro-cha and roko-cha are Edo-period colors named for kabuki actors.
+    en: The swatch is ebicha, a dark yellowish red that became the fashion for schoolgirls’ hakama. These newly educated women were dubbed Ebicha Shikibu, a play on the author Murasaki (purple) Shikibu. Danjuro-cha and roko-cha are Edo-period colors named for kabuki actors.
   basis:
     ja: 近代日本の服飾史（女学生の袴）
-    en: History of modern Japanese dress (schoolgirls' hakama)
+    en: History of modern Japanese dress (schoolgirls’ hakama)
 
 - id: q8-059
   type: choice
@@ -299,10 +299,10 @@
   answerIndex: 1
   explanation:
     ja: 路考は二代目瀬川菊之丞、梅幸は初代尾上菊五郎、芝翫は三代目中村歌右衛門の俳名である。役者が好んだ色は役者色と呼ばれ、ひいきの人々がまねて流行した。名の「茶」は色の系統を示すもので、茶人や茶の銘柄とは関係がない。
-    en: Roko was the haiku pen name of Segawa Kikunojo II, Baiko of Onoe Kikugoro I, and Shikan of Nakamura Utaemon III. Colors that stars favored, known as actors' colors, were copied by their fans. The cha in the names denotes the color family, not tea masters or brands of tea.
+    en: Roko was the haiku pen name of Segawa Kikunojo II, Baiko of Onoe Kikugoro I, and Shikan of Nakamura Utaemon III. Colors that stars favored, known as actors’ colors, were copied by their fans. The cha in the names denotes the color family, not tea masters or brands of tea.
   basis:
     ja: 江戸時代の染色史（役者色）
-    en: History of Edo dyeing (actors' colors)
+    en: History of Edo dyeing (actors’ colors)
 
 - id: q8-060
   type: choice
@@ -337,7 +337,7 @@
   type: choice
   stem:
     ja: 律令の衣服令が定めた官人の服の色を、位の高い順に左から並べたものはどれか。
-    en: Which sequence shows the robe colors of officials under Japan's ritsuryo dress code, with the highest rank on the left?
+    en: Which sequence shows the robe colors of officials under Japan’s ritsuryo dress code, with the highest rank on the left?
   choices:
     - ja: 紫・緋・緑・縹
       en: Purple, scarlet, green, blue
@@ -385,7 +385,7 @@
 - id: q8-063
   type: choice
   stem:
-    ja: 古代日本語の色名アカ・クロ・シロ・アオは、光の状態を表す「明・暗・顕・漠」に由来するという説がある。この説でシロの反対に当たる語と、その意味の組合せはどれか。
+    ja: 古代日本語の色名アカ・クロ・シロ・アオは、光の状態を表す「明・暗・顕・漠」に由来するという説がある。この説でシロの反対に当たる語と、その意味の組み合わせはどれか。
     en: One theory traces the old Japanese color words aka, kuro, shiro and ao to four states of light (bright, dark, distinct and vague). In that theory, which word is the opposite of shiro, and what did it mean?
   choices:
     - ja: クロで、光がなく暗い状態
@@ -402,7 +402,7 @@
     en: The theory pairs aka (bright) with kuro (dark), and shiro (distinct) with ao (vague). Shiro described what is clearly seen and ao what is hazy. Today black is the opposite of white, but here kuro is the opposite of aka.
   basis:
     ja: 佐竹昭広「古代日本語における色名の性格」
-    en: Akihiro Satake's study of color terms in Old Japanese
+    en: Akihiro Satake’s study of color terms in Old Japanese
 
 - id: q8-064
   type: choice
@@ -432,8 +432,8 @@
 - id: q8-065
   type: choice
   stem:
-    ja: 『万葉集』の歌に「紫は灰さすものそ」とあるように、紫草の根による紫染めには灰が欠かせなかった。用いられた灰と、その役割の組合せはどれか。
-    en: A poem in the Man'yoshu notes that purple needs ash, as dyeing with gromwell root did. Which ash was used, and for what purpose?
+    ja: 『万葉集』の歌に「紫は灰さすものそ」とあるように、紫草の根による紫染めには灰が欠かせなかった。用いられた灰と、その役割の組み合わせはどれか。
+    en: A poem in the Man’yoshu notes that purple needs ash, as dyeing with gromwell root did. Which ash was used, and for what purpose?
   choices:
     - ja: 椿の灰で、色素を繊維に定着させ発色させる
       en: Camellia ash, to fix the dye and bring out its color
@@ -449,7 +449,7 @@
     en: Gromwell dyeing used lye from burned camellia branches and leaves as a mordant. Aluminum in the ash binds to the colorant, developing the purple and fixing it to the fiber. Reducing a dye to make it soluble belongs to vat dyeing with indigo.
   basis:
     ja: 『万葉集』、日本の染色史（紫根染めと媒染）
-    en: The Man'yoshu; history of Japanese dyeing (gromwell and mordants)
+    en: The Man’yoshu; history of Japanese dyeing (gromwell and mordants)
 
 - id: q8-066
   type: choice

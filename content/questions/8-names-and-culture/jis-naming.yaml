@@ -2,13 +2,13 @@
   type: recall
   stem:
     ja: JIS Z 8102で、「くすんだ青」のように、基本色名に修飾語を付けて色を表す色名を何というか。
-    en: In JIS Z 8102, what kind of color name adds modifiers to a basic color name, as in "dull blue"?
+    en: In JIS Z 8102, what kind of color name adds modifiers to a basic color name, as in “dull blue”?
   recallAnswer:
     ja: 系統色名
     en: Systematic color name
   explanation:
-    ja: 系統色名は、決められた修飾語と基本色名の組合せで、あらゆる物体色を分類して表す。桜色やサーモンピンクのように、慣用的な呼び方で表すものは慣用色名である。系統色名は、由来を知らない相手にも色のおよその範囲を伝えられる。
-    en: A systematic name classifies any object color with a fixed set of modifiers and basic names. Names in everyday use, such as sakura-iro or salmon pink, are customary names. A systematic name conveys the approximate color even to someone who does not know a name's origin.
+    ja: 系統色名は、決められた修飾語と基本色名の組み合わせで、あらゆる物体色を分類して表す。桜色やサーモンピンクのように、慣用的な呼び方で表すものは慣用色名である。系統色名は、由来を知らない相手にも色のおよその範囲を伝えられる。
+    en: A systematic name classifies any object color with a fixed set of modifiers and basic names. Names in everyday use, such as sakura-iro or salmon pink, are customary names. A systematic name conveys the approximate color even to someone who does not know a name’s origin.
   basis:
     ja: JIS Z 8102:2001「物体色の色名」
     en: JIS Z 8102:2001, Names of non-luminous object colors
@@ -151,7 +151,7 @@
   type: recall
   stem:
     ja: JIS Z 8102の略号「dk-yR」が表す系統色名は何か。
-    en: Which systematic color name does the JIS Z 8102 abbreviation "dk-yR" stand for?
+    en: Which systematic color name does the JIS Z 8102 abbreviation “dk-yR” stand for?
   recallAnswer:
     ja: 暗い黄みの赤
     en: Dark yellowish red
@@ -227,7 +227,7 @@
   type: choice
   stem:
     ja: JISの系統色名で「やわらかい青みの緑」と表される色はどれか。
-    en: Which color has the JIS systematic name "soft bluish green" (やわらかい青みの緑)?
+    en: Which color has the JIS systematic name “soft bluish green” (やわらかい青みの緑)?
   choices:
     - ja: 青磁色（7.5G 6.5/4）
       en: Seiji-iro (7.5G 6.5/4)
@@ -275,17 +275,17 @@
 - id: q8-015
   type: choice
   stem:
-    ja: JIS Z 8102の語順どおりに、有彩色と、色みを帯びた無彩色の系統色名を書いた組合せはどれか。
+    ja: JIS Z 8102の語順どおりに、有彩色と、色みを帯びた無彩色の系統色名を書いた組み合わせはどれか。
     en: Which pair writes a chromatic name and a tinted-gray name in the Japanese word order of JIS Z 8102?
   choices:
     - ja: 「緑みの明るい青」と「青みの明るい灰色」
-      en: '"Greenish light blue" and "bluish light gray"'
+      en: '“Greenish light blue” and “bluish light gray”'
     - ja: 「明るい緑みの青」と「明るい青みの灰色」
-      en: '"Light greenish blue" and "light bluish gray"'
+      en: '“Light greenish blue” and “light bluish gray”'
     - ja: 「明るい緑みの青」と「青みの明るい灰色」
-      en: '"Light greenish blue" and "bluish light gray"'
+      en: '“Light greenish blue” and “bluish light gray”'
     - ja: 「緑みの明るい青」と「明るい青みの灰色」
-      en: '"Greenish light blue" and "light bluish gray"'
+      en: '“Greenish light blue” and “light bluish gray”'
   answerIndex: 2
   explanation:
     ja: 有彩色は「明度・彩度の修飾語＋色相の修飾語＋基本色名」の順に並べる。色みを帯びた無彩色では順序が入れ替わり、「色相の修飾語＋明度の修飾語＋基本色名」となる。両方を同じ語順にそろえるのは誤りである。
@@ -297,7 +297,7 @@
 - id: q8-016
   type: choice
   stem:
-    ja: 略号ltは、JIS Z 8102の修飾語にもPCCSのトーンにもある。それぞれの日本語の呼び方の組合せとして正しいものはどれか。
+    ja: 略号ltは、JIS Z 8102の修飾語にもPCCSのトーンにもある。それぞれの日本語の呼び方の組み合わせとして正しいものはどれか。
     en: The abbreviation lt appears both as a JIS Z 8102 modifier and as a PCCS tone. Which pair gives its Japanese name in each system?
   choices:
     - ja: JISは「うすい」、PCCSは「明るい」
@@ -327,7 +327,7 @@
   type: choice
   stem:
     ja: 「つよい青」の試作品に対し、「色相と明るさはほぼそのままで、彩度だけを大きく下げてほしい」と依頼された。修正後の色を表すJISの系統色名はどれか。
-    en: A client looks at a "strong blue" sample and asks for much lower chroma with about the same hue and lightness. Which JIS systematic name describes the revised color?
+    en: A client looks at a “strong blue” sample and asks for much lower chroma with about the same hue and lightness. Which JIS systematic name describes the revised color?
   choices:
     - ja: 灰みの青
       en: Grayish blue (灰みの青)
@@ -390,7 +390,7 @@
 - id: q8-019
   type: choice
   stem:
-    ja: 図のQは、JISの系統色名で色相の修飾語が付かない「青」である。PとRの色相の表し方として適切な組合せはどれか。
+    ja: 図のQは、JISの系統色名で色相の修飾語が付かない「青」である。PとRの色相の表し方として適切な組み合わせはどれか。
     en: In JIS systematic names, Q in the figure is a plain blue with no hue modifier. How are the hues of P and R described?
   figure:
     kind: swatches
@@ -460,7 +460,7 @@
 - id: q8-021
   type: choice
   stem:
-    ja: JIS Z 8102で、代表的なマンセル値が同じである和色名と外来色名の組合せはどれか。
+    ja: JIS Z 8102で、代表的なマンセル値が同じである和色名と外来色名の組み合わせはどれか。
     en: Which Japanese name and borrowed name share the same representative Munsell notation in JIS Z 8102?
   choices:
     - ja: 桃色とピーチ

@@ -42,10 +42,10 @@
     en: Aristotle
   explanation:
     ja: アリストテレスは、さまざまな色を白と黒の混ざり方の違いとして説明した。この考えでは、色は色相の環ではなく明暗の系列に並ぶ。白色光がさまざまな色の光を含むことは、ニュートンのプリズムの実験で示された。
-    en: Aristotle explained the various colors as different blends of white and black. On this view colors form a scale from light to dark rather than a circle of hues. Newton's prism experiments later showed that white light contains the colors.
+    en: Aristotle explained the various colors as different blends of white and black. On this view colors form a scale from light to dark rather than a circle of hues. Newton’s prism experiments later showed that white light contains the colors.
   basis:
     ja: アリストテレスの色彩論
-    en: Aristotle's theory of color
+    en: Aristotle’s theory of color
 
 - id: q8-070
   type: recall
@@ -85,7 +85,7 @@
   type: recall
   stem:
     ja: レオナルド・ダ・ヴィンチが『モナ・リザ』で用いた、輪郭線を描かず、色や明暗の境目を煙のようにぼかす技法を何というか。
-    en: What is the name of Leonardo da Vinci's technique, seen in the Mona Lisa, of blending tones and colors like smoke, without outlines?
+    en: What is the name of Leonardo da Vinci’s technique, seen in the Mona Lisa, of blending tones and colors like smoke, without outlines?
   recallAnswer:
     ja: スフマート
     en: Sfumato
@@ -159,7 +159,7 @@
 - id: q8-077
   type: choice
   stem:
-    ja: ラスコーなど旧石器時代の洞窟壁画を、当時の顔料の色で再現する。用意する色の組合せとして適切なものはどれか。
+    ja: ラスコーなど旧石器時代の洞窟壁画を、当時の顔料の色で再現する。用意する色の組み合わせとして適切なものはどれか。
     en: You are reproducing a Paleolithic cave painting like those of Lascaux in the colors of its own pigments. Which palette do you need?
   choices:
     - ja: 赤褐色・青・黒
@@ -186,7 +186,7 @@
 - id: q8-078
   type: choice
   stem:
-    ja: ルネサンスの宗教画で、聖母マリアを示す約束事となっていた衣（左）とマント（右）の色の組合せはどれか。
+    ja: ルネサンスの宗教画で、聖母マリアを示す約束事となっていた衣（左）とマント（右）の色の組み合わせはどれか。
     en: In Renaissance religious painting, which colors of dress (left) and mantle (right) conventionally identify the Virgin Mary?
   choices:
     - ja: 黄の衣と緑のマント
@@ -235,7 +235,7 @@
 - id: q8-080
   type: choice
   stem:
-    ja: ルネサンス期のイタリアで、素描を重んじる立場に対し、色彩を重んじたことで知られる画派と代表的な画家の組合せはどれか。
+    ja: ルネサンス期のイタリアで、素描を重んじる立場に対し、色彩を重んじたことで知られる画派と代表的な画家の組み合わせはどれか。
     en: In Renaissance Italy, which school and painter are known for putting color first, against those who put drawing first?
   choices:
     - ja: フィレンツェ派とミケランジェロ
@@ -290,7 +290,7 @@
     en: How did Monet and the other Impressionists characteristically paint shadows on a sunny day outdoors?
   choices:
     - ja: 物の固有色に黒を混ぜて暗くする
-      en: By mixing black into each object's own color
+      en: By mixing black into each object’s own color
     - ja: 褐色の透明な層を重ねて深く沈める
       en: By sinking them under layers of transparent brown
     - ja: 青や紫などの有彩色の筆触を並べる
@@ -308,8 +308,8 @@
 - id: q8-083
   type: choice
   stem:
-    ja: スーラが点描の技法を築く際に、よりどころとした色彩理論の著者の組合せはどれか。
-    en: Which two authors' color theories did Seurat draw on in developing pointillism?
+    ja: スーラが点描の技法を築く際に、よりどころとした色彩理論の著者の組み合わせはどれか。
+    en: Which two authors’ color theories did Seurat draw on in developing pointillism?
   choices:
     - ja: シュヴルールとルード
       en: Chevreul and Rood
@@ -322,7 +322,7 @@
   answerIndex: 0
   explanation:
     ja: スーラは1880年代に、シュヴルールの同時対比の法則と、ルードの『現代色彩学』の視覚混合の考えを絵画に応用した。マンセルとオストワルトの表色系、イッテンやアルバースの色彩教育、ムーンとスペンサーの調和論は、いずれもスーラの没後の20世紀のものである。
-    en: In the 1880s Seurat applied Chevreul's law of simultaneous contrast and the account of optical mixture in Rood's Modern Chromatics. The systems of Munsell and Ostwald, the teaching of Itten and Albers, and Moon and Spencer's harmony theory all belong to the 20th century, after his death.
+    en: In the 1880s Seurat applied Chevreul’s law of simultaneous contrast and the account of optical mixture in Rood’s Modern Chromatics. The systems of Munsell and Ostwald, the teaching of Itten and Albers, and Moon and Spencer’s harmony theory all belong to the 20th century, after his death.
   basis:
     ja: 西洋美術史（新印象主義）
     en: Western art history (Neo-Impressionism)
@@ -353,7 +353,7 @@
   type: choice
   stem:
     ja: 19世紀のヨーロッパで壁紙やドレスに大流行したシェーレグリーンなどの鮮やかな緑は、健康被害を招いて使われなくなった。原因となった成分はどれか。
-    en: Scheele's green and similar vivid greens were hugely popular for wallpaper and dresses in 19th-century Europe until they proved harmful. Which ingredient was to blame?
+    en: Scheele’s green and similar vivid greens were hugely popular for wallpaper and dresses in 19th-century Europe until they proved harmful. Which ingredient was to blame?
   choices:
     - ja: 水銀
       en: Mercury
@@ -366,7 +366,7 @@
   answerIndex: 1
   explanation:
     ja: シェーレグリーンは銅とヒ素の化合物で、それまでにない鮮やかな緑として広まったが、中毒が相次いだ。ほかの元素も有害な顔料に関わるが、水銀は赤のバーミリオン、鉛は鉛白や鉛丹、カドミウムは黄や赤の顔料の成分である。
-    en: "Scheele's green is a compound of copper and arsenic; it spread as a green of new brilliance and caused repeated poisonings. The other elements occur in toxic pigments too: mercury in vermilion, lead in white and red lead, and cadmium in yellows and reds."
+    en: 'Scheele’s green is a compound of copper and arsenic; it spread as a green of new brilliance and caused repeated poisonings. The other elements occur in toxic pigments too: mercury in vermilion, lead in white and red lead, and cadmium in yellows and reds.'
   basis:
     ja: 西洋の顔料史（ヒ素系の緑）
     en: History of Western pigments (arsenic greens)
@@ -409,7 +409,7 @@
   type: choice
   stem:
     ja: 1860年代末にドイツで色素アリザリンが合成されたことで、ヨーロッパでの生産が急速に衰えた天然染料はどれか。
-    en: When German chemists synthesized alizarin in the late 1860s, which natural dye's production in Europe collapsed?
+    en: When German chemists synthesized alizarin in the late 1860s, which natural dye’s production in Europe collapsed?
   choices:
     - ja: 茜（マダー）の赤
       en: Madder red
