@@ -1,5 +1,6 @@
 import { partition, uniqBy } from 'es-toolkit';
 
+import type { DeckId } from './items';
 import {
   compareDueAt,
   isDue,
@@ -64,4 +65,11 @@ export function listFirstAnswers(session: Session): SessionAnswer[] {
 
 export function isRepeat(session: Session, cardId: string, index: number): boolean {
   return session.itemIds.indexOf(cardId) < index;
+}
+
+export function getSessionDeck({ id, source }: Session): DeckId {
+  if (source.type !== 'deck') {
+    throw new Error(`source.type must be deck, got ${source.type} (session ${id})`);
+  }
+  return source.deck;
 }

@@ -1,0 +1,95 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppSelector } from '../../application/hooks';
+import { selectCatalog, selectProgressById } from '../../application/selectors/records';
+import { Button } from '../../components/Button';
+import { Celebration } from '../../components/Celebration';
+import { CorrectIcon } from '../../components/CorrectIcon';
+import { Row } from '../../components/Row';
+import { Footer, screenStyles } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { useTapGuard } from '../../components/useTapGuard';
+import { isNew } from '../../domain/progress';
+import type { Session } from '../../domain/session';
+import type { PendingItem } from '../../domain/sessionStep';
+import { useLanguage } from '../../locales/useLanguage';
+import { sizes, spacing } from '../../theme/tokens';
+import { ReportButton } from '../report/ReportButton';
+import { getFaceLabel } from './cardText';
+import type { CardSession } from './useCardSession';
+
+const CELEBRATION_RADIUS = 72;
+
+type SessionControlsProps = Readonly<{
+  session: Session;
+  item: PendingItem;
+  cardSession: CardSession;
+}>;
+
+/** The hint and the buttons below the stack. Also announces each face as it appears. */
+export function SessionControls({ session, item, cardSession }: SessionControlsProps): ReactNode {
+  const { flipped, history, flipCurrentCard, gradeCurrentCard } = cardSession;
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { getFlashcard } = useAppSelector(selectCatalog);
+  const gradable = useAppSelector((state) => !isNew(selectProgressById(state).get(item.itemId)));
+  const guardTap = useTapGuard(`${item.index}/${gradable}`);
+  const lastAnswer = history.length > 0 ? session.answers.at(-1) : undefined;
+  useAnnouncement(getFaceLabel(getFlashcard(item.itemId), flipped, language));
+
+  return (
+    <>
+      <Row gap={0} style={[screenStyles.column, styles.hintRow]}>
+        {lastAnswer?.newlyMastered ? (
+          <View key={lastAnswer.itemId} style={styles.hint}>
+            <Text variant="detail" color="success" bold centered numberOfLines={2}>
+              {t('flashcards.session.mastered', {
+                name: getFlashcard(lastAnswer.itemId).front[language],
+              })}
+            </Text>
+            <Celebration radius={CELEBRATION_RADIUS} />
+          </View>
+        ) : (
+          <Text variant="detail" color="secondaryText" centered style={styles.hint}>
+            {t(gradable ? 'flashcards.session.gradeHint' : 'flashcards.session.flipHint')}
+          </Text>
+        )}
+        <View style={styles.reportSlot}>{flipped && <ReportButton itemId={item.itemId} />}</View>
+      </Row>
+      <Footer>
+        {gradable ? (
+          <Row>
+            <Button
+              flex
+              variant="tonal"
+              icon={RotateCcw}
+              label={t('flashcards.session.again')}
+              onPress={() => guardTap(() => gradeCurrentCard(false))}
+            />
+            <Button
+              flex
+              icon={CorrectIcon}
+              label={t('flashcards.session.gotIt')}
+              onPress={() => guardTap(() => gradeCurrentCard(true))}
+            />
+          </Row>
+        ) : (
+          <Button
+            label={t('flashcards.session.showAnswer')}
+            onPress={() => guardTap(flipCurrentCard)}
+          />
+        )}
+      </Footer>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hintRow: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
+  hint: { flex: 1, marginLeft: sizes.touchTarget },
+  reportSlot: { width: sizes.touchTarget },
+});
