@@ -7,11 +7,13 @@ import { createCrashlyticsReporter } from './src/infrastructure/crashlyticsRepor
 import { getDeviceId } from './src/infrastructure/deviceId';
 import { createDeviceServices } from './src/infrastructure/deviceServices';
 import { createReminderScheduler } from './src/infrastructure/reminderScheduler';
+import { createSyncServices } from './src/infrastructure/syncServices';
 
 async function createServices(): Promise<Services> {
   const crashReporter = createCrashlyticsReporter();
   return {
     ...createDeviceServices(),
+    ...createSyncServices(),
     crashReporter,
     deviceId: await getDeviceId(),
     reminderScheduler: createReminderScheduler(),

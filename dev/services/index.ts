@@ -7,13 +7,20 @@ import { createActionControl, type DevServices } from '../devControl';
 import { loadScenario, SCENARIOS } from '../scenarios';
 import { createDevDeviceServices } from './device';
 import { createDevReminderServices } from './reminders';
+import { createDevSyncServices } from './sync';
 
 /** `relaunchApp` remounts `App`, which then loads its state from storage again. */
 export function createDevServices(relaunchApp: () => void): DevServices<Services> {
   const devStorage = createMMKV({ id: 'kasane-dev' });
   const device = createDevDeviceServices(devStorage, relaunchApp);
   const reminders = createDevReminderServices(devStorage);
-  const services = { ...device.services, ...reminders.services, content: bundledContent };
+  const sync = createDevSyncServices(devStorage);
+  const services = {
+    ...device.services,
+    ...sync.services,
+    ...reminders.services,
+    content: bundledContent,
+  };
 
   const scenarioActions = mapValues(SCENARIOS, (scenario) => () => {
     loadScenario(scenario, services);
@@ -24,6 +31,7 @@ export function createDevServices(relaunchApp: () => void): DevServices<Services
     controls: [
       createActionControl('scenario', scenarioActions),
       ...device.controls,
+      ...sync.controls,
       ...reminders.controls,
     ],
   };

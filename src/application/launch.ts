@@ -2,10 +2,12 @@ import { loadRecords } from '../storage/recordStorage';
 import { storageStatusChanged } from './deviceSlice';
 import { watchDevice } from './deviceThunks';
 import { recordsChanged } from './recordsReducer';
+import { watchReports } from './reports';
 import type { Services } from './services';
 import type { Unsubscribe } from './services/device';
 import { recoverSessions } from './sessionThunks';
 import { createAppStore, type AppStore, type AppThunk } from './store';
+import { watchSync } from './sync/watchSync';
 
 /** Creates the store and fills it from storage. */
 export function loadAppStore(services: Services): AppStore {
@@ -23,7 +25,11 @@ export function loadAppStore(services: Services): AppStore {
 /** Starts everything that runs for as long as the app is open. */
 export function startWatchers(): AppThunk<Unsubscribe> {
   return (dispatch) => {
-    const unsubscribers = [dispatch(watchDevice())];
+    const unsubscribers = [
+      dispatch(watchDevice()),
+      dispatch(watchSync()),
+      dispatch(watchReports()),
+    ];
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   };
 }

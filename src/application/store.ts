@@ -2,30 +2,39 @@ import {
   addListener,
   configureStore,
   createListenerMiddleware,
+  type Dispatch,
+  type ListenerEffectAPI,
   type StateFromReducersMapObject,
   type Store,
-  type ThunkAction,
-  type ThunkDispatch,
-  type UnknownAction,
+  type UnsubscribeListener,
 } from '@reduxjs/toolkit';
 
 import { createCatalog, type Catalog } from '../content/catalog';
 import { deviceSlice } from './deviceSlice';
 import { recordsReducer } from './recordsReducer';
 import type { Services } from './services';
+import { syncSlice } from './sync/syncSlice';
 
 const reducers = {
   records: recordsReducer,
   device: deviceSlice.reducer,
+  sync: syncSlice.reducer,
 };
 
 export type RootState = StateFromReducersMapObject<typeof reducers> & {
   catalog: Catalog;
 };
-export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
-export type AppDispatch = ((action: { type: 'listenerMiddleware/add' }) => () => void) &
-  ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppThunk<Result = void> = (
+  dispatch: AppDispatch,
+  getState: () => RootState,
+  services: Services,
+) => Result;
+export type AppDispatch = {
+  <Result>(thunk: AppThunk<Result>): Result;
+  (action: { type: 'listenerMiddleware/add' }): UnsubscribeListener;
+} & Dispatch;
 export type AppStore = { dispatch: AppDispatch } & Store<RootState>;
+export type AppListenerApi = ListenerEffectAPI<RootState, AppDispatch, Services>;
 
 /** Dispatch its result to run an effect after matching actions. That returns the unsubscribe function. */
 export const addAppListener = addListener.withTypes<RootState, AppDispatch, Services>();

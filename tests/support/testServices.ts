@@ -1,9 +1,10 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 import { createFakeMonitor } from '../../dev/fakes/fakeMonitor';
 import { createFakeReminderScheduler } from '../../dev/fakes/fakeReminderScheduler';
 import { createMemoryStore } from '../../dev/fakes/memoryStore';
 import { createSeededRandom } from '../../dev/fakes/seededRandom';
+import { signedOutKeyStore } from '../../dev/fakes/signedOutKeyStore';
 import { loadAppStore } from '../../src/application/launch';
 import type { Services } from '../../src/application/services';
 import { DEFAULT_PREFERENCES } from '../../src/domain/settings';
@@ -23,6 +24,9 @@ export function createTestServices({ records, ...overrides }: TestOptions = {}) 
     foregroundMonitor: createFakeMonitor(true),
     crashReporter: { recordError: jest.fn() },
     reminderScheduler: createFakeReminderScheduler(),
+    loadFirebase: null,
+    syncKeyStore: signedOutKeyStore,
+    createSyncKey: () => randomBytes(32).toString('hex'),
     random: createSeededRandom(2027),
     createId: () => randomUUID(),
     getDeviceLanguage: () => 'en' as const,

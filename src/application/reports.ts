@@ -1,0 +1,104 @@
+import { createAction } from '@reduxjs/toolkit';
+import { noop } from 'es-toolkit';
+
+import type { ErrorReport } from '../domain/errorReport';
+import { getReportFields, type ReportDraft } from '../domain/reportDraft';
+import { selectOnline } from './deviceSlice';
+import { saveRecords } from './recordThunks';
+import type { Unsubscribe } from './services/device';
+import { addAppListener, type AppListenerApi, type AppThunk, type RootState } from './store';
+import { signIn } from './sync/identity';
+import { getAttemptDelayMs, hasConnectivityChanged, recordUnexpectedError } from './sync/retry';
+
+/** A report that the server has not accepted by then is announced as queued. */
+const DELIVERY_TIMEOUT_MS = 4000;
+
+const deliveryRequested = createAction('reports/deliveryRequested');
+
+function listQueuedReports(state: RootState): ErrorReport[] {
+  return [...state.records.reports.values()].filter(({ sent }) => !sent);
+}
+
+/** Saves a report on a question or card for delivery. Returns its id, or `null` if the save fails. */
+export function queueReport(itemId: string, draft: ReportDraft): AppThunk<string | null> {
+  return (dispatch, getState, { createId, clock, appVersion }) => {
+    const report: ErrorReport = {
+      id: createId(),
+      questionId: itemId,
+      ...getReportFields(draft),
+      contentVersion: getState().catalog.contentVersion,
+      appVersion,
+      createdAt: clock.now(),
+      sent: false,
+    };
+    if (!dispatch(saveRecords({ reports: { [report.id]: report } }))) return null;
+    dispatch(deliveryRequested());
+    return report.id;
+  };
+}
+
+/** Call right after `queueReport`. Resolves at once when there is no connection. */
+export function waitForDelivery(reportId: string): AppThunk<Promise<'sent' | 'queued'>> {
+  return async (dispatch, getState, { loadFirebase }) => {
+    if (!loadFirebase || !selectOnline(getState())) return 'queued';
+    return new Promise((resolve) => {
+      const timer = setTimeout(() => resolveOutcome('queued'), DELIVERY_TIMEOUT_MS);
+      const removeListener = dispatch(
+        addAppListener({
+          predicate: (_action, state) => state.records.reports.get(reportId)?.sent === true,
+          effect: () => resolveOutcome('sent'),
+        }),
+      );
+
+      function resolveOutcome(outcome: 'sent' | 'queued'): void {
+        clearTimeout(timer);
+        removeListener();
+        resolve(outcome);
+      }
+    });
+  };
+}
+
+/** Sends the reports concurrently, so that a refused one does not block the others. */
+function sendQueuedReports(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    try {
+      const client = await dispatch(signIn());
+      await Promise.all(
+        listQueuedReports(getState()).map(async (report) => {
+          await client.sendReport(report);
+          dispatch(saveRecords({ reports: { [report.id]: { ...report, sent: true } } }));
+        }),
+      );
+    } catch (error) {
+      dispatch(recordUnexpectedError(error));
+    }
+  };
+}
+
+async function sendUntilDelivered(api: AppListenerApi): Promise<void> {
+  if (selectOnline(api.getState()) === false) return;
+  for (let failureCount = 0; listQueuedReports(api.getState()).length > 0; failureCount += 1) {
+    await api.delay(getAttemptDelayMs(failureCount));
+    await api.pause(api.dispatch(sendQueuedReports()));
+  }
+}
+
+/** Delivers queued reports at launch, on reconnect and after each new one, with sync on or off. */
+export function watchReports(): AppThunk<Unsubscribe> {
+  return (dispatch, _getState, { loadFirebase }) => {
+    if (!loadFirebase) return noop;
+    const removeListener = dispatch(
+      addAppListener({
+        predicate: (action, state, previousState) =>
+          deliveryRequested.match(action) || hasConnectivityChanged(state, previousState),
+        effect(_action, api) {
+          api.cancelActiveListeners();
+          return sendUntilDelivered(api);
+        },
+      }),
+    );
+    dispatch(deliveryRequested());
+    return () => removeListener({ cancelActive: true });
+  };
+}

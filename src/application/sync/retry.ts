@@ -1,0 +1,27 @@
+import { selectForeground, selectOnline } from '../deviceSlice';
+import { ServerUnreachableError } from '../services/sync';
+import type { AppThunk, RootState } from '../store';
+
+/** Lets the first frame draw before the Firebase SDK loads, and joins triggers that come together. */
+const FIRST_ATTEMPT_DELAY_MS = 250;
+const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
+
+/** Returns the delay before the next attempt: 2 s after one failure, doubling with each further one. */
+export function getAttemptDelayMs(failureCount: number): number {
+  if (failureCount === 0) return FIRST_ATTEMPT_DELAY_MS;
+  return Math.min(1000 * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+}
+
+/** True when the network status changed or the app returned to the foreground. */
+export function hasConnectivityChanged(state: RootState, previousState: RootState): boolean {
+  return (
+    selectOnline(state) !== selectOnline(previousState) ||
+    (selectForeground(state) && !selectForeground(previousState))
+  );
+}
+
+export function recordUnexpectedError(error: unknown): AppThunk {
+  return (_dispatch, _getState, { crashReporter }) => {
+    if (!(error instanceof ServerUnreachableError)) crashReporter.recordError(error);
+  };
+}

@@ -1,0 +1,73 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { RecordChanges } from '../../storage/collections';
+import { recordsChanged } from '../recordsReducer';
+
+export type SyncPhase = 'notConfigured' | 'noAccount' | 'syncing' | 'synced' | 'failed';
+
+/** The part of sync that lasts for one launch. The `syncState` record holds the rest. */
+type SyncSliceState = {
+  phase: SyncPhase;
+  /** `null` before the first sign-in of this launch. */
+  uid: string | null;
+  /** The highest priority among the edits since the last push began. */
+  pushPriority: 'none' | 'low' | 'high';
+  consecutiveFailureCount: number;
+};
+
+const initialState: SyncSliceState = {
+  phase: 'syncing',
+  uid: null,
+  pushPriority: 'none',
+  consecutiveFailureCount: 0,
+};
+
+/** True for a step of an open session or a reveal. The next one rewrites the same records. */
+function isStudyStep({ sessions, progress, usage }: RecordChanges): boolean {
+  if (sessions) return Object.values(sessions).some((session) => session?.state === 'active');
+  return progress !== undefined && usage !== undefined;
+}
+
+export const syncSlice = createSlice({
+  name: 'sync',
+  initialState,
+  reducers: {
+    /** Dispatched on the first sign-in of a launch and whenever a sign-in yields another user. */
+    uidChanged(state, action: PayloadAction<string>) {
+      state.uid = action.payload;
+    },
+    syncPhaseChanged(state, action: PayloadAction<SyncPhase>) {
+      state.phase = action.payload;
+    },
+    pushStarted(state) {
+      state.phase = 'syncing';
+      state.pushPriority = 'none';
+    },
+    syncSucceeded(state) {
+      state.phase = 'synced';
+      state.consecutiveFailureCount = 0;
+    },
+    syncFailed(state) {
+      state.phase = 'failed';
+      state.consecutiveFailureCount += 1;
+    },
+  },
+  extraReducers(builder) {
+    builder.addCase(recordsChanged, (state, { payload: { changes } }) => {
+      const queuesUpload = Object.values(changes.unpushed ?? {}).includes(true);
+      if (!queuesUpload || state.pushPriority === 'high') return;
+      state.pushPriority = isStudyStep(changes) ? 'low' : 'high';
+    });
+  },
+  selectors: {
+    selectUid: (state) => state.uid,
+    selectSyncPhase: (state) => state.phase,
+    selectPushPriority: (state) => state.pushPriority,
+    selectSyncFailureCount: (state) => state.consecutiveFailureCount,
+  },
+});
+
+export const { uidChanged, syncPhaseChanged, pushStarted, syncSucceeded, syncFailed } =
+  syncSlice.actions;
+export const { selectUid, selectSyncPhase, selectPushPriority, selectSyncFailureCount } =
+  syncSlice.selectors;

@@ -1,0 +1,60 @@
+import { MAIN_ID, type RecordChanges, type SyncedCollection } from '../../storage/collections';
+import type { SyncOffReason, SyncState } from '../../storage/schemas/sync';
+import { selectOnline } from '../deviceSlice';
+import { storeRecords } from '../recordThunks';
+import type { AppThunk, RootState } from '../store';
+import { selectSyncPhase, type SyncPhase } from './syncSlice';
+
+export type SyncStatus = SyncPhase | SyncOffReason | 'offline';
+
+export const DEFAULT_SYNC_STATE: SyncState = {
+  offReason: null,
+  syncKey: null,
+  syncedUid: null,
+  cursors: {},
+  lastSyncedAt: null,
+};
+
+export function selectSyncState(state: RootState): SyncState {
+  return state.records.syncState.get(MAIN_ID, DEFAULT_SYNC_STATE);
+}
+
+export function selectSyncEnabled(state: RootState): boolean {
+  return selectSyncState(state).offReason === null;
+}
+
+export function selectCursor(state: RootState, collection: SyncedCollection): number {
+  return selectSyncState(state).cursors[collection] ?? 0;
+}
+
+export function selectSyncStatus(state: RootState): SyncStatus {
+  const phase = selectSyncPhase(state);
+  if (phase === 'notConfigured' || phase === 'noAccount') return phase;
+  return selectSyncState(state).offReason ?? (selectOnline(state) === false ? 'offline' : phase);
+}
+
+export function getSyncStateChanges(state: RootState, fields: Partial<SyncState>): RecordChanges {
+  return { syncState: { [MAIN_ID]: { ...selectSyncState(state), ...fields } } };
+}
+
+/** For the steps of sync, which must not continue after a failed write. */
+export function storeRecordsOrThrow(changes: RecordChanges): AppThunk {
+  return (dispatch) => {
+    if (!dispatch(storeRecords(changes))) {
+      throw new Error(`Cannot store changes to ${Object.keys(changes).join(', ')}`);
+    }
+  };
+}
+
+/** Throws when the write fails. */
+export function updateSyncState(fields: Partial<SyncState>): AppThunk {
+  return (dispatch, getState) =>
+    dispatch(storeRecordsOrThrow(getSyncStateChanges(getState(), fields)));
+}
+
+export function setSyncEnabled(enabled: boolean): AppThunk {
+  return (dispatch, getState) => {
+    const offReason = enabled ? null : 'switchedOff';
+    dispatch(storeRecords(getSyncStateChanges(getState(), { offReason })));
+  };
+}

@@ -1,0 +1,160 @@
+import { createAction, isAnyOf } from '@reduxjs/toolkit';
+import { noop } from 'es-toolkit';
+
+import { SYNCED_COLLECTIONS, type SyncedCollection } from '../../storage/collections';
+import { selectForeground, selectOnline } from '../deviceSlice';
+import { selectStats } from '../selectors/records';
+import type { Unsubscribe } from '../services/device';
+import type { FirebaseClient, RemoteChanges, SyncKeyEvent } from '../services/sync';
+import { addAppListener, type AppListenerApi, type AppThunk, type RootState } from '../store';
+import { applySyncKeyEvent, signInForSync } from './identity';
+import { mergeRemoteChanges } from './mergeRemoteChanges';
+import { prepareSyncForUser, pushQueuedRecords } from './push';
+import { getAttemptDelayMs, hasConnectivityChanged, recordUnexpectedError } from './retry';
+import {
+  pushStarted,
+  selectPushPriority,
+  selectSyncFailureCount,
+  syncFailed,
+  syncPhaseChanged,
+  syncSucceeded,
+} from './syncSlice';
+import { selectCursor, selectSyncEnabled, updateSyncState } from './syncState';
+
+const PUSH_DELAY_MS = 1000;
+const LOW_PRIORITY_PUSH_DELAY_MS = 30_000;
+
+const syncRequested = createAction('sync/requested');
+const syncKeyEventReceived = createAction<SyncKeyEvent>('sync/keyEventReceived');
+
+function shouldRestartSync(action: unknown, state: RootState, previousState: RootState): boolean {
+  return (
+    isAnyOf(syncRequested, syncKeyEventReceived, syncFailed)(action) ||
+    hasConnectivityChanged(state, previousState) ||
+    selectSyncEnabled(state) !== selectSyncEnabled(previousState) ||
+    selectStats(state).resetAt !== selectStats(previousState).resetAt
+  );
+}
+
+/** Ends the run and schedules the next. The error of a run that was already cancelled is ignored. */
+function failRun(api: AppListenerApi, error: unknown): void {
+  if (api.signal.aborted) return;
+  api.dispatch(recordUnexpectedError(error));
+  api.dispatch(syncFailed());
+}
+
+/** Resolves when `predicate` holds, which may be at once, or after `timeoutMs`. */
+async function waitForState(
+  api: AppListenerApi,
+  predicate: (state: RootState) => boolean,
+  timeoutMs?: number,
+): Promise<void> {
+  if (!predicate(api.getState()))
+    await api.condition((_action, state) => predicate(state), timeoutMs);
+}
+
+/** Waits for an edit, and then for more to collect unless the app is in the background. */
+async function waitForNextPush(api: AppListenerApi): Promise<void> {
+  const isInBackground = (state: RootState): boolean => !selectForeground(state);
+  await waitForState(api, (state) => selectPushPriority(state) !== 'none');
+  await waitForState(
+    api,
+    (state) => selectPushPriority(state) === 'high' || isInBackground(state),
+    LOW_PRIORITY_PUSH_DELAY_MS,
+  );
+  await waitForState(api, isInBackground, PUSH_DELAY_MS);
+}
+
+/** Pulls the changes to `collection`, and then merges further ones until the run ends. */
+async function pullAndSubscribe(
+  api: AppListenerApi,
+  client: FirebaseClient,
+  collection: SyncedCollection,
+): Promise<void> {
+  function mergeChanges(changes: RemoteChanges): void {
+    try {
+      api.dispatch(mergeRemoteChanges(collection, changes));
+    } catch (error) {
+      failRun(api, error);
+    }
+  }
+
+  const getCursor = (): number => selectCursor(api.getState(), collection);
+  mergeChanges(await api.pause(client.pullChanges(collection, getCursor())));
+  api.throwIfCancelled();
+  const unsubscribe = client.subscribeToChanges(collection, getCursor(), mergeChanges, (error) =>
+    failRun(api, error),
+  );
+  api.signal.addEventListener('abort', unsubscribe);
+}
+
+/**
+ * One run of sync: sign in, pull, and then push each group of edits. A restart cancels the run, and
+ * `api.pause` throws in a cancelled run, so that it changes nothing afterward.
+ */
+async function runSync(api: AppListenerApi): Promise<void> {
+  const {
+    dispatch,
+    getState,
+    extra: { syncKeyStore, clock },
+  } = api;
+  const hasAccount = (await api.pause(syncKeyStore.listKeys())) !== null;
+  dispatch(syncPhaseChanged(hasAccount ? 'syncing' : 'noAccount'));
+  if (!hasAccount || !selectSyncEnabled(getState()) || selectOnline(getState()) === false) return;
+
+  const client = await api.pause(dispatch(signInForSync()));
+  if (client) {
+    dispatch(prepareSyncForUser(client.uid));
+    await api.pause(client.reconnect());
+    for (const collection of SYNCED_COLLECTIONS) await pullAndSubscribe(api, client, collection);
+
+    do {
+      dispatch(pushStarted());
+      await api.pause(pushQueuedRecords(api, client));
+      dispatch(updateSyncState({ lastSyncedAt: clock.now() }));
+      dispatch(syncSucceeded());
+      await waitForNextPush(api);
+      // The ID token of a user deleted on another device stays valid for up to an hour.
+    } while ((await api.pause(dispatch(signInForSync())))?.uid === client.uid);
+  }
+  // The platform account or the user changed during this run.
+  dispatch(syncRequested());
+}
+
+/** Syncs for as long as the app is open, and retries a failed run with backoff. */
+export function watchSync(): AppThunk<Unsubscribe> {
+  return (dispatch, _getState, { loadFirebase, syncKeyStore }) => {
+    if (!loadFirebase) {
+      dispatch(syncPhaseChanged('notConfigured'));
+      return noop;
+    }
+
+    const removeListener = dispatch(
+      addAppListener({
+        predicate: shouldRestartSync,
+        async effect(action, api) {
+          api.cancelActiveListeners();
+          try {
+            if (syncKeyEventReceived.match(action)) dispatch(applySyncKeyEvent(action.payload));
+            const failureCount = syncFailed.match(action)
+              ? selectSyncFailureCount(api.getState())
+              : 0;
+            await api.delay(getAttemptDelayMs(failureCount));
+            await runSync(api);
+          } catch (error) {
+            failRun(api, error);
+          }
+        },
+      }),
+    );
+    const unsubscribeFromKeys = syncKeyStore.subscribe((event) =>
+      dispatch(syncKeyEventReceived(event)),
+    );
+    dispatch(syncRequested());
+
+    return () => {
+      unsubscribeFromKeys();
+      removeListener({ cancelActive: true });
+    };
+  };
+}

@@ -1,0 +1,22 @@
+import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../../components/IconButton';
+import { ReportSheet } from './ReportSheet';
+
+/** Opens the error report form for a question or a card. */
+export function ReportButton({ itemId }: Readonly<{ itemId: string }>): ReactNode {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon={MessageSquareWarning}
+        label={t('report.title')}
+        onPress={() => setOpen(true)}
+      />
+      {open && <ReportSheet itemId={itemId} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import type { FirebaseApp } from 'firebase/app';
+import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
+import { getFirestore, type Firestore } from 'firebase/firestore';
+import { getFunctions, type Functions } from 'firebase/functions';
+
+/** The region to which `functions/` deploys. */
+const FUNCTIONS_REGION = 'asia-northeast1';
+
+export type FirebaseSdk = Readonly<{ auth: Auth; firestore: Firestore; functions: Functions }>;
+
+export function initializeSdk(app: FirebaseApp, persistence: Persistence): FirebaseSdk {
+  return {
+    auth: initializeAuth(app, { persistence }),
+    firestore: getFirestore(app),
+    functions: getFunctions(app, FUNCTIONS_REGION),
+  };
+}
