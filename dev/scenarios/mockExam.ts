@@ -32,6 +32,8 @@ type ExamOptions = Readonly<{
   correctCount: number;
   answeredCount?: number;
   flaggedIndexes?: readonly number[];
+  /** Selects the question at which the exam resumes, in place of the first unanswered one. */
+  isCurrent?: (question: ChoiceQuestion) => boolean;
 }>;
 
 function listQuestions(catalog: Catalog, itemIds: readonly string[]): ChoiceQuestion[] {
@@ -44,6 +46,7 @@ function buildExam({ catalog, now, random }: ScenarioContext, options: ExamOptio
     correctCount,
     answeredCount = MOCK_EXAM.questionCount,
     flaggedIndexes = [],
+    isCurrent = () => false,
   } = options;
   const time = { now: subMinutes(now, startedMinutesAgo).getTime(), resetAt: 0 };
   const itemIds = pickMockQuestionIds(catalog.questions, [], random);
@@ -62,9 +65,10 @@ function buildExam({ catalog, now, random }: ScenarioContext, options: ExamOptio
     const chosen = index < correctCount ? answerIndex : (answerIndex + 1) % choices.length;
     session = setMockAnswer(session, id, chosen, time);
   });
+  const currentIndex = listQuestions(catalog, itemIds).findIndex(isCurrent);
   return {
     ...session,
-    cursor: Math.min(answeredCount, itemIds.length - 1),
+    cursor: currentIndex >= 0 ? currentIndex : Math.min(answeredCount, itemIds.length - 1),
     flaggedItemIds: itemIds.filter((_itemId, index) => flaggedIndexes.includes(index)),
     endsAt: getMockEndsAt(time.now),
   };
@@ -131,6 +135,11 @@ export const MOCK_EXAM_SCENARIOS = {
   ),
   mockRunning: runningExam,
   mockRunningPro: combineScenarios(runningExam, withPro()),
+  mockColorOptions: withUnscoredExam({
+    startedMinutesAgo: 70,
+    correctCount: 45,
+    isCurrent: ({ choiceSwatches }) => choiceSwatches !== undefined,
+  }),
   mockLastMinutes: withUnscoredExam({ startedMinutesAgo: 116, correctCount: 47 }),
   mockExpired: withUnscoredExam({ startedMinutesAgo: 180, correctCount: 39, answeredCount: 55 }),
   mockPerfect: withScoredExam({ startedMinutesAgo: minutesInDay, correctCount: 60 }),

@@ -18,6 +18,7 @@ import {
   startMockExam,
   toggleMockFlag,
 } from './mockExamThunks';
+import { saveRecords } from './recordThunks';
 import { selectMockCooldownEndsAt } from './selectors/mockExam';
 import { selectUsageAt } from './selectors/records';
 import { selectSession } from './selectors/sessions';
@@ -50,6 +51,14 @@ describe('startMockExam', () => {
     store.dispatch(scoreMockExam(store.dispatch(startMockExam()).id));
 
     expect(store.dispatch(startMockExam())).toBeNull();
+  });
+
+  it('starts an exam during the cooldown once Pro is granted', () => {
+    const { store } = loadTestStore({ records: buildUsageRecords({ freeMockAt: NOW }) });
+
+    store.dispatch(saveRecords(PRO_RECORDS));
+
+    expect(store.dispatch(startMockExam()).kind).toBe('mock');
   });
 
   it('records no free exam for a Pro learner', () => {

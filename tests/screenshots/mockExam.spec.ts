@@ -1,4 +1,3 @@
-import { bundledContent } from '../../src/content/bundledContent';
 import { test, type AppPage } from '../support/appPage';
 
 async function openExamTab(app: AppPage, scenario: string) {
@@ -14,13 +13,6 @@ async function resumeFromHome(app: AppPage, scenario: string) {
 async function openResult(app: AppPage, scenario: string, verdict: 'passed' | 'failed') {
   await openExamTab(app, scenario);
   await app.pressButton(new RegExp(app.t(`mockExam.verdict.${verdict}`)));
-}
-
-async function hasColorOptions(app: AppPage) {
-  const stem = await app.page.getByTestId('question-stem').textContent();
-  return bundledContent.questions.some(
-    (question) => question.stem[app.language] === stem && 'choiceSwatches' in question,
-  );
 }
 
 test('mock start: first sitting, its confirmation and first question', async ({ app }) => {
@@ -72,10 +64,7 @@ test('mock exam: flagged question, navigator, submit and leave confirmations', a
 });
 
 test('mock exam: color options', async ({ app }) => {
-  await resumeFromHome(app, 'mockRunning');
-  while (!(await hasColorOptions(app)))
-    await app.pressButton(new RegExp(`^${app.t('quiz.next')}$`));
-  await app.chooseOption(1);
+  await resumeFromHome(app, 'mockColorOptions');
   await app.captureScreen('mock-exam-colorOptions');
 });
 

@@ -1,7 +1,7 @@
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { CloseHeader } from '../../components/headers';
 import { Pill } from '../../components/Pill';
@@ -12,6 +12,9 @@ import { isInWarningPeriod, WARNING_MINUTES } from './countdown';
 import { MockTimer } from './MockTimer';
 import { TimeBanner } from './TimeBanner';
 import { useCountdown } from './useCountdown';
+
+/** Below this window width, times the font scale, the total does not fit beside the timer. */
+const FULL_LABEL_MIN_WIDTH = 320;
 
 type MockExamHeaderProps = Readonly<{
   endsAt: number;
@@ -30,6 +33,8 @@ export function MockExamHeader({
 }: MockExamHeaderProps): ReactNode {
   const { t } = useTranslation();
   const inWarningPeriod = useCountdown(endsAt, isInWarningPeriod);
+  const { width, fontScale } = useWindowDimensions();
+  const compact = width < FULL_LABEL_MIN_WIDTH * fontScale;
   const total = counts.answered + counts.unanswered;
   return (
     <>
@@ -43,7 +48,7 @@ export function MockExamHeader({
           onPress={() => onOpenNavigator()}
           style={styles.navigatorButton}
         >
-          <Pill icon={Grid3x3} label={`${position} / ${total}`} />
+          <Pill icon={Grid3x3} label={compact ? `${position}` : `${position} / ${total}`} />
         </Touchable>
       </CloseHeader>
       {inWarningPeriod && (
@@ -61,8 +66,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
-    marginRight: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    marginRight: spacing.md,
     borderRadius: radius.pill,
   },
 });

@@ -45,7 +45,7 @@ export function NavigatorSheet({
       onClose={onClose}
       footer={<Button label={t('mockExam.submit.label')} onPress={onSubmit} />}
     >
-      <Row gap={spacing.md} style={styles.legend}>
+      <Row style={styles.legend}>
         <LegendEntry label={t('mockExam.navigator.answered', { count: counts.answered })}>
           <View style={[styles.legendMarker, styles.answered, { borderColor: palette.primary }]} />
         </LegendEntry>

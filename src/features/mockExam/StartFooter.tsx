@@ -28,10 +28,11 @@ export function StartFooter(): ReactNode {
   const runningSession = useAppSelector(selectRunningMockSession);
   const canStart = useAppSelector(selectCanStartMockExam);
   const nextFreeMockAt = useAppSelector(selectNextFreeMockAt);
-  const [openSheet, setOpenSheet] = useState<'start' | 'restart' | null>(null);
+  const [confirming, setConfirming] = useState(false);
+  const action = runningSession ? 'restart' : 'start';
 
   function startExam(): void {
-    setOpenSheet(null);
+    setConfirming(false);
     // After the first tap of a double tap, the exam's screen has the focus.
     if (!navigation.isFocused()) return;
     const session = dispatch(startMockExam());
@@ -49,7 +50,7 @@ export function StartFooter(): ReactNode {
       );
     }
     if (canStart) {
-      return <Button label={t('mockExam.start.label')} onPress={() => setOpenSheet('start')} />;
+      return <Button label={t('mockExam.start.label')} onPress={() => setConfirming(true)} />;
     }
     return (
       <Button label={t('mockExam.cooldown.unlock')} onPress={() => navigation.navigate('Pro')} />
@@ -63,17 +64,17 @@ export function StartFooter(): ReactNode {
         <Button
           variant="text"
           label={t('mockExam.restart.label')}
-          onPress={() => setOpenSheet('restart')}
+          onPress={() => setConfirming(true)}
         />
       )}
-      {openSheet && (
+      {confirming && (
         <ConfirmSheet
-          title={t(`mockExam.${openSheet}.title`)}
-          message={t(`mockExam.${openSheet}.message`, MOCK_EXAM)}
-          confirmLabel={t(`mockExam.${openSheet}.confirm`)}
-          destructive={openSheet === 'restart'}
+          title={t(`mockExam.${action}.title`)}
+          message={t(`mockExam.${action}.message`, MOCK_EXAM)}
+          confirmLabel={t(`mockExam.${action}.confirm`)}
+          destructive={action === 'restart'}
           onConfirm={startExam}
-          onCancel={() => setOpenSheet(null)}
+          onCancel={() => setConfirming(false)}
         >
           {nextFreeMockAt !== null && (
             <Note>

@@ -43,7 +43,7 @@ export const mockExam = {
   timer: {
     minutesLeft_one: '{{count}} minute left',
     minutesLeft_other: '{{count}} minutes left',
-    warning: 'Last {{count}} minutes. Submits itself at 0:00.',
+    warning: 'Last {{count}} minutes. Auto-submits at 0:00.',
   },
   question: {
     title: 'Question {{position}}',
@@ -81,7 +81,7 @@ export const mockExam = {
     score: '{{score}} of {{total}} correct, {{percent}}%',
     aboveMark: '{{count}} above the pass mark. The real exam may differ.',
     atMark: 'Right on the pass mark. The real exam may differ.',
-    belowMark: '{{count}} more to pass. The real exam may differ.',
+    belowMark: '{{count}} short of a pass. The real exam may differ.',
     expired: 'Time ran out, so your answers were submitted.',
     areas: 'Accuracy by area',
     areaScore: '{{correct}} of {{total}} correct',
@@ -93,9 +93,9 @@ export const mockExam = {
   review: {
     title: 'Review answers',
     filters: { all: 'All {{count}}', wrong: 'Wrong {{count}}', flagged: 'Flagged {{count}}' },
-    outcomes: { correct: 'Correct', wrong: 'Wrong', blank: 'Unanswered' },
-    includesBlanks_one: 'Includes {{count}} unanswered question.',
-    includesBlanks_other: 'Includes {{count}} unanswered questions.',
+    outcomes: { correct: 'Correct', wrong: 'Wrong', blank: 'Blank' },
+    includesBlanks_one: 'Includes {{count}} question left blank.',
+    includesBlanks_other: 'Includes {{count}} questions left blank.',
     revised: 'Revised since you took this exam. Your score is unchanged.',
     showAll: 'Show all questions',
     empty: {

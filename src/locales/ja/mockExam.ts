@@ -22,10 +22,10 @@ export const mockExam = {
     message: 'ここまでの解答で採点して終了し、すぐに新しい試験をはじめます。',
     confirm: '破棄して新しくはじめる',
   },
-  ready: { title: '無料で受験できます', message: '今日受けると、次回は{{date}}から' },
+  ready: { title: '無料で受験できます', message: '今日受けると次回は{{date}}' },
   cooldown: {
     title: '次の無料受験は{{date}}',
-    message: '無料は{{intervalDays}}日に1回。Proなら何度でも。',
+    message: '無料は{{intervalDays}}日に1回、Proは無制限',
     unlock: 'Proで今すぐ受験する',
   },
   running: { title: '受験中', endsAt: '{{time}}終了', resume: '試験に戻る' },
@@ -34,7 +34,7 @@ export const mockExam = {
     estimate: '判定は目安',
     empty: {
       title: 'まだ結果はありません',
-      message: '受験すると、今の実力と苦手な分野がわかります。',
+      message: '受験すると、実力と苦手分野がわかります。',
     },
   },
   timer: {
@@ -74,9 +74,9 @@ export const mockExam = {
     title: '結果',
     estimate: '合否の目安',
     score: '{{total}}問中{{score}}問正解、正答率{{percent}}%',
-    aboveMark: '合格ラインを{{count}}問上回りました。本試験の結果とは異なる場合があります。',
-    atMark: '合格ラインちょうどです。本試験の結果とは異なる場合があります。',
-    belowMark: '合格ラインまであと{{count}}問。本試験の結果とは異なる場合があります。',
+    aboveMark: '合格ラインより{{count}}問上。本試験の合否とは別です。',
+    atMark: '合格ラインちょうどです。本試験の合否とは別です。',
+    belowMark: '合格まであと{{count}}問。本試験の合否とは別です。',
     expired: '時間切れのため、自動で提出しました。',
     areas: '分野別の正答率',
     areaScore: '{{total}}問中{{correct}}問正解',
@@ -99,7 +99,7 @@ export const mockExam = {
       },
       wrong: { title: '不正解はありません', message: 'すべての問題に正解しました。' },
       flagged: {
-        title: '要見直しの問題はありません',
+        title: '要見直しはありません',
         message: '試験中に「あとで見直す」を押した問題が、ここに並びます。',
       },
     },
