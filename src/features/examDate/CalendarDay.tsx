@@ -1,5 +1,6 @@
 import type { DPDay } from '@rehookify/datepicker';
-import type { ReactNode } from 'react';
+import { isEqual } from 'es-toolkit';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,7 +13,7 @@ import { radius, sizes } from '../../theme/tokens';
 
 type CalendarDayProps = Readonly<{ day: DPDay; isToday: boolean; onSelect: (date: Date) => void }>;
 
-export function CalendarDay({ day, isToday, onSelect }: CalendarDayProps): ReactNode {
+function DayCell({ day, isToday, onSelect }: CalendarDayProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const styles = useStyles();
@@ -42,6 +43,9 @@ export function CalendarDay({ day, isToday, onSelect }: CalendarDayProps): React
     </Touchable>
   );
 }
+
+/** The date picker rebuilds every `day` on each render, so the props are compared by value. */
+export const CalendarDay = memo(DayCell, isEqual);
 
 const useStyles = createStylesHook((palette) => ({
   cell: {

@@ -15,7 +15,7 @@ import { PrivacyPolicyRow } from './PrivacyPolicyRow';
 import { SettingsSection } from './SettingsSection';
 
 const NOTICE_IDS = ['unofficial', 'content', 'colors'] as const;
-const PRIVACY_IDS = ['device', 'sync', 'reports', 'deletion'] as const;
+const PRIVACY_IDS = ['device', 'sync', 'reports', 'ads', 'deletion'] as const;
 const CREDIT_IDS = ['colorNames', 'pccs', 'colorimetry', 'munsell', 'typeface'] as const;
 
 export function AboutScreen({ navigation }: StackScreenProps<'About'>): ReactNode {

@@ -1,7 +1,5 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { IconComponent } from '../../components/iconType';
 import { ListRow } from '../../components/ListRow';
@@ -11,7 +9,9 @@ import { Row } from '../../components/Row';
 import { RowIcon } from '../../components/RowIcon';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { sizes, spacing } from '../../theme/tokens';
+import { useTapGuard } from '../../components/useTapGuard';
+import { createStylesHook } from '../../theme/createStylesHook';
+import { radius, sizes, spacing } from '../../theme/tokens';
 
 type PickerRowProps<Value> = Readonly<{
   icon: IconComponent;
@@ -35,7 +35,9 @@ export function PickerRow<Value extends string | number>({
   getDescription,
   onChange,
 }: PickerRowProps<Value>): ReactNode {
+  const styles = useStyles();
   const [sheetOpen, setSheetOpen] = useState(false);
+  const guardTap = useTapGuard(String(sheetOpen));
 
   function submitValue(value: Value): void {
     setSheetOpen(false);
@@ -57,14 +59,12 @@ export function PickerRow<Value extends string | number>({
               <RadioCard
                 key={value}
                 checked={value === selectedValue}
-                onPress={() => submitValue(value)}
+                onPress={() => guardTap(() => submitValue(value))}
                 style={styles.option}
               >
-                {value === selectedValue ? (
-                  <RowIcon icon={CircleDot} color="primary" />
-                ) : (
-                  <RowIcon icon={Circle} color="mutedText" />
-                )}
+                <View
+                  style={[styles.indicator, value === selectedValue && styles.checkedIndicator]}
+                />
                 <Row spread style={styles.texts}>
                   <Text bold>{getLabel(value)}</Text>
                   {getDescription && (
@@ -83,8 +83,16 @@ export function PickerRow<Value extends string | number>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((palette) => ({
   options: { gap: spacing.sm },
   option: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.option },
+  indicator: {
+    width: 20,
+    height: 20,
+    borderRadius: radius.pill,
+    borderWidth: 1.5,
+    borderColor: palette.mutedText,
+  },
+  checkedIndicator: { borderWidth: 6, borderColor: palette.primary },
   texts: { flex: 1 },
-});
+}));

@@ -35,6 +35,10 @@ export const about = {
       message:
         'Error reports that you send, and the store receipt for Pro, go to Firebase under the same ID, even with sync off. Crash and diagnostic data goes to Firebase Crashlytics without that ID.',
     },
+    ads: {
+      title: 'Ads',
+      message: 'The only ad is Kasane’s own banner for Pro. Nothing is sent to advertisers.',
+    },
     deletion: {
       title: 'Deleting your data',
       message:

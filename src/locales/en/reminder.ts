@@ -2,7 +2,7 @@ export const reminder = {
   title: 'Reminder',
   off: 'Off',
   daily: 'Daily reminder',
-  description: 'Skipped on days when you reach your goal',
+  description: 'Skipped if your goal is met',
   hour: { label: 'Hour {{value}}', increment: 'One hour later', decrement: 'One hour earlier' },
   minute: {
     label: 'Minute {{value}}',

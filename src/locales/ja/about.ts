@@ -35,6 +35,10 @@ export const about = {
       message:
         '誤りの報告とProの購入レシートは、同期がオフでも同じIDでFirebaseに送信します。クラッシュ情報と診断データは、このIDを付けずにFirebase Crashlyticsに送信します。',
     },
+    ads: {
+      title: '広告',
+      message: '表示する広告はProのご案内だけです。広告事業者にデータを送ることはありません。',
+    },
     deletion: {
       title: 'データの削除',
       message:

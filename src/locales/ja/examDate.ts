@@ -14,13 +14,13 @@ export const examDate = {
   upcoming: {
     title_other: '試験まであと{{count}}日',
     pace_other: '問／日のペース',
-    paceDetail: '{{date}}までに、残り{{remaining}}問を一巡できます',
+    paceDetail: '{{date}}までに残り{{remaining}}問を一巡',
     allSeen: 'すべての問題を一巡しました',
-    allSeenDetail: '{{date}}まで、復習と模擬試験で仕上げましょう。',
+    allSeenDetail: '{{date}}まで、復習と模試で仕上げましょう。',
     seen: '一度見た問題',
     covered: {
       title: '無料のままで間に合います',
-      message: '新しい問題は、毎日{{limit}}問まで解けます。',
+      message: '毎日{{limit}}問まで新しく解けます。',
     },
     uncovered: {
       title: '無料の範囲では間に合いません',
