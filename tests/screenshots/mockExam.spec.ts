@@ -89,6 +89,8 @@ test('mock result: fail, then its review with filters and blanks', async ({ app 
   await app.captureScreen('mock-result-fail');
   await app.pressButton(app.t('mockExam.result.review'));
   await app.captureScreen('mock-review-all');
+  await app.page.getByTestId('question-stem').nth(1).scrollIntoViewIfNeeded();
+  await app.captureScreen('mock-review-scrolled');
   await app.openTab(app.getTextPattern('mockExam.review.filters.wrong'));
   await app.captureScreen('mock-review-wrong');
   await app.openTab(app.getTextPattern('mockExam.review.filters.flagged'));
