@@ -48,6 +48,8 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'emulator',
+      // Every package that these tests import has a CommonJS build.
+      transformIgnorePatterns: ['/node_modules/'],
       testMatch: ['<rootDir>/tests/{rules,integration}/**/*.test.ts'],
     },
   ],

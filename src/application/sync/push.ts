@@ -14,8 +14,9 @@ const CONCURRENT_PUSH_COUNT = 50;
 
 type RecordPath = Readonly<{ collection: SyncedCollection; id: string }>;
 
-/** Returns the value to upload, or `undefined` for a draft session or a missing record. */
+/** Returns the value to upload, or `undefined` for a draft or a record that is not queued. */
 function selectUpload(state: RootState, { collection, id }: RecordPath): object | undefined {
+  if (!state.records.unpushed.has(getRecordKey(collection, id))) return undefined;
   if (collection !== 'sessions') return state.records[collection].get(id);
   const session = selectSession(state, id);
   return session && !isDraft(session) ? getSharedSession(session) : undefined;
@@ -89,7 +90,7 @@ export async function pushQueuedRecords(
   }
   if (rejectedKeys.length > 0) {
     throw new Error(
-      `The rules rejected ${rejectedKeys.length} records, such as ${rejectedKeys[0]}`,
+      `The rules rejected the record ${rejectedKeys[0]} (${rejectedKeys.length} in all)`,
     );
   }
 }

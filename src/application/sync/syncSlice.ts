@@ -39,6 +39,9 @@ export const syncSlice = createSlice({
     syncPhaseChanged(state, action: PayloadAction<SyncPhase>) {
       state.phase = action.payload;
     },
+    syncRestarted(state) {
+      if (state.phase === 'synced') state.phase = 'syncing';
+    },
     pushStarted(state) {
       state.phase = 'syncing';
       state.pushPriority = 'none';
@@ -67,7 +70,13 @@ export const syncSlice = createSlice({
   },
 });
 
-export const { uidChanged, syncPhaseChanged, pushStarted, syncSucceeded, syncFailed } =
-  syncSlice.actions;
+export const {
+  uidChanged,
+  syncPhaseChanged,
+  syncRestarted,
+  pushStarted,
+  syncSucceeded,
+  syncFailed,
+} = syncSlice.actions;
 export const { selectUid, selectSyncPhase, selectPushPriority, selectSyncFailureCount } =
   syncSlice.selectors;

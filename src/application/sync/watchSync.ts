@@ -17,6 +17,7 @@ import {
   selectSyncFailureCount,
   syncFailed,
   syncPhaseChanged,
+  syncRestarted,
   syncSucceeded,
 } from './syncSlice';
 import { selectCursor, selectSyncEnabled, updateSyncState } from './syncState';
@@ -65,58 +66,69 @@ async function waitForNextPush(api: AppListenerApi): Promise<void> {
   await waitForState(api, isInBackground, PUSH_DELAY_MS);
 }
 
-/** Pulls the changes to `collection`, and then merges further ones until the run ends. */
-async function pullAndSubscribe(
-  api: AppListenerApi,
-  client: FirebaseClient,
-  collection: SyncedCollection,
-): Promise<void> {
-  function mergeChanges(changes: RemoteChanges): void {
-    try {
-      api.dispatch(mergeRemoteChanges(collection, changes));
-    } catch (error) {
-      failRun(api, error);
-    }
+async function pullAllCollections(api: AppListenerApi, client: FirebaseClient): Promise<void> {
+  for (const collection of SYNCED_COLLECTIONS) {
+    const cursor = selectCursor(api.getState(), collection);
+    const changes = await api.pause(client.pullChanges(collection, cursor));
+    api.dispatch(mergeRemoteChanges(collection, changes));
+    // A merge that brings a reset restarts sync.
+    api.throwIfCancelled();
   }
-
-  const getCursor = (): number => selectCursor(api.getState(), collection);
-  mergeChanges(await api.pause(client.pullChanges(collection, getCursor())));
-  api.throwIfCancelled();
-  const unsubscribe = client.subscribeToChanges(collection, getCursor(), mergeChanges, (error) =>
-    failRun(api, error),
-  );
-  api.signal.addEventListener('abort', unsubscribe);
 }
 
-/**
- * One run of sync: sign in, pull, and then push each group of edits. A restart cancels the run, and
- * `api.pause` throws in a cancelled run, so that it changes nothing afterward.
- */
+/** Merges incoming changes until the run ends. */
+function subscribeToAllCollections(api: AppListenerApi, client: FirebaseClient): void {
+  api.throwIfCancelled();
+  for (const collection of SYNCED_COLLECTIONS) {
+    const unsubscribe = client.subscribeToChanges(
+      collection,
+      selectCursor(api.getState(), collection),
+      (changes) => {
+        try {
+          api.dispatch(mergeRemoteChanges(collection, changes));
+        } catch (error) {
+          failRun(api, error);
+        }
+      },
+      (error) => failRun(api, error),
+    );
+    api.signal.addEventListener('abort', unsubscribe);
+  }
+}
+
+async function pushEdits(api: AppListenerApi, client: FirebaseClient): Promise<void> {
+  api.dispatch(pushStarted());
+  await api.pause(pushQueuedRecords(api, client));
+  api.dispatch(updateSyncState({ lastSyncedAt: api.extra.clock.now() }));
+  api.dispatch(syncSucceeded());
+}
+
+/** Resolves when the user of `client` is no longer the one to sync with. */
+async function syncAsUser(api: AppListenerApi, client: FirebaseClient): Promise<void> {
+  api.dispatch(prepareSyncForUser(client.uid));
+  await api.pause(client.reconnect());
+  await pullAllCollections(api, client);
+  await pushEdits(api, client);
+  subscribeToAllCollections(api, client);
+
+  for (;;) {
+    await waitForNextPush(api);
+    // Firestore accepts the ID token of a user deleted on another device for up to an hour.
+    const currentClient = await api.pause(api.dispatch(signInForSync()));
+    if (currentClient?.uid !== client.uid) return;
+    await pushEdits(api, client);
+  }
+}
+
+/** A restart cancels the run. `api.pause` then throws, so that a late reply changes nothing. */
 async function runSync(api: AppListenerApi): Promise<void> {
-  const {
-    dispatch,
-    getState,
-    extra: { syncKeyStore, clock },
-  } = api;
-  const hasAccount = (await api.pause(syncKeyStore.listKeys())) !== null;
+  const { dispatch, getState } = api;
+  const hasAccount = (await api.pause(api.extra.syncKeyStore.listKeys())) !== null;
   dispatch(syncPhaseChanged(hasAccount ? 'syncing' : 'noAccount'));
   if (!hasAccount || !selectSyncEnabled(getState()) || selectOnline(getState()) === false) return;
 
   const client = await api.pause(dispatch(signInForSync()));
-  if (client) {
-    dispatch(prepareSyncForUser(client.uid));
-    await api.pause(client.reconnect());
-    for (const collection of SYNCED_COLLECTIONS) await pullAndSubscribe(api, client, collection);
-
-    do {
-      dispatch(pushStarted());
-      await api.pause(pushQueuedRecords(api, client));
-      dispatch(updateSyncState({ lastSyncedAt: clock.now() }));
-      dispatch(syncSucceeded());
-      await waitForNextPush(api);
-      // The ID token of a user deleted on another device stays valid for up to an hour.
-    } while ((await api.pause(dispatch(signInForSync())))?.uid === client.uid);
-  }
+  if (client) await syncAsUser(api, client);
   // The platform account or the user changed during this run.
   dispatch(syncRequested());
 }
@@ -134,6 +146,7 @@ export function watchSync(): AppThunk<Unsubscribe> {
         predicate: shouldRestartSync,
         async effect(action, api) {
           api.cancelActiveListeners();
+          dispatch(syncRestarted());
           try {
             if (syncKeyEventReceived.match(action)) dispatch(applySyncKeyEvent(action.payload));
             const failureCount = syncFailed.match(action)

@@ -1,0 +1,144 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
+import { createFakeMonitor } from '../../dev/fakes/fakeMonitor';
+import { toggleBookmark } from '../../src/application/answerThunks';
+import { ServerUnreachableError } from '../../src/application/services/sync';
+import { selectSyncState, setSyncEnabled } from '../../src/application/sync/syncState';
+import { buildProgress, buildProgressRecords, buildSeenProgress } from '../support/builders';
+import { listServerDocuments, serverFirestore } from '../support/emulatorServer';
+import {
+  launchDevice,
+  launchSyncedPair,
+  reconnectDevice,
+  waitForStatus,
+  waitUntil,
+  waitUntilSynced,
+} from '../support/syncDevice';
+import { buildContent } from '../support/testContent';
+
+const rejectAsUnreachable = () => Promise.reject(new ServerUnreachableError());
+
+it.each([
+  ['offline', false, 'offline'],
+  ['with an unreachable server', true, 'failed'],
+])('keeps 120 records and the last synced time on a launch %s', async (_, online, status) => {
+  const progressList = buildContent()
+    .questions.slice(0, 120)
+    .map(({ id }) => buildSeenProgress({ itemId: id }));
+  const firstLaunch = launchDevice({ records: buildProgressRecords(...progressList) });
+  await waitUntilSynced(firstLaunch);
+  const { lastSyncedAt } = selectSyncState(firstLaunch.getState());
+
+  const device = await firstLaunch.relaunch({
+    networkMonitor: createFakeMonitor(online),
+    interceptClient: () => ({ pullChanges: rejectAsUnreachable }),
+  });
+  await waitForStatus(device, status);
+
+  expect(device.getRecords().progress.size).toBe(120);
+  expect(selectSyncState(device.getState()).lastSyncedAt).toBe(lastSyncedAt);
+});
+
+it('uploads after the network goes offline, unknown and online', async () => {
+  const device = launchDevice();
+  await waitUntilSynced(device);
+  device.setOnline(false);
+  device.dispatch(toggleBookmark('q1-003'));
+
+  device.setOnline(null);
+  await reconnectDevice(device);
+
+  expect(await listServerDocuments(device.getUid(), 'progress')).toMatchObject([
+    { bookmarked: true },
+  ]);
+});
+
+it('uploads an edit that a kill left in the queue', async () => {
+  const firstLaunch = launchDevice();
+  await waitUntilSynced(firstLaunch);
+  firstLaunch.dispatch(toggleBookmark('q1-003'));
+
+  const device = await firstLaunch.relaunch();
+  await waitUntilSynced(device);
+
+  expect(await listServerDocuments(device.getUid(), 'progress')).toMatchObject([
+    { bookmarked: true },
+  ]);
+});
+
+it('retries a failed push with no network change', async () => {
+  const pushRecord = jest.fn().mockImplementationOnce(rejectAsUnreachable);
+  const device = launchDevice({
+    interceptClient: (client) => ({ pushRecord: pushRecord.mockImplementation(client.pushRecord) }),
+  });
+  device.dispatch(toggleBookmark('q1-003'));
+  await waitForStatus(device, 'failed');
+
+  await waitUntilSynced(device);
+
+  expect(await listServerDocuments(device.getUid(), 'progress')).toMatchObject([
+    { bookmarked: true },
+  ]);
+});
+
+it('exchanges the edits of a period with sync off once it is switched on', async () => {
+  const [deviceA, deviceB] = await launchSyncedPair();
+  deviceB.dispatch(setSyncEnabled(false));
+  deviceB.dispatch(toggleBookmark('q1-002'));
+  deviceA.dispatch(toggleBookmark('q1-001'));
+  await waitUntilSynced(deviceA);
+  const getProgressCounts = () =>
+    [deviceA, deviceB].map((device) => device.getRecords().progress.size);
+  expect(getProgressCounts()).toEqual([1, 1]);
+
+  deviceB.dispatch(setSyncEnabled(true));
+
+  await waitUntil(() => expect(getProgressCounts()).toEqual([2, 2]));
+});
+
+it('receives a change again after storage failed to hold it', async () => {
+  const [deviceA, deviceB] = await launchSyncedPair();
+  const setValue = jest.spyOn(deviceB.services.keyValueStore, 'set').mockImplementation(() => {
+    throw new Error('Storage is full');
+  });
+  deviceA.dispatch(toggleBookmark('q1-003'));
+  await waitForStatus(deviceB, 'failed');
+
+  setValue.mockRestore();
+
+  await waitUntil(() => expect(deviceB.getRecords().progress.get('q1-003').bookmarked).toBe(true));
+});
+
+it('reports a record that the rules reject, and uploads the others', async () => {
+  const device = launchDevice({
+    records: buildProgressRecords(
+      buildProgress({ itemId: 'q1-001', updatedAt: -1 }),
+      buildSeenProgress({ itemId: 'q1-002' }),
+    ),
+  });
+
+  await waitForStatus(device, 'failed');
+
+  expect(device.services.crashReporter.recordError).toHaveBeenCalledWith(
+    new Error('The rules rejected the record progress/q1-001 (1 in all)'),
+  );
+  expect(await listServerDocuments(device.getUid(), 'progress')).toMatchObject([
+    { itemId: 'q1-002' },
+  ]);
+});
+
+it('reports a malformed document, and keeps the local record', async () => {
+  const device = launchDevice({ records: buildProgressRecords(buildSeenProgress()) });
+  await waitUntilSynced(device);
+
+  await serverFirestore
+    .doc(`users/${device.getUid()}/progress/q1-001`)
+    .update({ srStage: 'high', syncedAt: FieldValue.serverTimestamp() });
+
+  await waitUntil(() =>
+    expect(device.services.crashReporter.recordError).toHaveBeenCalledWith(
+      new Error('Document progress/q1-001 does not match its schema'),
+    ),
+  );
+  expect(device.getRecords().progress.get('q1-001')).toEqual(buildSeenProgress());
+});
