@@ -14,7 +14,8 @@ import { selectSession } from './selectors/sessions';
 import type { AppThunk } from './store';
 
 /** A saved grade, with everything that `undoCardGrade` needs to revert it. */
-export type CardGrade = PendingItem & Readonly<{ correct: boolean; previousProgress: Progress }>;
+export type CardGrade = PendingItem &
+  Readonly<{ correct: boolean; newlyMastered: boolean; previousProgress: Progress }>;
 
 /**
  * Grades the card at `index` in the session's `itemIds`. Returns `null` and saves nothing if that
@@ -29,7 +30,9 @@ export function gradeCard(
     const state = getState();
     const { hasItem } = state.catalog;
     const session = selectSession(state, sessionId);
-    const item = session && getPendingItems(session, hasItem).find((item) => item.index === index);
+    const item =
+      session &&
+      getPendingItems(session, hasItem).find((pendingItem) => pendingItem.index === index);
     if (!session || !item) return null;
     const { itemId } = item;
     const previousProgress = selectProgressOrDefault(state, itemId);
@@ -49,7 +52,8 @@ export function gradeCard(
     const gradedSession = correct ? graded.session : appendRepeat(graded.session, itemId);
     const sessions = { [sessionId]: finishIfComplete(gradedSession, hasItem) };
     const saved = dispatch(saveRecords({ ...graded.itemChanges, sessions }));
-    return saved ? { itemId, index, correct, previousProgress } : null;
+    const newlyMastered = gradedSession.answers.at(-1)?.newlyMastered === true;
+    return saved ? { itemId, index, correct, newlyMastered, previousProgress } : null;
   };
 }
 

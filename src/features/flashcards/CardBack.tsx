@@ -1,5 +1,4 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { FigureView } from '../../components/figures/FigureView';
@@ -23,14 +22,11 @@ type CardBackProps = Readonly<{ card: Flashcard; size: keyof typeof TEXT_VARIANT
 
 /** The whole back of a card. Its swatch or figure takes any height that the text leaves. */
 export const CardBack = memo(function CardBack({ card, size }: CardBackProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const language = useLanguage();
   const maxFigureHeight = useWindowDimensions().height * FIGURE_HEIGHT_RATIO;
   const variants = TEXT_VARIANTS[size];
-  const answer = card.colorNotation
-    ? t('common.pair', { first: card.back[language], second: card.colorNotation })
-    : card.back[language];
+  const textOnly = card.swatchHex === null && !card.figure;
 
   return (
     <View style={styles.back}>
@@ -40,9 +36,13 @@ export const CardBack = memo(function CardBack({ card, size }: CardBackProps): R
           <FigureView figure={card.figure} language={language} maxHeight={maxFigureHeight} />
         </View>
       )}
-      <View style={styles.texts}>
+      <View style={[styles.texts, textOnly && size === 'regular' && styles.spaciousTexts]}>
         <Row style={styles.titleRow}>
-          <Text variant={variants.title} style={styles.wrapping}>
+          <Text
+            variant={variants.title}
+            color={textOnly ? 'secondaryText' : 'text'}
+            style={styles.wrapping}
+          >
             {card.front[language]}
           </Text>
           {card.reading && (
@@ -52,9 +52,16 @@ export const CardBack = memo(function CardBack({ card, size }: CardBackProps): R
           )}
         </Row>
         <View style={styles.divider} />
-        <Text variant={variants.answer} bold>
-          {answer}
-        </Text>
+        <Row spread>
+          <Text variant={variants.answer} bold style={styles.wrapping}>
+            {card.back[language]}
+          </Text>
+          {card.colorNotation !== undefined && (
+            <Text variant={variants.description} color="secondaryText" bold>
+              {card.colorNotation}
+            </Text>
+          )}
+        </Row>
         {card.description && (
           <Text variant={variants.description} color="secondaryText">
             {card.description[language]}
@@ -75,6 +82,7 @@ const useStyles = createStylesHook((palette) => ({
     backgroundColor: figureColors.background,
   },
   texts: { gap: 6, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  spaciousTexts: { gap: spacing.lg },
   titleRow: { flexWrap: 'wrap', alignItems: 'baseline' },
   wrapping: { flexShrink: 1 },
   divider: { height: 1, backgroundColor: palette.outline },

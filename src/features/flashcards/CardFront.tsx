@@ -10,8 +10,8 @@ import { sizes, spacing } from '../../theme/tokens';
 import { getFrontFontSize } from './cardText';
 import { StatusPill, type DisplayStatus } from './StatusPill';
 
-/** The margin of the screen and the padding of the card, on both sides. */
-const HORIZONTAL_INSETS = 4 * spacing.edge;
+/** On each side: the screen margin, the card padding, and 2 points for the border and rounding. */
+const HORIZONTAL_INSETS = 2 * (2 * spacing.edge + 2);
 const LINE_HEIGHT_RATIO = 1.35;
 
 type CardFrontProps = Readonly<{ card: Flashcard; status: DisplayStatus }>;
@@ -36,7 +36,7 @@ export const CardFront = memo(function CardFront({ card, status }: CardFrontProp
           {card.front[language]}
         </Text>
         {card.reading && (
-          <Text centered color="secondaryText" style={styles.reading}>
+          <Text centered color="secondaryText">
             {card.reading[language]}
           </Text>
         )}
@@ -52,5 +52,4 @@ const styles = StyleSheet.create({
   front: { flexGrow: 1, gap: spacing.md, padding: spacing.edge },
   topRow: { minHeight: 26 },
   center: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs },
-  reading: { fontSize: 17, lineHeight: 26 },
 });

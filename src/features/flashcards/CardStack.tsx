@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { noop, uniqBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,6 +23,10 @@ const MOUNTED_GRADE_COUNT = 2;
 type StackEntry = PendingItem & StackPosition & Readonly<{ progress: Progress | undefined }>;
 
 type CardStackProps = Readonly<{ session: Session; cardSession: CardSession }>;
+
+function refuseGrade(): boolean {
+  return false;
+}
 
 /** Each card keeps its key from the bottom of the stack until it has left, so none is remounted. */
 export function CardStack({ session, cardSession }: CardStackProps): ReactNode {
@@ -50,23 +54,27 @@ export function CardStack({ session, cardSession }: CardStackProps): ReactNode {
     })),
   ];
 
+  function renderCard({ itemId, index, progress, ...position }: StackEntry): ReactNode {
+    // Only the current card gets the handlers, whose identity changes with every render.
+    const isCurrent = step.type === 'item' && step.index === index;
+    return (
+      <StackCard
+        key={index}
+        card={catalog.getFlashcard(itemId)}
+        status={isRepeat(session, itemId, index) ? 'repeat' : getCardStatus(progress, now)}
+        intervalDays={getIntervalDays(getNextStage(progress?.srStage ?? 0))}
+        depth={position.depth}
+        restDirection={position.restDirection}
+        flipped={position.flipped}
+        onFlip={isCurrent ? flipCurrentCard : noop}
+        onGrade={isCurrent ? gradeCurrentCard : refuseGrade}
+      />
+    );
+  }
+
   return (
     <View style={[screenStyles.column, styles.stack]}>
-      <View style={styles.cards}>
-        {entriesFromTop.reverse().map(({ itemId, index, progress, ...position }) => (
-          <StackCard
-            key={index}
-            card={catalog.getFlashcard(itemId)}
-            status={isRepeat(session, itemId, index) ? 'repeat' : getCardStatus(progress, now)}
-            intervalDays={getIntervalDays(getNextStage(progress?.srStage ?? 0))}
-            depth={position.depth}
-            restDirection={position.restDirection}
-            flipped={position.flipped}
-            onFlip={flipCurrentCard}
-            onGrade={gradeCurrentCard}
-          />
-        ))}
-      </View>
+      <View style={styles.cards}>{entriesFromTop.map(renderCard).reverse()}</View>
     </View>
   );
 }

@@ -41,12 +41,13 @@ export function FlashcardSessionScreen({
     );
   }
 
+  // The controls stay while the last card leaves, so that the stack keeps its height.
   const topItem = step.type === 'item' ? step : history.at(-1);
   return (
     <Screen scrollable={false} insetBottom={false} header={header}>
       <View style={styles.body}>
         <CardStack session={session} cardSession={cardSession} />
-        {topItem && <SessionControls session={session} item={topItem} cardSession={cardSession} />}
+        {topItem && <SessionControls item={topItem} cardSession={cardSession} />}
       </View>
     </Screen>
   );

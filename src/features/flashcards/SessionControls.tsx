@@ -14,7 +14,6 @@ import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useTapGuard } from '../../components/useTapGuard';
 import { isNew } from '../../domain/progress';
-import type { Session } from '../../domain/session';
 import type { PendingItem } from '../../domain/sessionStep';
 import { useLanguage } from '../../locales/useLanguage';
 import { sizes, spacing } from '../../theme/tokens';
@@ -24,31 +23,26 @@ import type { CardSession } from './useCardSession';
 
 const CELEBRATION_RADIUS = 72;
 
-type SessionControlsProps = Readonly<{
-  session: Session;
-  item: PendingItem;
-  cardSession: CardSession;
-}>;
+type SessionControlsProps = Readonly<{ item: PendingItem; cardSession: CardSession }>;
 
 /** The hint and the buttons below the stack. Also announces each face as it appears. */
-export function SessionControls({ session, item, cardSession }: SessionControlsProps): ReactNode {
-  const { flipped, history, flipCurrentCard, gradeCurrentCard } = cardSession;
+export function SessionControls({ item, cardSession }: SessionControlsProps): ReactNode {
+  const { flipped, masteredCardId, flipCurrentCard, gradeCurrentCard } = cardSession;
   const { t } = useTranslation();
   const language = useLanguage();
   const { getFlashcard } = useAppSelector(selectCatalog);
   const gradable = useAppSelector((state) => !isNew(selectProgressById(state).get(item.itemId)));
   const guardTap = useTapGuard(`${item.index}/${gradable}`);
-  const lastAnswer = history.length > 0 ? session.answers.at(-1) : undefined;
   useAnnouncement(getFaceLabel(getFlashcard(item.itemId), flipped, language));
 
   return (
     <>
       <Row gap={0} style={[screenStyles.column, styles.hintRow]}>
-        {lastAnswer?.newlyMastered ? (
-          <View key={lastAnswer.itemId} style={styles.hint}>
+        {masteredCardId !== null ? (
+          <View key={masteredCardId} style={styles.hint}>
             <Text variant="detail" color="success" bold centered numberOfLines={2}>
               {t('flashcards.session.mastered', {
-                name: getFlashcard(lastAnswer.itemId).front[language],
+                name: getFlashcard(masteredCardId).front[language],
               })}
             </Text>
             <Celebration radius={CELEBRATION_RADIUS} />

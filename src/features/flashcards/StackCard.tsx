@@ -1,6 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
+import { memo, useDeferredValue, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   ReduceMotion,
@@ -11,15 +11,9 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import type { Flashcard } from '../../content/types';
-import { useLanguage } from '../../locales/useLanguage';
-import { createStylesHook } from '../../theme/createStylesHook';
-import { durations, radius } from '../../theme/tokens';
-import { CardBack } from './CardBack';
-import { CardFront } from './CardFront';
-import { getFaceLabel } from './cardText';
-import { FlipView } from './FlipView';
+import { durations } from '../../theme/tokens';
 import { GradeIndicator } from './GradeIndicator';
-import { StackCardFace } from './StackCardFace';
+import { StackCardFaces } from './StackCardFaces';
 import type { DisplayStatus } from './StatusPill';
 import type { SwipeDirection } from './swipe';
 import { useCardSwipe } from './useCardSwipe';
@@ -29,7 +23,6 @@ export const DEPTH_OFFSET = 7;
 
 const DEPTH_SCALE_STEP = 0.05;
 const TILT_DEGREES_PER_POINT = 0.04;
-const MIN_REGULAR_WINDOW_HEIGHT = 640;
 const FADE_TIMING = { duration: durations.feedback, reduceMotion: ReduceMotion.Never };
 
 export type StackPosition = Readonly<{
@@ -50,17 +43,18 @@ type StackCardProps = StackPosition &
     onGrade: (correct: boolean) => boolean;
   }>;
 
-export function StackCard(props: StackCardProps): ReactNode {
+export const StackCard = memo(function StackCard(props: StackCardProps): ReactNode {
   const { card, status, intervalDays, depth, restDirection, flipped, onFlip, onGrade } = props;
   const { t } = useTranslation();
-  const styles = useStyles();
-  const language = useLanguage();
   const reducedMotion = useReducedMotion();
-  const size = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT ? 'compact' : 'regular';
   const isCurrent = depth === 0 && restDirection === 0;
   const gradable = status !== 'new';
   const swipeOptions = { enabled: isCurrent, gradable, restDirection, onFlip, onGrade };
   const { gesture, offsetX, offsetY } = useCardSwipe(swipeOptions);
+
+  // Neither is visible at first, so they mount after the frame that responds to a grade.
+  const coveredFacesMounted = useDeferredValue(true, false);
+  const indicatorsMounted = useDeferredValue(gradable && depth === 0);
 
   // Under reduced motion a graded card fades out instead of leaving the window.
   const opacity = reducedMotion && restDirection !== 0 ? 0 : 1;
@@ -93,21 +87,10 @@ export function StackCard(props: StackCardProps): ReactNode {
         aria-hidden={!isCurrent}
         style={[StyleSheet.absoluteFill, styles.card, !isCurrent && styles.inert, placement]}
       >
-        <FlipView
-          flipped={flipped}
-          faceStyle={styles.face}
-          front={
-            <StackCardFace label={getFaceLabel(card, false, language)} onFlip={onFlip}>
-              <CardFront card={card} status={status} />
-            </StackCardFace>
-          }
-          back={
-            <StackCardFace label={getFaceLabel(card, true, language)} onFlip={onFlip}>
-              <CardBack card={card} size={size} />
-            </StackCardFace>
-          }
-        />
-        {gradable && depth === 0 && (
+        {(depth === 0 || coveredFacesMounted) && (
+          <StackCardFaces card={card} status={status} flipped={flipped} onFlip={onFlip} />
+        )}
+        {indicatorsMounted && (
           <>
             <GradeIndicator
               variant="again"
@@ -120,16 +103,9 @@ export function StackCard(props: StackCardProps): ReactNode {
       </Animated.View>
     </GestureDetector>
   );
-}
+});
 
-const useStyles = createStylesHook((palette) => ({
+const styles = StyleSheet.create({
   card: { transformOrigin: 'bottom' },
   inert: { pointerEvents: 'none' },
-  face: {
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: palette.outline,
-    borderRadius: radius.leadCard,
-    backgroundColor: palette.surface,
-  },
-}));
+});

@@ -9,6 +9,10 @@ describe('getFrontFontSize', () => {
     expect(getFrontFontSize('シャトルーズグリーン', 240, 1)).toBe(24);
   });
 
+  it('sizes a name of 14 characters for two lines of 7', () => {
+    expect(getFrontFontSize('スプリットコンプリメンタリー', 240, 1)).toBe(34);
+  });
+
   it('lets a phrase wrap at its spaces', () => {
     expect(getFrontFontSize('Preservation district for traditional buildings', 310, 1)).toBe(34);
   });

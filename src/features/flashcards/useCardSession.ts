@@ -17,6 +17,8 @@ export type CardSession = Readonly<{
   flipped: boolean;
   /** The grades that can be undone, oldest first. */
   history: readonly HistoryEntry[];
+  /** The card that the latest grade mastered, until the next grade or undo. */
+  masteredCardId: string | null;
   showNextStep: () => void;
   flipCurrentCard: () => void;
   /** Returns whether the grade was saved. */
@@ -32,6 +34,7 @@ export function useCardSession(initialSessionId: string): CardSession {
   const [step, setStep] = useState(() => selectNextStep(store.getState(), sessionId));
   const [flippedIndex, setFlippedIndex] = useState<number | null>(null);
   const [history, setHistory] = useState<readonly HistoryEntry[]>([]);
+  const [masteredCardId, setMasteredCardId] = useState<string | null>(null);
   const flipped = step.type === 'item' && step.index === flippedIndex;
 
   useEffect(() => {
@@ -57,6 +60,7 @@ export function useCardSession(initialSessionId: string): CardSession {
     if (!grade) return false;
     playGradeHaptic(correct);
     setHistory([...history, { ...grade, flipped }]);
+    setMasteredCardId(grade.newlyMastered ? grade.itemId : null);
     return true;
   }
 
@@ -66,6 +70,7 @@ export function useCardSession(initialSessionId: string): CardSession {
     if (!entry || !session) return;
     setHistory(history.slice(0, -1));
     setFlippedIndex(entry.flipped ? entry.index : null);
+    setMasteredCardId(null);
     setSessionId(session.id);
     setStep(dispatch(advanceSession(session.id)));
   }
@@ -75,6 +80,7 @@ export function useCardSession(initialSessionId: string): CardSession {
     step,
     flipped,
     history,
+    masteredCardId,
     showNextStep,
     flipCurrentCard,
     gradeCurrentCard,

@@ -20,7 +20,7 @@ export const flashcards = {
     showAnswer: 'Show answer',
     again: 'Again',
     gotIt: 'Got it',
-    gotItWithInterval: 'Got it · back in {{count}} days',
+    gotItWithInterval: 'Got it · {{count}} days',
     flipHint: 'Tap to flip',
     gradeHint: 'Tap to flip · swipe to grade',
     mastered: 'Mastered: {{name}}',
@@ -50,9 +50,9 @@ export const flashcards = {
     showAll: 'Show all cards',
     noMatch: {
       title: 'No card matches',
-      message: 'Try part of a name or its reading, in English or Japanese.',
+      message: 'Try part of a name or its reading.',
     },
     noNew: { title: 'You have seen every card', message: 'Review them as often as you like.' },
-    noDue: { title: 'Nothing due', message: 'Cards appear here when it is time to review them.' },
+    noDue: { title: 'Nothing due', message: 'Cards appear here when they are due.' },
   },
 };

@@ -18,7 +18,7 @@ export const flashcards = {
     showAnswer: '答えを見る',
     again: 'もう一度',
     gotIt: '覚えた',
-    gotItWithInterval: '覚えた・{{count}}日後に復習',
+    gotItWithInterval: '覚えた・{{count}}日後',
     flipHint: 'タップでめくる',
     gradeHint: 'タップでめくる・スワイプで判定',
     mastered: '習得：{{name}}',
@@ -48,9 +48,9 @@ export const flashcards = {
     showAll: 'すべてのカードを表示',
     noMatch: {
       title: 'カードが見つかりません',
-      message: '名前や読みの一部で検索してみてください。',
+      message: '名前や読みの一部でも探せます。',
     },
     noNew: { title: 'すべてめくりました', message: '復習は何度でもできます。' },
-    noDue: { title: '復習はありません', message: '復習の時期が来たカードがここに並びます。' },
+    noDue: { title: '復習はありません', message: '時期が来るとここに並びます。' },
   },
 };

@@ -1,0 +1,97 @@
+import { memo, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import type { Flashcard } from '../../content/types';
+import { useLanguage } from '../../locales/useLanguage';
+import { createStylesHook } from '../../theme/createStylesHook';
+import { applyOpacity, radius } from '../../theme/tokens';
+import { CardBack } from './CardBack';
+import { CardFront } from './CardFront';
+import { getFaceLabel } from './cardText';
+import { FlipView } from './FlipView';
+import type { DisplayStatus } from './StatusPill';
+import { TAP_SLOP } from './useCardSwipe';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+const MIN_REGULAR_WINDOW_HEIGHT = 640;
+
+type StackCardFacesProps = Readonly<{
+  card: Flashcard;
+  status: DisplayStatus;
+  flipped: boolean;
+  onFlip: () => void;
+}>;
+
+export const StackCardFaces = memo(function StackCardFaces({
+  card,
+  status,
+  flipped,
+  onFlip,
+}: StackCardFacesProps): ReactNode {
+  const styles = useStyles();
+  const language = useLanguage();
+  const size = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT ? 'compact' : 'regular';
+  return (
+    <FlipView
+      flipped={flipped}
+      faceStyle={styles.face}
+      front={
+        <FaceButton label={getFaceLabel(card, false, language)} onFlip={onFlip}>
+          <CardFront card={card} status={status} />
+        </FaceButton>
+      }
+      back={
+        <FaceButton label={getFaceLabel(card, true, language)} onFlip={onFlip}>
+          <CardBack card={card} size={size} />
+        </FaceButton>
+      }
+    />
+  );
+});
+
+type FaceButtonProps = Readonly<{ label: string; onFlip: () => void; children: ReactNode }>;
+
+/** A tap flips the card, and content that overflows scrolls. */
+function FaceButton({ label, onFlip, children }: FaceButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const scrollView = useRef<ScrollView>(null);
+  const tapGesture = Gesture.Tap().maxDistance(TAP_SLOP).runOnJS(true).onStart(onFlip);
+  return (
+    <ScrollView
+      ref={scrollView}
+      alwaysBounceVertical={false}
+      persistentScrollbar
+      onContentSizeChange={() => scrollView.current?.flashScrollIndicators()}
+      contentContainerStyle={styles.content}
+    >
+      <GestureDetector gesture={tapGesture} touchAction="pan-y">
+        <View
+          accessible
+          collapsable={false}
+          role="button"
+          aria-label={label}
+          accessibilityHint={t('flashcards.flipHint')}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={onFlip}
+          style={styles.content}
+        >
+          {children}
+        </View>
+      </GestureDetector>
+    </ScrollView>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  face: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: applyOpacity(palette.outlineStrong, 0.7),
+    borderRadius: radius.leadCard,
+    backgroundColor: palette.surface,
+  },
+  content: { flexGrow: 1 },
+}));
