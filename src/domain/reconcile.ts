@@ -7,7 +7,7 @@ import { isDraft, isPastRetention, type Session } from './session';
 import type { EditTime } from './time';
 
 export type Reconciliation<Value> = Readonly<{
-  /** The record to store on the device. `null` stores none. */
+  /** The record to store on the device. */
   record: Value;
   /** True when the merge holds something that the server's copy lacks. */
   needsPush: boolean;
@@ -37,7 +37,10 @@ export function getSharedSession(session: Session): Session {
   return session.state === 'active' ? { ...session, state: 'paused' } : session;
 }
 
-/** A session that is open on this device stays active and keeps its `cursor`. */
+/**
+ * A session that is open on this device stays active and keeps its `cursor`. `record` is `null` for
+ * one that the device does not keep.
+ */
 export function reconcileSession(
   local: Session | undefined,
   remote: Session,

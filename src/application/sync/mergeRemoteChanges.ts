@@ -78,6 +78,9 @@ function storeMergedRecords<Name extends SyncedCollection>(
 ): AppThunk {
   return (dispatch, getState, { clock }) => {
     const state = getState();
+    const storedCursor = selectCursor(state, collection);
+    if (Object.keys(remoteById).length === 0 && cursor <= storedCursor) return;
+
     const time = getEditTime(state, clock);
     const changedById: Record<string, RecordOf<Name> | null> = {};
     const unpushed: Record<string, true | null> = {};
@@ -94,7 +97,7 @@ function storeMergedRecords<Name extends SyncedCollection>(
 
     const cursors = {
       ...selectSyncState(state).cursors,
-      [collection]: Math.max(cursor, selectCursor(state, collection)),
+      [collection]: Math.max(cursor, storedCursor),
     };
     dispatch(
       storeRecordsOrThrow({

@@ -1,11 +1,11 @@
 import { createAction, isAnyOf } from '@reduxjs/toolkit';
 import { noop } from 'es-toolkit';
 
-import { SYNCED_COLLECTIONS, type SyncedCollection } from '../../storage/collections';
+import { SYNCED_COLLECTIONS } from '../../storage/collections';
 import { selectForeground, selectOnline } from '../deviceSlice';
 import { selectStats } from '../selectors/records';
 import type { Unsubscribe } from '../services/device';
-import type { FirebaseClient, RemoteChanges, SyncKeyEvent } from '../services/sync';
+import type { FirebaseClient, SyncKeyEvent } from '../services/sync';
 import { addAppListener, type AppListenerApi, type AppThunk, type RootState } from '../store';
 import { applySyncKeyEvent, signInForSync } from './identity';
 import { mergeRemoteChanges } from './mergeRemoteChanges';

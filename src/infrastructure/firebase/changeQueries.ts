@@ -67,20 +67,23 @@ export function subscribeToChanges(
   onError: (error: unknown) => void,
 ): Unsubscribe {
   const bufferedSnapshots: QueryDocumentSnapshot[] = [];
+  let latestSyncedAt = 0;
   const deliverChanges = debounce((fromCache: boolean) => {
     const changes = getRemoteChanges(bufferedSnapshots.splice(0));
-    // A cached result can lack earlier documents, so it must not advance the cursor.
-    onChanges(fromCache ? { ...changes, cursor: 0 } : changes);
+    latestSyncedAt = Math.max(latestSyncedAt, changes.cursor);
+    // A cached result can lack earlier documents, so the cursor waits for the server to confirm it.
+    onChanges({ ...changes, cursor: fromCache ? 0 : latestSyncedAt });
   }, SNAPSHOT_DEBOUNCE_MS);
 
   const unsubscribe = onSnapshot(
     createChangeQuery(collection, cursor),
+    { includeMetadataChanges: true },
     (querySnapshot) => {
       // A document leaves the query while this device's write to it is pending.
       for (const { type, doc } of querySnapshot.docChanges()) {
         if (type !== 'removed') bufferedSnapshots.push(doc);
       }
-      if (bufferedSnapshots.length > 0) deliverChanges(querySnapshot.metadata.fromCache);
+      deliverChanges(querySnapshot.metadata.fromCache);
     },
     onError,
   );

@@ -18,7 +18,7 @@ export const report = {
   send: '送信',
   outcomes: {
     sent: '報告を送信しました。ありがとうございます。',
-    queued: '報告を保存しました。オンラインになったら送信します。',
+    queued: '報告を保存しました。接続後に送信します。',
   },
   discard: {
     title: '報告を破棄しますか？',

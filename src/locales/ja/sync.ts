@@ -2,10 +2,10 @@ export const sync = {
   title: '同期',
   status: {
     syncing: '同期中…',
-    offline: 'オフライン・接続後に同期します',
+    offline: 'オフライン・接続待ち',
     failed: '同期オフ・サーバーに再接続しています',
     switchedOff: '同期オフ・この端末にのみ保存',
-    noAccount: '同期オフ・iCloudに未サインイン',
+    noAccount: '同期オフ・iCloud未設定',
     notConfigured: '同期オフ・このバージョンでは使えません',
     accountChanged: '同期オフ・iCloudのアカウントが変わりました',
     cloudDataDeleted: '同期オフ・クラウドのデータは削除済み',
@@ -34,7 +34,7 @@ export const sync = {
   },
   deletion: {
     title: 'クラウドのデータを削除',
-    confirmTitle: 'クラウドのデータを削除しますか？',
+    confirmTitle: 'クラウドから削除しますか？',
     message:
       '同期した学習記録、誤りの報告、同期用のアカウントをサーバーから削除し、すべての端末で同期をオフにします。',
     kept: 'この端末の学習記録は残ります。',
