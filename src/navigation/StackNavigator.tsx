@@ -6,7 +6,6 @@ import { useAppSelector } from '../application/hooks';
 import { selectPreferences } from '../application/selectors/records';
 import { CardListScreen } from '../features/flashcards/CardListScreen';
 import { FlashcardSessionScreen } from '../features/flashcards/FlashcardSessionScreen';
-import { FlashcardSummaryScreen } from '../features/flashcards/FlashcardSummaryScreen';
 import { MockExamScreen } from '../features/mockExam/MockExamScreen';
 import { MockResultScreen } from '../features/mockExam/MockResultScreen';
 import { MockReviewScreen } from '../features/mockExam/MockReviewScreen';
@@ -46,11 +45,6 @@ export function StackNavigator(): ReactNode {
         name="FlashcardSession"
         component={FlashcardSessionScreen}
         options={{ fullScreenGestureEnabled: false }}
-      />
-      <Stack.Screen
-        name="FlashcardSummary"
-        component={FlashcardSummaryScreen}
-        options={{ animation: 'fade' }}
       />
       <Stack.Screen name="CardList" component={CardListScreen} />
       <Stack.Screen name="MockExam" component={MockExamScreen} />

@@ -24,7 +24,6 @@ export type StackParamList = {
   /** With `sessionId`, the screen marks the answer given in that session. */
   QuestionDetail: { questionId: string; sessionId?: string };
   FlashcardSession: SessionParams;
-  FlashcardSummary: SessionParams;
   CardList: { deck: DeckId };
   MockExam: SessionParams;
   MockResult: SessionParams;

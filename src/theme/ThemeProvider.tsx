@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, useTheme } from 'react-native-paper';
 
 import type { Appearance } from '../domain/settings';
 import { paperThemes } from './paperThemes';
@@ -13,12 +13,13 @@ type ThemeProviderProps = Readonly<{ appearance: Appearance; children: ReactNode
 export function ThemeProvider({ appearance, children }: ThemeProviderProps): ReactNode {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
+  const theme = useTheme(paperThemes[scheme]);
   useEffect(() => {
     void setBackgroundColorAsync(palettes[scheme].background);
   }, [scheme]);
 
   return (
-    <PaperProvider theme={paperThemes[scheme]}>
+    <PaperProvider theme={theme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       {children}
     </PaperProvider>

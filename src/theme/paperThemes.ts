@@ -1,13 +1,14 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type MD3Theme, type useTheme } from 'react-native-paper';
 
 import { fontFamilies, palettes, type Palette } from './tokens';
 
-function createPaperTheme(baseTheme: MD3Theme, palette: Palette): MD3Theme {
+type ThemeOverrides = Parameters<typeof useTheme<MD3Theme>>[0];
+
+function createPaperTheme(palette: Palette): ThemeOverrides {
   return {
-    ...baseTheme,
+    dark: palette === palettes.dark,
     fonts: configureFonts({ config: { fontFamily: fontFamilies.regular, letterSpacing: 0 } }),
     colors: {
-      ...baseTheme.colors,
       primary: palette.primary,
       onPrimary: palette.onPrimary,
       primaryContainer: palette.primaryContainer,
@@ -25,7 +26,8 @@ function createPaperTheme(baseTheme: MD3Theme, palette: Palette): MD3Theme {
   };
 }
 
+/** Overrides of Paper's default theme. Importing `MD3DarkTheme` would bundle every Paper component. */
 export const paperThemes = {
-  light: createPaperTheme(MD3LightTheme, palettes.light),
-  dark: createPaperTheme(MD3DarkTheme, palettes.dark),
+  light: createPaperTheme(palettes.light),
+  dark: createPaperTheme(palettes.dark),
 } as const;

@@ -18,6 +18,7 @@ import {
   selectCatalog,
   selectProgressById,
   selectStats,
+  selectStudySettings,
   selectUsageAt,
   selectUsageByDate,
 } from './records';
@@ -62,4 +63,8 @@ export const selectWeekDays = createSelector([selectUsageByDate, selectTime], ge
 
 export function selectTodayAnswerCount(state: RootState): number {
   return getAnswerCount(selectUsageAt(state, selectNow(state)), selectStats(state).resetAt);
+}
+
+export function selectGoalReached(state: RootState): boolean {
+  return selectTodayAnswerCount(state) >= selectStudySettings(state).dailyGoal;
 }

@@ -1,7 +1,6 @@
 import type { RootState } from '../store';
 import { selectQuestionAllowance, selectReviewSets, selectShortSessionPlan } from './questions';
-import { selectStudySettings } from './records';
-import { selectOverallCoverage, selectTodayAnswerCount } from './statistics';
+import { selectGoalReached, selectOverallCoverage } from './statistics';
 
 export type TodayStatus =
   'allDone' | 'due' | 'firstDay' | 'goalReached' | 'allowanceUsed' | 'nothingDue';
@@ -11,6 +10,6 @@ export function selectTodayStatus(state: RootState): TodayStatus {
   if (selectShortSessionPlan(state).itemIds.length === 0) return 'allDone';
   if (selectReviewSets(state).due.length > 0) return 'due';
   if (selectOverallCoverage(state).answeredCount === 0) return 'firstDay';
-  if (selectTodayAnswerCount(state) >= selectStudySettings(state).dailyGoal) return 'goalReached';
+  if (selectGoalReached(state)) return 'goalReached';
   return selectQuestionAllowance(state) === 0 ? 'allowanceUsed' : 'nothingDue';
 }

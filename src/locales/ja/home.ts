@@ -2,7 +2,7 @@ export const home = {
   settings: '設定',
   status: {
     firstDay: { title: 'まずは10問から', message: '約3分で終わります' },
-    due: { title_other: '復習が{{count}}問あります', message: '復習から順に出題します' },
+    due: { title_other: '今日の復習 {{count}}問', message: '復習から順に出題します' },
     goalReached: { title: '今日の目標を達成', message: '余裕があれば、もう少し' },
     nothingDue: { title: '復習はありません', message: '次の問題に進みましょう' },
     allowanceUsed: { title: '復習はありません', message: '解いた問題を練習できます' },
