@@ -77,6 +77,7 @@ describe('on the deleting device', () => {
 
     await device.dispatch(deleteCloudData());
 
+    expect(device.services.crashReporter.recordError).not.toHaveBeenCalled();
     expect(await listServerCollections(otherDevice.getUid())).toEqual([]);
   });
 

@@ -20,12 +20,15 @@ import { selectSyncStatus, type SyncStatus } from '../../src/application/sync/sy
 import { createFirebaseAuth } from '../../src/infrastructure/firebase/firebaseAuth';
 import { initializeSdk } from '../../src/infrastructure/firebase/sdk';
 import { enableEmailEnumerationProtection, serverFirestore } from './emulatorServer';
+import { reopenStreams, reopenStreamsOnCorruption } from './emulatorStreams';
 import { createFakePlatformAccount } from './fakePlatformAccount';
-import { reopenCorruptedStreams } from './reopenCorruptedStreams';
 import { loadTestStore, type TestOptions } from './testServices';
 
 const POLL_INTERVAL_MS = 25;
 const MAX_POLL_COUNT = 1600;
+
+/** An emulator stream can also stall with no error, so a wait of 10 s reopens the streams. */
+const STALL_POLL_COUNT = 400;
 
 type DeviceOptions = TestOptions & {
   /** Returns the methods to replace on each signed-in client, to observe or fail its calls. */
@@ -34,7 +37,7 @@ type DeviceOptions = TestOptions & {
 
 const killCallbacks = new Set<() => Promise<void>>();
 
-beforeAll(reopenCorruptedStreams);
+beforeAll(reopenStreamsOnCorruption);
 beforeAll(enableEmailEnumerationProtection);
 afterEach(() => Promise.all([...killCallbacks].map((killApp) => killApp())));
 afterAll(() => serverFirestore.terminate());
@@ -106,6 +109,7 @@ export async function waitUntil(assertCondition: () => unknown) {
       return await assertCondition();
     } catch (error) {
       if (pollCount === MAX_POLL_COUNT) throw error;
+      if (pollCount % STALL_POLL_COUNT === 0) reopenStreams();
       await delay(POLL_INTERVAL_MS);
     }
   }

@@ -83,7 +83,7 @@ export function createFirebaseClient(
 
     async deleteAccount() {
       const names = [...SYNCED_COLLECTIONS, 'reports'] as const;
-      await Promise.all(names.map((name) => deleteDocuments(getCollection(name))));
+      for (const name of names) await deleteDocuments(getCollection(name));
       await awaitResponse(deleteUser(user));
     },
 
