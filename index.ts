@@ -1,13 +1,17 @@
 import { registerRootComponent } from 'expo';
 
+import { storeBillingModule } from './modules/store-billing';
 import type { Services } from './src/application/services';
 import { bundledContent } from './src/content/bundledContent';
 import { createRootComponent } from './src/createRootComponent';
 import { createCrashlyticsReporter } from './src/infrastructure/crashlyticsReporter';
 import { getDeviceId } from './src/infrastructure/deviceId';
 import { createDeviceServices } from './src/infrastructure/deviceServices';
+import { ProBanner } from './src/infrastructure/ProBanner';
 import { createReminderScheduler } from './src/infrastructure/reminderScheduler';
+import { createStoreBilling } from './src/infrastructure/storeBilling';
 import { createSyncServices } from './src/infrastructure/syncServices';
+import { createTrackingPermission } from './src/infrastructure/trackingPermission';
 
 async function createServices(): Promise<Services> {
   const crashReporter = createCrashlyticsReporter();
@@ -17,6 +21,9 @@ async function createServices(): Promise<Services> {
     crashReporter,
     deviceId: await getDeviceId(),
     reminderScheduler: createReminderScheduler(),
+    billing: createStoreBilling(storeBillingModule),
+    trackingPermission: createTrackingPermission(),
+    AdSlot: ProBanner,
     content: bundledContent,
   };
 }

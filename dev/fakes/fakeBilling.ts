@@ -1,4 +1,7 @@
+import { delay } from 'es-toolkit';
+
 import type { Billing, PurchaseResult, Receipt } from '../../src/application/services/billing';
+import type { KeyValueStore } from '../../src/storage/keyValueStore';
 import { createFakeReceipt } from '../functions/src/fakeReceipt';
 
 export const FAKE_PRICE = '¥1,200';
@@ -24,24 +27,14 @@ export type FakeBilling = Billing &
     refundPurchase(): Promise<void>;
   }>;
 
-type PurchaseStorage = {
-  getString(key: string): string | undefined;
-  set(key: string, value: string): void;
-  remove(key: string): void;
-};
-
 type Purchase = Readonly<{ state: 'pending' | 'owned' | 'onOtherDevice'; receipt: Receipt }>;
-
-function waitForDelay(delayMs: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, delayMs));
-}
 
 /**
  * Creates an app store whose purchase is kept in `storage`. `recordRefund` informs the verifying
  * server of a refund; `createRefundRecorder` in `dev/functions` supplies it for the emulator.
  */
 export function createFakeBilling(
-  storage: PurchaseStorage,
+  storage: KeyValueStore,
   recordRefund?: (receipt: Receipt) => Promise<void>,
 ): FakeBilling {
   const listeners = new Set<() => void>();
@@ -74,7 +67,7 @@ export function createFakeBilling(
     if (outcome === 'refuse') return { status: 'refused', message: FAKE_REFUSAL_MESSAGE };
     if (outcome === 'cancel') return { status: 'cancelled' };
     if (outcome !== 'timeout') return null;
-    await waitForDelay(STORE_TIMEOUT_MS);
+    await delay(STORE_TIMEOUT_MS);
     return { status: 'timedOut' };
   }
 
@@ -84,7 +77,7 @@ export function createFakeBilling(
 
   return {
     async getPrice() {
-      if (priceMode === 'slow') await waitForDelay(SLOW_PRICE_DELAY_MS);
+      if (priceMode === 'slow') await delay(SLOW_PRICE_DELAY_MS);
       return priceMode === 'unavailable' ? null : FAKE_PRICE;
     },
     async buy() {

@@ -6,6 +6,7 @@ import { bundledContent } from '../../src/content/bundledContent';
 import { createActionControl, type DevServices } from '../devControl';
 import { loadScenario, SCENARIOS } from '../scenarios';
 import { createDevDeviceServices } from './device';
+import { createDevProServices } from './pro';
 import { createDevReminderServices } from './reminders';
 import { createDevSyncServices } from './sync';
 
@@ -15,9 +16,11 @@ export function createDevServices(relaunchApp: () => void): DevServices<Services
   const device = createDevDeviceServices(devStorage, relaunchApp);
   const reminders = createDevReminderServices(devStorage);
   const sync = createDevSyncServices(devStorage);
+  const pro = createDevProServices(devStorage);
   const services = {
     ...device.services,
     ...sync.services,
+    ...pro.services,
     ...reminders.services,
     content: bundledContent,
   };
@@ -32,6 +35,7 @@ export function createDevServices(relaunchApp: () => void): DevServices<Services
       createActionControl('scenario', scenarioActions),
       ...device.controls,
       ...sync.controls,
+      ...pro.controls,
       ...reminders.controls,
     ],
   };

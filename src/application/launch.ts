@@ -1,6 +1,7 @@
 import { loadRecords } from '../storage/recordStorage';
 import { storageStatusChanged } from './deviceSlice';
 import { watchDevice } from './deviceThunks';
+import { watchEntitlement } from './purchase/watchEntitlement';
 import { recordsChanged } from './recordsReducer';
 import { watchReports } from './reports';
 import type { Services } from './services';
@@ -29,6 +30,7 @@ export function startWatchers(): AppThunk<Unsubscribe> {
       dispatch(watchDevice()),
       dispatch(watchSync()),
       dispatch(watchReports()),
+      dispatch(watchEntitlement()),
     ];
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   };

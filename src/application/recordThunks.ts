@@ -29,6 +29,15 @@ export function storeRecords(changes: RecordChanges): AppThunk<boolean> {
   };
 }
 
+/** For background work, which must not continue after a failed write. */
+export function storeRecordsOrThrow(changes: RecordChanges): AppThunk {
+  return (dispatch) => {
+    if (!dispatch(storeRecords(changes))) {
+      throw new Error(`Cannot store changes to ${Object.keys(changes).join(', ')}`);
+    }
+  };
+}
+
 /** Stores a local edit and, in the same write, queues its synced records for upload. */
 export function saveRecords(changes: RecordChanges): AppThunk<boolean> {
   const unpushed: Record<string, true | null> = { ...changes.unpushed };

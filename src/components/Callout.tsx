@@ -10,12 +10,12 @@ import { Text } from './Text';
 
 type CalloutProps = Readonly<{
   icon: IconComponent;
-  color: 'success' | 'warning';
+  color: 'primary' | 'success' | 'warning';
   title: string;
   message: string;
 }>;
 
-/** States an outcome on a tinted background. */
+/** States an outcome or a status on a tinted background. */
 export function Callout({ icon, color, title, message }: CalloutProps): ReactNode {
   const backgroundColor = usePalette()[`${color}Container`];
   return (

@@ -1,13 +1,17 @@
-import { getAndroidId, getIosIdForVendorAsync } from 'expo-application';
+import { getAndroidId, getInstallationTimeAsync, getIosIdForVendorAsync } from 'expo-application';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 
 const DEVICE_ID_LENGTH = 16;
 
-/** Hashes the platform's device id. A stored id would be copied to a device restored from a backup. */
+/**
+ * Hashes the platform's device id, because a backup would copy a stored id to another device. The
+ * installation time gives a reinstall, whose totals restart at 0, an id of its own.
+ */
 export async function getDeviceId(): Promise<string> {
   const platformId = Platform.OS === 'ios' ? await getIosIdForVendorAsync() : getAndroidId();
   // iOS returns null until the first unlock after a restart. A one-off id keeps the totals correct.
-  const digest = await digestStringAsync(CryptoDigestAlgorithm.SHA256, platformId ?? randomUUID());
+  const source = `${platformId ?? randomUUID()}/${(await getInstallationTimeAsync()).getTime()}`;
+  const digest = await digestStringAsync(CryptoDigestAlgorithm.SHA256, source);
   return digest.slice(0, DEVICE_ID_LENGTH);
 }

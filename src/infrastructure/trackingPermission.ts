@@ -1,6 +1,6 @@
 import { requestTrackingPermissionsAsync } from 'expo-tracking-transparency';
 
-import type { TrackingPermission } from '../application/services/device';
+import type { TrackingPermission } from '../application/services/pro';
 
 /** iOS skips the prompt while the app is inactive; that counts as denied until the next request. */
 export function createTrackingPermission(): TrackingPermission {

@@ -31,7 +31,9 @@ function getStem(device: AppPage) {
   return device.page.getByTestId('question-stem');
 }
 
-test('a bookmark on one device appears in Bookmarked on the other', async ({ devices }) => {
+test('acceptance check 10: a bookmark on one device appears in Bookmarked on the other', async ({
+  devices,
+}) => {
   const [deviceA, deviceB] = devices;
   await startShortSession(deviceA);
   const stem = await getStem(deviceA).textContent();

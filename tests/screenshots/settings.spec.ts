@@ -1,4 +1,5 @@
 import { test, type AppPage } from '../support/appPage';
+import { openSettings } from '../support/syncPage';
 
 const STATUS_BY_EXAM_SCENARIO = {
   examUpcoming: 'upcoming',
@@ -8,11 +9,6 @@ const STATUS_BY_EXAM_SCENARIO = {
   examToday: 'today',
   examPast: 'past',
 };
-
-async function openSettings(app: AppPage, scenario: string, query?: string) {
-  await app.openScenario(scenario, query);
-  await app.pressButton(app.t('home.settings'));
-}
 
 async function scrollToText(app: AppPage, text: string) {
   await app.page.getByText(text, { exact: true }).evaluate((element) => element.scrollIntoView());

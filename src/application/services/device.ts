@@ -17,8 +17,6 @@ export type ForegroundMonitor = Readonly<{
 
 export type CrashReporter = Readonly<{ recordError(error: unknown): void }>;
 
-export type TrackingPermission = Readonly<{ request(): Promise<'granted' | 'denied'> }>;
-
 export type DeviceServices = Readonly<{
   keyValueStore: KeyValueStore;
   clock: Clock;
@@ -28,7 +26,7 @@ export type DeviceServices = Readonly<{
   random: Random;
   createId(): string;
   getDeviceLanguage(): Language;
-  /** Stable on this device, and not carried to another by a backup. */
+  /** Stable for this installation, and not carried to another device by a backup. */
   deviceId: string;
   appVersion: string;
 }>;

@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit';
-import type { z } from 'zod';
+import * as v from 'valibot';
 
 import { mergeSettings, mergeStats, mergeUsage } from '../../domain/merge';
 import {
@@ -20,18 +20,13 @@ import {
   type SyncedCollection,
 } from '../../storage/collections';
 import { scoreMockExam } from '../mockExamThunks';
-import { getEditTime, saveRecords } from '../recordThunks';
+import { getEditTime, saveRecords, storeRecordsOrThrow } from '../recordThunks';
 import { selectStats } from '../selectors/records';
 import { selectSession, selectSessions } from '../selectors/sessions';
 import type { RemoteChanges } from '../services/sync';
 import type { AppThunk } from '../store';
 import { getResetChanges } from './resetProgress';
-import {
-  getSyncStateChanges,
-  selectCursor,
-  selectSyncState,
-  storeRecordsOrThrow,
-} from './syncState';
+import { getSyncStateChanges, selectCursor, selectSyncState } from './syncState';
 
 type RecordById<Name extends SyncedCollection> = Record<string, RecordOf<Name>>;
 
@@ -41,7 +36,7 @@ type Reconciler<Value> = (
   time: EditTime,
 ) => Reconciliation<Value | null>;
 
-const SCHEMAS: { [Name in SyncedCollection]: z.ZodType<RecordOf<Name>> } = RECORD_SCHEMAS;
+const SCHEMAS: { [Name in SyncedCollection]: v.GenericSchema<RecordOf<Name>> } = RECORD_SCHEMAS;
 
 const RECONCILERS: { [Name in SyncedCollection]: Reconciler<RecordOf<Name>> } = {
   stats: (local, remote) => reconcileRecord(local, remote, mergeStats),
@@ -59,8 +54,8 @@ function parseDocuments<Name extends SyncedCollection>(
   return (_dispatch, _getState, { crashReporter }) => {
     const recordById: RecordById<Name> = {};
     for (const [id, document] of Object.entries(documentById)) {
-      const result = SCHEMAS[collection].safeParse(document);
-      if (result.success) recordById[id] = result.data;
+      const result = v.safeParse(SCHEMAS[collection], document);
+      if (result.success) recordById[id] = result.output;
       else
         crashReporter.recordError(
           new Error(`Document ${collection}/${id} does not match its schema`),

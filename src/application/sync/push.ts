@@ -3,11 +3,12 @@ import { chunk, isEqual } from 'es-toolkit';
 import { getSharedSession } from '../../domain/reconcile';
 import { isDraft } from '../../domain/session';
 import { getRecordKey, SYNCED_COLLECTIONS, type SyncedCollection } from '../../storage/collections';
+import { storeRecordsOrThrow } from '../recordThunks';
 import { selectSession } from '../selectors/sessions';
 import type { FirebaseClient } from '../services/sync';
 import type { AppListenerApi, AppThunk, RootState } from '../store';
 import { mergeRemoteChanges } from './mergeRemoteChanges';
-import { getSyncStateChanges, selectSyncState, storeRecordsOrThrow } from './syncState';
+import { getSyncStateChanges, selectSyncState } from './syncState';
 
 /** Small enough for the last write of a group to finish within its timeout on a slow network. */
 const CONCURRENT_PUSH_COUNT = 50;

@@ -1,7 +1,7 @@
 import { MAIN_ID, type RecordChanges, type SyncedCollection } from '../../storage/collections';
 import type { SyncOffReason, SyncState } from '../../storage/schemas/sync';
 import { selectOnline } from '../deviceSlice';
-import { storeRecords } from '../recordThunks';
+import { storeRecords, storeRecordsOrThrow } from '../recordThunks';
 import type { AppThunk, RootState } from '../store';
 import { selectSyncPhase, type SyncPhase } from './syncSlice';
 
@@ -35,15 +35,6 @@ export function selectSyncStatus(state: RootState): SyncStatus {
 
 export function getSyncStateChanges(state: RootState, fields: Partial<SyncState>): RecordChanges {
   return { syncState: { [MAIN_ID]: { ...selectSyncState(state), ...fields } } };
-}
-
-/** For the steps of sync, which must not continue after a failed write. */
-export function storeRecordsOrThrow(changes: RecordChanges): AppThunk {
-  return (dispatch) => {
-    if (!dispatch(storeRecords(changes))) {
-      throw new Error(`Cannot store changes to ${Object.keys(changes).join(', ')}`);
-    }
-  };
 }
 
 /** Throws when the write fails. */

@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit';
 
 import { SYNCED_COLLECTIONS } from '../../storage/collections';
 import { selectForeground, selectOnline } from '../deviceSlice';
+import { cacheEntitlement } from '../purchase/verification';
 import { selectStats } from '../selectors/records';
 import type { Unsubscribe } from '../services/device';
 import type { FirebaseClient, SyncKeyEvent } from '../services/sync';
@@ -94,6 +95,11 @@ function subscribeToAllCollections(api: AppListenerApi, client: FirebaseClient):
     );
     api.signal.addEventListener('abort', unsubscribe);
   }
+  const unsubscribeFromEntitlement = client.subscribeToEntitlement(
+    (entitlement) => api.dispatch(cacheEntitlement(entitlement)),
+    (error) => failRun(api, error),
+  );
+  api.signal.addEventListener('abort', unsubscribeFromEntitlement);
 }
 
 async function pushEdits(api: AppListenerApi, client: FirebaseClient): Promise<void> {

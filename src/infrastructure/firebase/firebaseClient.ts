@@ -16,6 +16,7 @@ import {
   type CollectionReference,
 } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
+import { safeParse, ValiError } from 'valibot';
 
 import type {
   FirebaseClient,
@@ -100,9 +101,9 @@ export function createFirebaseClient(
         doc(getCollection('entitlement'), MAIN_ID),
         (snapshot) => {
           if (!snapshot.exists()) return;
-          const result = entitlementSchema.safeParse(snapshot.data());
-          if (result.success) onEntitlement(result.data);
-          else onError(result.error);
+          const result = safeParse(entitlementSchema, snapshot.data());
+          if (result.success) onEntitlement(result.output);
+          else onError(new ValiError(result.issues));
         },
         onError,
       ),

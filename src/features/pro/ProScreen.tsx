@@ -1,0 +1,82 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { useAppSelector } from '../../application/hooks';
+import { selectIsPro } from '../../application/selectors/records';
+import { BrandWheel } from '../../components/BrandWheel';
+import { Button } from '../../components/Button';
+import { Celebration } from '../../components/Celebration';
+import { CloseHeader } from '../../components/headers';
+import { Footer, Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import type { StackScreenProps } from '../../navigation/routes';
+import { spacing, typography } from '../../theme/tokens';
+import { BenefitList } from './BenefitList';
+import { PurchaseFooter } from './PurchaseFooter';
+import { usePrice } from './usePrice';
+
+const SHORT_WINDOW_HEIGHT = 700;
+
+export function ProScreen({ navigation }: StackScreenProps<'Pro'>): ReactNode {
+  const { t } = useTranslation();
+  const wheelSize = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 84 : 156;
+  const isPro = useAppSelector(selectIsPro);
+  const [openedAsPro] = useState(isPro);
+  const { price, reloadPrice } = usePrice();
+  const title = t(isPro ? 'pro.purchased.title' : 'pro.title');
+  useAnnouncement(title);
+
+  return (
+    <Screen
+      header={<CloseHeader onClose={navigation.goBack} />}
+      footer={
+        isPro ? (
+          <Footer>
+            <Button label={t('pro.purchased.action')} onPress={navigation.goBack} />
+          </Footer>
+        ) : (
+          <PurchaseFooter price={price} onReloadPrice={reloadPrice} />
+        )
+      }
+    >
+      <View style={styles.content}>
+        <View>
+          <BrandWheel size={wheelSize} />
+          {isPro && !openedAsPro && <Celebration radius={wheelSize * 0.7} />}
+        </View>
+        <View>
+          <Text role="heading" variant="title" centered>
+            {title}
+          </Text>
+          <Text color="secondaryText" centered>
+            {t(isPro ? 'pro.purchased.tagline' : 'pro.tagline')}
+          </Text>
+        </View>
+        <BenefitList purchased={isPro} />
+        {!isPro && (
+          <View>
+            {price.status === 'loading' && (
+              <ActivityIndicator aria-label={t('pro.priceLoading')} style={styles.priceIndicator} />
+            )}
+            {price.status === 'loaded' && (
+              <Text variant="title" centered>
+                {price.text}
+              </Text>
+            )}
+            <Text variant="detail" color="secondaryText" centered>
+              {t('pro.terms')}
+            </Text>
+          </View>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
+  priceIndicator: { height: typography.title.lineHeight },
+});
