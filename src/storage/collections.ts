@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { entitlementSchema, pendingPurchaseSchema } from './schemas/purchase';
 import { reportSchema } from './schemas/report';
@@ -21,11 +21,11 @@ export const RECORD_SCHEMAS = {
   pendingPurchase: pendingPurchaseSchema,
   syncState: syncStateSchema,
   /** The upload queue. Each id is the record key of a record that the server does not have yet. */
-  unpushed: z.literal(true),
+  unpushed: v.literal(true),
 };
 
 export type CollectionName = keyof typeof RECORD_SCHEMAS;
-export type RecordOf<Name extends CollectionName> = z.infer<(typeof RECORD_SCHEMAS)[Name]>;
+export type RecordOf<Name extends CollectionName> = v.InferOutput<(typeof RECORD_SCHEMAS)[Name]>;
 
 export const COLLECTION_NAMES = Object.keys(RECORD_SCHEMAS) as CollectionName[];
 

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import * as v from 'valibot';
 
 import { applyPendingBatch, BATCH_KEY, batchSchema, commitBatch, type Batch } from './batch';
 import { COLLECTION_NAMES, getRecordKey, RECORD_SCHEMAS, type RecordChanges } from './collections';
@@ -69,11 +69,11 @@ export function loadRecords(store: KeyValueStore, onError: ErrorHandler): LoadRe
   function parseValue<Value>(
     key: string,
     json: string | null | undefined,
-    schema: z.ZodType<Value>,
+    schema: v.GenericSchema<Value>,
   ): Value | null {
     if (json === undefined || json === null) return null;
     try {
-      return schema.parse(JSON.parse(json));
+      return v.parse(schema, JSON.parse(json));
     } catch {
       quarantineValue(store, key, json, onError);
       return null;

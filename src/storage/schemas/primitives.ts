@@ -1,8 +1,8 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
-export const countSchema = z.int().nonnegative();
+export const countSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
 
 /** Epoch milliseconds. */
-export const timestampSchema = z.number();
+export const timestampSchema = v.number();
 
-export const dateKeySchema = z.iso.date();
+export const dateKeySchema = v.pipe(v.string(), v.isoDate());

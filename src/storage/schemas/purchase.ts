@@ -1,15 +1,20 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { ENTITLEMENT_SOURCES, type Entitlement } from '../../domain/entitlement';
 import { timestampSchema } from './primitives';
 
-export const entitlementSchema: z.ZodType<Entitlement> = z.object({
-  pro: z.boolean(),
-  source: z.enum(ENTITLEMENT_SOURCES),
+export const entitlementSchema: v.GenericSchema<Entitlement> = v.object({
+  pro: v.boolean(),
+  source: v.picklist(ENTITLEMENT_SOURCES),
   verifiedAt: timestampSchema,
 });
 
 /** A purchase that awaits the store's approval or the server's verification. */
-export const pendingPurchaseSchema = z.object({
-  receipt: z.object({ store: z.string(), token: z.string(), transactionId: z.string() }).nullable(),
-});
+export const pendingPurchaseSchema = v.variant('status', [
+  v.object({ status: v.literal('awaitingApproval') }),
+  v.object({
+    status: v.literal('unverified'),
+    receipt: v.object({ store: v.string(), token: v.string(), transactionId: v.string() }),
+    source: v.picklist(ENTITLEMENT_SOURCES),
+  }),
+]);

@@ -1,15 +1,15 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { MAX_COMMENT_LENGTH, REPORT_CATEGORIES, type ErrorReport } from '../../domain/errorReport';
 import { countSchema, timestampSchema } from './primitives';
 
-export const reportSchema: z.ZodType<ErrorReport> = z.object({
-  id: z.string(),
-  questionId: z.string(),
-  category: z.enum(REPORT_CATEGORIES),
-  comment: z.string().max(MAX_COMMENT_LENGTH),
+export const reportSchema: v.GenericSchema<ErrorReport> = v.object({
+  id: v.string(),
+  questionId: v.string(),
+  category: v.picklist(REPORT_CATEGORIES),
+  comment: v.pipe(v.string(), v.maxLength(MAX_COMMENT_LENGTH)),
   contentVersion: countSchema,
-  appVersion: z.string(),
+  appVersion: v.string(),
   createdAt: timestampSchema,
-  sent: z.boolean(),
+  sent: v.boolean(),
 });

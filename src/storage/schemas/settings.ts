@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { QUESTION_TYPES } from '../../domain/items';
 import { LANGUAGES } from '../../domain/language';
@@ -11,24 +11,25 @@ import {
 import { SESSION_SIZES } from '../../domain/topicSession';
 import { countSchema, dateKeySchema, timestampSchema } from './primitives';
 
-export const studySettingsSchema: z.ZodType<StudySettings> = z.object({
-  dailyGoal: z.literal(DAILY_GOALS),
-  examDate: dateKeySchema.nullable(),
-  updatedAt: timestampSchema,
+export const studySettingsSchema: v.GenericSchema<StudySettings> = v.object({
+  dailyGoal: v.picklist(DAILY_GOALS),
+  dailyGoalUpdatedAt: timestampSchema,
+  examDate: v.nullable(dateKeySchema),
+  examDateUpdatedAt: timestampSchema,
 });
 
-export const preferencesSchema: z.ZodType<Preferences> = z.object({
-  onboardingCompleted: z.boolean(),
-  appearance: z.enum(APPEARANCES),
-  language: z.enum([...LANGUAGES, 'system']),
-  reminder: z.object({
-    enabled: z.boolean(),
-    hour: countSchema.max(23),
-    minute: countSchema.max(59),
+export const preferencesSchema: v.GenericSchema<Preferences> = v.object({
+  onboardingCompleted: v.boolean(),
+  appearance: v.picklist(APPEARANCES),
+  language: v.picklist([...LANGUAGES, 'system']),
+  reminder: v.object({
+    enabled: v.boolean(),
+    hour: v.pipe(countSchema, v.maxValue(23)),
+    minute: v.pipe(countSchema, v.maxValue(59)),
   }),
-  topicOptions: z.object({
-    questionType: z.enum(QUESTION_TYPES),
-    size: z.literal(SESSION_SIZES),
-    unansweredOnly: z.boolean(),
+  topicOptions: v.object({
+    questionType: v.picklist(QUESTION_TYPES),
+    size: v.picklist(SESSION_SIZES),
+    unansweredOnly: v.boolean(),
   }),
 });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { DECK_IDS, ITEM_KINDS } from '../../domain/items';
 import { MAX_STAGE, type Progress } from '../../domain/progress';
@@ -8,86 +8,86 @@ import type { StudyStats } from '../../domain/statistics';
 import type { DailyUsage } from '../../domain/usage';
 import { countSchema, dateKeySchema, timestampSchema } from './primitives';
 
-export const progressSchema: z.ZodType<Progress> = z.object({
-  itemId: z.string(),
-  itemKind: z.enum(ITEM_KINDS),
+export const progressSchema: v.GenericSchema<Progress> = v.object({
+  itemId: v.string(),
+  itemKind: v.picklist(ITEM_KINDS),
   consecutiveCorrect: countSchema,
-  mastered: z.boolean(),
+  mastered: v.boolean(),
   totalAttempts: countSchema,
   totalCorrect: countSchema,
-  lastWrong: z.boolean(),
-  srStage: countSchema.max(MAX_STAGE),
-  dueAt: timestampSchema.nullable(),
-  firstSeenAt: timestampSchema.nullable(),
-  lastMockId: z.string().nullable(),
+  lastWrong: v.boolean(),
+  srStage: v.pipe(countSchema, v.maxValue(MAX_STAGE)),
+  dueAt: v.nullable(timestampSchema),
+  firstSeenAt: v.nullable(timestampSchema),
+  lastMockId: v.nullable(v.string()),
   updatedAt: timestampSchema,
-  bookmarked: z.boolean(),
+  bookmarked: v.boolean(),
   bookmarkUpdatedAt: timestampSchema,
 });
 
-const areaIdSchema = z.int().min(1).max(8);
+const areaIdSchema = v.pipe(countSchema, v.minValue(1), v.maxValue(8));
 
-const sessionSourceSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('allAreas') }),
-  z.object({
-    type: z.literal('topic'),
-    topic: z.object({ areaId: areaIdSchema, subtopic: z.string().nullable() }),
+const sessionSourceSchema = v.variant('type', [
+  v.object({ type: v.literal('allAreas') }),
+  v.object({
+    type: v.literal('topic'),
+    topic: v.object({ areaId: areaIdSchema, subtopic: v.nullable(v.string()) }),
   }),
-  z.object({ type: z.literal('reviewTab'), tab: z.enum(REVIEW_TABS) }),
-  z.object({ type: z.literal('weakAreas'), areaIds: z.array(areaIdSchema) }),
-  z.object({ type: z.literal('deck'), deck: z.enum(DECK_IDS) }),
+  v.object({ type: v.literal('reviewTab'), tab: v.picklist(REVIEW_TABS) }),
+  v.object({ type: v.literal('weakAreas'), areaIds: v.array(areaIdSchema) }),
+  v.object({ type: v.literal('deck'), deck: v.picklist(DECK_IDS) }),
 ]);
 
-const sessionAnswerSchema = z.object({
-  itemId: z.string(),
-  chosen: z.union([countSchema, z.boolean()]),
-  correct: z.boolean(),
-  ms: z.number(),
-  newlyMastered: z.boolean(),
+const sessionAnswerSchema = v.object({
+  itemId: v.string(),
+  chosen: v.union([countSchema, v.boolean()]),
+  correct: v.boolean(),
+  ms: v.number(),
+  newlyMastered: v.boolean(),
 });
 
-const mockResultSchema = z.object({
-  id: z.string(),
-  sessionId: z.string(),
+const mockResultSchema = v.object({
+  id: v.string(),
+  sessionId: v.string(),
   score: countSchema,
   total: countSchema,
-  percent: z.number(),
-  passed: z.boolean(),
-  perArea: z.array(z.object({ areaId: areaIdSchema, correct: countSchema, total: countSchema })),
+  percent: v.number(),
+  passed: v.boolean(),
+  perArea: v.array(v.object({ areaId: areaIdSchema, correct: countSchema, total: countSchema })),
   finishedAt: timestampSchema,
 });
 
-export const sessionSchema: z.ZodType<Session> = z.object({
-  id: z.string(),
-  kind: z.enum(SESSION_KINDS),
+export const sessionSchema: v.GenericSchema<Session> = v.object({
+  id: v.string(),
+  kind: v.picklist(SESSION_KINDS),
   source: sessionSourceSchema,
-  itemIds: z.array(z.string()),
+  itemIds: v.array(v.string()),
   cursor: countSchema,
-  answers: z.array(sessionAnswerSchema),
-  state: z.enum(SESSION_STATES),
-  choiceOrders: z.record(z.string(), z.array(z.number())),
-  flaggedItemIds: z.array(z.string()),
-  studyMsByItemId: z.record(z.string(), z.number()),
+  answers: v.array(sessionAnswerSchema),
+  state: v.picklist(SESSION_STATES),
+  choiceOrders: v.record(v.string(), v.array(v.number())),
+  flaggedItemIds: v.array(v.string()),
+  studyMsByItemId: v.record(v.string(), v.number()),
   contentVersion: countSchema,
-  result: mockResultSchema.nullable(),
+  result: v.nullable(mockResultSchema),
   startedAt: timestampSchema,
-  endsAt: timestampSchema.nullable(),
+  endsAt: v.nullable(timestampSchema),
   updatedAt: timestampSchema,
 });
 
-export const usageSchema: z.ZodType<DailyUsage> = z.object({
+export const usageSchema: v.GenericSchema<DailyUsage> = v.object({
   date: dateKeySchema,
   newQuestions: countSchema,
   newCards: countSchema,
   answerCount: countSchema,
-  freeMockAt: timestampSchema.nullable(),
+  freeMockAt: v.nullable(timestampSchema),
   updatedAt: timestampSchema,
 });
 
-export const statsSchema: z.ZodType<StudyStats> = z.object({
+export const statsSchema: v.GenericSchema<StudyStats> = v.object({
   resetAt: timestampSchema,
-  totalsByDevice: z.record(
-    z.string(),
-    z.object({ studySeconds: countSchema, answerCount: countSchema, correctCount: countSchema }),
+  totalsByDevice: v.record(
+    v.string(),
+    v.object({ studySeconds: countSchema, answerCount: countSchema, correctCount: countSchema }),
   ),
 });

@@ -1,18 +1,18 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { timestampSchema } from './primitives';
 
-export const syncStateSchema = z.object({
+export const syncStateSchema = v.object({
   /** Why sync is switched off. `null` while it is on. */
-  offReason: z.enum(['switchedOff', 'accountChanged', 'cloudDataDeleted']).nullable(),
+  offReason: v.nullable(v.picklist(['switchedOff', 'accountChanged', 'cloudDataDeleted'])),
   /** `published` is true once the platform account is known to hold `value`. */
-  syncKey: z.object({ value: z.string(), published: z.boolean() }).nullable(),
+  syncKey: v.nullable(v.object({ value: v.string(), published: v.boolean() })),
   /** The user to whom `cursors` and the upload queue refer. */
-  syncedUid: z.string().nullable(),
+  syncedUid: v.nullable(v.string()),
   /** The latest `syncedAt` received, by collection. */
-  cursors: z.record(z.string(), timestampSchema),
-  lastSyncedAt: timestampSchema.nullable(),
+  cursors: v.record(v.string(), timestampSchema),
+  lastSyncedAt: v.nullable(timestampSchema),
 });
 
-export type SyncState = z.infer<typeof syncStateSchema>;
+export type SyncState = v.InferOutput<typeof syncStateSchema>;
 export type SyncOffReason = NonNullable<SyncState['offReason']>;
