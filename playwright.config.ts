@@ -34,7 +34,11 @@ export default defineConfig({
     actionTimeout: 20_000,
     launchOptions: { executablePath },
   },
-  projects: [{ name: 'e2e', testDir: 'tests/e2e' }, ...screenshotProjects],
+  projects: [
+    { name: 'e2e', testDir: 'tests/e2e' },
+    { name: 'benchmark', testDir: 'tests/benchmark', timeout: 600_000, workers: 1 },
+    ...screenshotProjects,
+  ],
   webServer: {
     command: `http-server ${previewDirectory} -a 127.0.0.1 -p ${previewPort} --silent`,
     url: baseURL,
