@@ -159,15 +159,19 @@ service cloud.firestore {
     match /settings/{id} {
       function isSettings(data) {
         return id == 'main'
-          && isSyncedRecord(data, ['dailyGoal', 'examDate', 'updatedAt'])
+          && isSyncedRecord(data, [
+            'dailyGoal', 'dailyGoalUpdatedAt', 'examDate', 'examDateUpdatedAt'
+          ])
           && data.dailyGoal in [10, 20, 30, 50]
           && (data.examDate == null || isDate(data.examDate))
-          && isTime(data.updatedAt);
+          && isTime(data.dailyGoalUpdatedAt)
+          && isTime(data.examDateUpdatedAt);
       }
 
       allow read, delete: if isOwner();
       allow create: if isOwner() && isSettings(request.resource.data);
-      allow update: if isOwner() && isSettings(request.resource.data) && isNotLower('updatedAt');
+      allow update: if isOwner() && isSettings(request.resource.data)
+        && isNotLower('dailyGoalUpdatedAt') && isNotLower('examDateUpdatedAt');
     }
 
     match /reports/{reportId} {

@@ -13,7 +13,9 @@ import { returningLearner } from './study';
 function withExamDate(dayOffset: number): Scenario {
   return ({ now }) => {
     const examDate = getDateKey(addDays(now, dayOffset));
-    return { settings: { [MAIN_ID]: { ...DEFAULT_STUDY_SETTINGS, examDate, updatedAt: now } } };
+    return {
+      settings: { [MAIN_ID]: { ...DEFAULT_STUDY_SETTINGS, examDate, examDateUpdatedAt: now } },
+    };
   };
 }
 

@@ -1,5 +1,4 @@
-import type { Preferences, StudySettings } from '../domain/settings';
-import { getEditTimestamp } from '../domain/time';
+import { applySettingsEdit, type Preferences, type StudySettingsEdit } from '../domain/settings';
 import { MAIN_ID } from '../storage/collections';
 import { getEditTime, saveRecords } from './recordThunks';
 import { selectPreferences, selectStudySettings } from './selectors/records';
@@ -12,14 +11,17 @@ export function updatePreferences(fields: Partial<Preferences>): AppThunk<boolea
     );
 }
 
-export function updateStudySettings(
-  fields: Partial<Omit<StudySettings, 'updatedAt'>>,
-): AppThunk<boolean> {
+export function updateStudySettings(edit: StudySettingsEdit): AppThunk<boolean> {
   return (dispatch, getState, { clock }) => {
-    const settings = selectStudySettings(getState());
-    const updatedAt = getEditTimestamp(getEditTime(getState(), clock), settings.updatedAt);
-    return dispatch(
-      saveRecords({ settings: { [MAIN_ID]: { ...settings, ...fields, updatedAt } } }),
-    );
+    const state = getState();
+    const settings = applySettingsEdit(selectStudySettings(state), edit, getEditTime(state, clock));
+    return dispatch(saveRecords({ settings: { [MAIN_ID]: settings } }));
   };
+}
+
+/** `edit` holds only the settings that the learner touched. Returns false when a write fails. */
+export function completeOnboarding(edit: StudySettingsEdit): AppThunk<boolean> {
+  return (dispatch) =>
+    dispatch(updateStudySettings(edit)) &&
+    dispatch(updatePreferences({ onboardingCompleted: true }));
 }

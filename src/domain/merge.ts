@@ -11,6 +11,8 @@ import type { DailyUsage } from './usage';
 // firestore.rules refuses a write that moves backward in the same ordering.
 
 const BOOKMARK_FIELDS = ['bookmarked', 'bookmarkUpdatedAt'] as const;
+const GOAL_FIELDS = ['dailyGoal', 'dailyGoalUpdatedAt'] as const;
+const EXAM_DATE_FIELDS = ['examDate', 'examDateUpdatedAt'] as const;
 
 /** Compares by each of `criteria` in turn. The serialized value breaks a remaining tie. */
 function pickGreater<Value>(a: Value, b: Value, criteria: ((value: Value) => number)[]): Value {
@@ -95,5 +97,12 @@ export function mergeStats(a: StudyStats, b: StudyStats): StudyStats {
 }
 
 export function mergeSettings(a: StudySettings, b: StudySettings): StudySettings {
-  return pickGreater(a, b, [({ updatedAt }) => updatedAt]);
+  return {
+    ...pickGreater(pick(a, GOAL_FIELDS), pick(b, GOAL_FIELDS), [
+      ({ dailyGoalUpdatedAt }) => dailyGoalUpdatedAt,
+    ]),
+    ...pickGreater(pick(a, EXAM_DATE_FIELDS), pick(b, EXAM_DATE_FIELDS), [
+      ({ examDateUpdatedAt }) => examDateUpdatedAt,
+    ]),
+  };
 }

@@ -1,4 +1,5 @@
 import type { Language } from './language';
+import { getEditTimestamp, type EditTime } from './time';
 import type { TopicOptions } from './topicSession';
 
 export const DAILY_GOALS = [10, 20, 30, 50] as const;
@@ -7,13 +8,19 @@ export type DailyGoal = (typeof DAILY_GOALS)[number];
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export type Appearance = (typeof APPEARANCES)[number];
 
-/** The settings that follow the learner to other devices. */
+/**
+ * The settings that follow the learner to other devices. Each has its own timestamp, so that changing
+ * one never overwrites the other with an untouched default.
+ */
 export type StudySettings = Readonly<{
   dailyGoal: DailyGoal;
+  dailyGoalUpdatedAt: number;
   /** A local date, `YYYY-MM-DD`. */
   examDate: string | null;
-  updatedAt: number;
+  examDateUpdatedAt: number;
 }>;
+
+export type StudySettingsEdit = Partial<Pick<StudySettings, 'dailyGoal' | 'examDate'>>;
 
 export type Reminder = Readonly<{ enabled: boolean; hour: number; minute: number }>;
 
@@ -28,8 +35,9 @@ export type Preferences = Readonly<{
 
 export const DEFAULT_STUDY_SETTINGS: StudySettings = {
   dailyGoal: 20,
+  dailyGoalUpdatedAt: 0,
   examDate: null,
-  updatedAt: 0,
+  examDateUpdatedAt: 0,
 };
 
 export const DEFAULT_PREFERENCES: Preferences = {
@@ -39,3 +47,19 @@ export const DEFAULT_PREFERENCES: Preferences = {
   reminder: { enabled: false, hour: 7, minute: 30 },
   topicOptions: { questionType: 'recall', size: 10, unansweredOnly: false },
 };
+
+export function applySettingsEdit(
+  settings: StudySettings,
+  edit: StudySettingsEdit,
+  time: EditTime,
+): StudySettings {
+  const { dailyGoalUpdatedAt, examDateUpdatedAt } = settings;
+  return {
+    ...settings,
+    ...edit,
+    dailyGoalUpdatedAt:
+      'dailyGoal' in edit ? getEditTimestamp(time, dailyGoalUpdatedAt) : dailyGoalUpdatedAt,
+    examDateUpdatedAt:
+      'examDate' in edit ? getEditTimestamp(time, examDateUpdatedAt) : examDateUpdatedAt,
+  };
+}

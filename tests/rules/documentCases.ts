@@ -90,9 +90,15 @@ export const DOCUMENT_CASES: readonly DocumentCase[] = [
   },
   {
     path: 'settings/main',
-    data: { dailyGoal: 20, examDate: '2027-11-07', updatedAt: NOW, syncedAt },
+    data: {
+      dailyGoal: 20,
+      dailyGoalUpdatedAt: NOW,
+      examDate: '2027-11-07',
+      examDateUpdatedAt: NOW,
+      syncedAt,
+    },
     malformedFields: { dailyGoal: 25, examDate: 'November' },
-    ...buildOrderedUpdates(buildIncrease('updatedAt')),
+    ...buildOrderedUpdates(buildIncrease('dailyGoalUpdatedAt'), buildIncrease('examDateUpdatedAt')),
   },
   {
     path: 'reports/report-1',

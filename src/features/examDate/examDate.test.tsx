@@ -11,7 +11,11 @@ import { pressButton, pressControl, renderApp } from '../../../tests/support/ren
 import { buildContent, buildQuestion } from '../../../tests/support/testContent';
 
 function buildExamRecords(examDate: string) {
-  return { settings: { main: { dailyGoal: 20, examDate, updatedAt: NOW } } } as const;
+  return {
+    settings: {
+      main: { dailyGoal: 20, examDate, dailyGoalUpdatedAt: NOW, examDateUpdatedAt: NOW },
+    },
+  } as const;
 }
 
 describe('the countdown on Home', () => {

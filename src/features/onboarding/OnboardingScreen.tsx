@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
-import { completeOnboarding, type OnboardingChoices } from '../../application/onboardingThunks';
 import { selectStudySettings } from '../../application/selectors/records';
+import { completeOnboarding } from '../../application/settingsThunks';
 import { BrandWheel } from '../../components/BrandWheel';
 import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
@@ -13,7 +13,7 @@ import { Row } from '../../components/Row';
 import { SectionLabel } from '../../components/SectionLabel';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
-import { DAILY_GOALS } from '../../domain/settings';
+import { DAILY_GOALS, type StudySettingsEdit } from '../../domain/settings';
 import type { StackScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 import { ExamDateRow } from '../examDate/ExamDateRow';
@@ -25,7 +25,7 @@ export function OnboardingScreen({ navigation }: StackScreenProps<'Onboarding'>)
   const dispatch = useAppDispatch();
   const { height } = useWindowDimensions();
   const compact = height < SHORT_WINDOW_HEIGHT;
-  const [choices, setChoices] = useState<OnboardingChoices>({});
+  const [choices, setChoices] = useState<StudySettingsEdit>({});
   const settings = { ...useAppSelector(selectStudySettings), ...choices };
 
   function startStudying(): void {
