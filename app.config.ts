@@ -96,6 +96,7 @@ const config: ExpoConfig = {
     ['react-native-cloud-storage', { enableKeyValueStorage: true }],
     ...(hasGoogleServicesFiles ? CRASHLYTICS_PLUGINS : []),
   ],
+  experiments: { reactCompiler: true },
   extra: { isCrashlyticsLinked: hasGoogleServicesFiles },
 };
 

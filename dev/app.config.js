@@ -8,4 +8,5 @@ module.exports = {
   version,
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',
+  experiments: { reactCompiler: true },
 };

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../locales/hooks';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';

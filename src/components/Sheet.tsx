@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -20,6 +19,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useTranslation } from '../locales/hooks';
 import { createStylesHook } from '../theme/createStylesHook';
 import { durations, radius, spacing } from '../theme/tokens';
 import { IconButton } from './IconButton';

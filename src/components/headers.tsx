@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslation } from '../locales/hooks';
 import { spacing } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { ProgressBar } from './ProgressBar';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { AdSlotProps } from '../application/services/pro';
 import { Row } from '../components/Row';
 import { screenStyles } from '../components/Screen';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { useTranslation } from '../locales/hooks';
 import { createStylesHook } from '../theme/createStylesHook';
 import { sizes, spacing } from '../theme/tokens';
 

@@ -5,7 +5,6 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Timer from 'lucide-react-native/icons/timer';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppSelector } from '../application/hooks';
@@ -15,6 +14,7 @@ import { HomeScreen } from '../features/home/HomeScreen';
 import { MockStartScreen } from '../features/mockExam/MockStartScreen';
 import { ReviewScreen } from '../features/review/ReviewScreen';
 import { TopicsScreen } from '../features/topics/TopicsScreen';
+import { useTranslation } from '../locales/hooks';
 import { fontFamilies } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 import { FocusedStoreProvider } from './FocusedStoreProvider';

@@ -1,8 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslation } from '../../locales/hooks';
 import { radius, sizes, spacing, type ColorRole } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { CorrectIcon } from '../CorrectIcon';

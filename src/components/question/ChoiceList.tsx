@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ChoiceQuestion } from '../../content/types';
 import { BUNDLE_CHOICE_ORDER, type SessionAnswer } from '../../domain/session';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage } from '../../locales/hooks';
 import { ChoiceButton, type ChoiceState } from './ChoiceButton';
 import { getOptionColumnCount, OPTION_GAP } from './optionLayout';
 

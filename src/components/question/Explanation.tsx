@@ -1,12 +1,11 @@
 import BookMarked from 'lucide-react-native/icons/book-marked';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { getVisibleFigures } from '../../content/questionFigures';
 import type { Question } from '../../content/types';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage, useTranslation } from '../../locales/hooks';
 import { usePalette } from '../../theme/usePalette';
 import { Row } from '../Row';
 import { Text } from '../Text';

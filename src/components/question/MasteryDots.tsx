@@ -1,9 +1,9 @@
 import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MASTERY_CORRECT_COUNT } from '../../domain/progress';
+import { useTranslation } from '../../locales/hooks';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { radius } from '../../theme/tokens';
 import { Row } from '../Row';

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 
 import { getVisibleFigures } from '../../content/questionFigures';
 import type { Question } from '../../content/types';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage } from '../../locales/hooks';
 import { Text } from '../Text';
 import { getDisplayLength } from './optionLayout';
 import { ZoomableFigure } from './ZoomableFigure';

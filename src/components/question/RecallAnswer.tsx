@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { RecallQuestion } from '../../content/types';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage, useTranslation } from '../../locales/hooks';
 import { spacing } from '../../theme/tokens';
 import { Row } from '../Row';
 import { SectionLabel } from '../SectionLabel';

@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Figure } from '../../content/figureTypes';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage, useTranslation } from '../../locales/hooks';
 import { sizes, spacing } from '../../theme/tokens';
 import { FigureView } from '../figures/FigureView';
 import { SegmentedControl } from '../SegmentedControl';

@@ -1,6 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { useTheme } from 'react-native-paper';
 
 import { selectStorageStatus } from '../../application/deviceSlice';
@@ -9,7 +8,7 @@ import { startWatchers } from '../../application/launch';
 import { selectLanguage, selectPreferences } from '../../application/selectors/records';
 import { SheetHost } from '../../components/SheetHost';
 import { ToastProvider } from '../../components/Toast';
-import { translators } from '../../locales/translators';
+import { LanguageContext } from '../../locales/hooks';
 import { StackNavigator } from '../../navigation/StackNavigator';
 import { navigationThemes } from '../../theme/navigationThemes';
 import { ThemeProvider } from '../../theme/ThemeProvider';
@@ -43,10 +42,10 @@ export function AppContent(): ReactNode {
   const appearance = useAppSelector((state) => selectPreferences(state).appearance);
   const hasNewerData = useAppSelector((state) => selectStorageStatus(state) === 'newerVersion');
   return (
-    <I18nextProvider i18n={translators[language]}>
+    <LanguageContext value={language}>
       <ThemeProvider appearance={appearance}>
         {hasNewerData ? <NewerVersionScreen /> : <RunningApp />}
       </ThemeProvider>
-    </I18nextProvider>
+    </LanguageContext>
   );
 }

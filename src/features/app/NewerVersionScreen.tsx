@@ -1,9 +1,9 @@
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { useTranslation } from '../../locales/hooks';
 
 export function NewerVersionScreen(): ReactNode {
   const { t } = useTranslation();

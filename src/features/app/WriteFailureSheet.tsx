@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { selectStorageStatus, storageStatusChanged } from '../../application/deviceSlice';
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { useTranslation } from '../../locales/hooks';
 
 export function WriteFailureSheet(): ReactNode {
   const { t } = useTranslation();

@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Sheet } from '../../components/Sheet';
 import type { Countdown } from '../../domain/examPlan';
 import { formatDate } from '../../locales/format';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage, useTranslation } from '../../locales/hooks';
 import { ExamPlanSheet } from './ExamPlanSheet';
 
 type CountdownSheetProps = Readonly<{

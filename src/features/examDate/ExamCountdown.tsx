@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
@@ -7,6 +6,7 @@ import { selectCountdown } from '../../application/selectors/examDate';
 import { updateStudySettings } from '../../application/settingsThunks';
 import { Pill } from '../../components/Pill';
 import { Touchable } from '../../components/Touchable';
+import { useTranslation } from '../../locales/hooks';
 import { radius, sizes } from '../../theme/tokens';
 import { CountdownSheet } from './CountdownSheet';
 import { ExamDateSheet } from './ExamDateSheet';

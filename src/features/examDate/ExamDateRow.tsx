@@ -1,7 +1,6 @@
 import { isSameYear } from 'date-fns/isSameYear';
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { selectNow } from '../../application/deviceSlice';
 import { useAppSelector } from '../../application/hooks';
@@ -9,7 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { RowIcon } from '../../components/RowIcon';
 import { getCountdown } from '../../domain/examPlan';
 import { formatDate } from '../../locales/format';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage, useTranslation } from '../../locales/hooks';
 import { ExamDateSheet } from './ExamDateSheet';
 
 type ExamDateRowProps = Readonly<{

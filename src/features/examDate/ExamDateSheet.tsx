@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { selectNow } from '../../application/deviceSlice';
 import { useAppSelector } from '../../application/hooks';
@@ -9,6 +8,7 @@ import { Sheet } from '../../components/Sheet';
 import { useTapGuard } from '../../components/useTapGuard';
 import type { Countdown } from '../../domain/examPlan';
 import { getDateKey } from '../../domain/time';
+import { useTranslation } from '../../locales/hooks';
 import { Calendar } from './Calendar';
 
 type ExamDateSheetProps = Readonly<{

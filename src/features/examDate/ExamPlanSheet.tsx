@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
@@ -19,7 +18,7 @@ import { Text } from '../../components/Text';
 import { DAILY_ALLOWANCE } from '../../domain/allowance';
 import { getExamPlan, type Countdown } from '../../domain/examPlan';
 import { formatDate } from '../../locales/format';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage, useTranslation } from '../../locales/hooks';
 
 type ExamPlanSheetProps = Readonly<{
   /** Its status must be `upcoming`. */

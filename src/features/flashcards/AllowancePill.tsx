@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../application/hooks';
 import { selectCardAllowance } from '../../application/selectors/flashcards';
 import { selectIsPro } from '../../application/selectors/records';
 import { Pill } from '../../components/Pill';
+import { useTranslation } from '../../locales/hooks';
 
 export function AllowancePill(): ReactNode {
   const { t } = useTranslation();

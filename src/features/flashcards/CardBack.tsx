@@ -6,7 +6,7 @@ import { SwatchStrip } from '../../components/figures/SwatchStrip';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import type { Flashcard } from '../../content/types';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage } from '../../locales/hooks';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { figureColors, radius, spacing } from '../../theme/tokens';
 

@@ -1,11 +1,10 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import type { Flashcard } from '../../content/types';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage, useTranslation } from '../../locales/hooks';
 import { sizes, spacing } from '../../theme/tokens';
 import { getFrontFontSize } from './cardText';
 import { StatusPill, type DisplayStatus } from './StatusPill';

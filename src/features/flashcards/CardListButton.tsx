@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import List from 'lucide-react-native/icons/list';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
 import type { DeckId } from '../../domain/items';
+import { useTranslation } from '../../locales/hooks';
 
 export function CardListButton({ deck }: Readonly<{ deck: DeckId }>): ReactNode {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { CorrectIcon } from '../../components/CorrectIcon';
 import { EmptyState } from '../../components/EmptyState';
 import type { CardFilter } from '../../domain/cardStatus';
+import { useTranslation } from '../../locales/hooks';
 
 type CardListEmptyStateProps = Readonly<{
   filter: CardFilter;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../application/hooks';
 import { selectDueCardPlan } from '../../application/selectors/flashcards';
 import { selectUnfinishedSession } from '../../application/selectors/sessions';
 import type { DeckId } from '../../domain/items';
 import type { SessionPlan } from '../../domain/session';
+import { useTranslation } from '../../locales/hooks';
 import { UpgradePrompt } from '../session/UpgradePrompt';
 
 type CardUpgradePromptProps = Readonly<{

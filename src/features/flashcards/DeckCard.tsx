@@ -1,6 +1,5 @@
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { DeckSummary } from '../../application/selectors/flashcards';
@@ -12,6 +11,7 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { SessionCounts } from '../../domain/sessionStep';
+import { useTranslation } from '../../locales/hooks';
 import { deckColors } from '../../theme/deckColors';
 import { sizes, spacing } from '../../theme/tokens';
 import { CardListButton } from './CardListButton';

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppSelector, useAppStore } from '../../application/hooks';
 import { selectDeckPlan, selectDeckSummaries } from '../../application/selectors/flashcards';
@@ -11,6 +10,7 @@ import { getSessionDeck } from '../../domain/flashcardSession';
 import type { DeckId } from '../../domain/items';
 import { isDraft, type Session } from '../../domain/session';
 import { getSessionCounts } from '../../domain/sessionStep';
+import { useTranslation } from '../../locales/hooks';
 import { useOpenSession } from '../session/useOpenSession';
 import { useSessionLauncher } from '../session/useSessionLauncher';
 import { AllowancePill } from './AllowancePill';

@@ -1,7 +1,6 @@
 import { partition } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
@@ -14,6 +13,7 @@ import { Screen } from '../../components/Screen';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { getSessionDeck, listFirstAnswers } from '../../domain/flashcardSession';
 import type { Session } from '../../domain/session';
+import { useTranslation } from '../../locales/hooks';
 import { spacing } from '../../theme/tokens';
 import { SessionOverview } from '../summary/SessionOverview';
 import { SummaryFooter } from '../summary/SummaryFooter';

@@ -1,11 +1,10 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Touchable } from '../../components/Touchable';
 import type { Flashcard } from '../../content/types';
 import type { CardStatus } from '../../domain/cardStatus';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage, useTranslation } from '../../locales/hooks';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { radius, spacing } from '../../theme/tokens';
 import { ReportButton } from '../report/ReportButton';

@@ -1,6 +1,5 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
@@ -15,7 +14,7 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import { useTapGuard } from '../../components/useTapGuard';
 import { isNew } from '../../domain/progress';
 import type { PendingItem } from '../../domain/sessionStep';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage, useTranslation } from '../../locales/hooks';
 import { sizes, spacing } from '../../theme/tokens';
 import { ReportButton } from '../report/ReportButton';
 import { getFaceLabel } from './cardText';

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../application/hooks';
 import { selectCatalog } from '../../application/selectors/records';
@@ -11,6 +10,7 @@ import { Text } from '../../components/Text';
 import { getSessionDeck } from '../../domain/flashcardSession';
 import type { Session } from '../../domain/session';
 import { getSessionCounts } from '../../domain/sessionStep';
+import { useTranslation } from '../../locales/hooks';
 import { CardListButton } from './CardListButton';
 
 type SessionHeaderProps = Readonly<{ session: Session; canUndo: boolean; onUndo: () => void }>;

@@ -1,5 +1,4 @@
 import { memo, useDeferredValue, useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -11,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import type { Flashcard } from '../../content/types';
+import { useTranslation } from '../../locales/hooks';
 import { durations } from '../../theme/tokens';
 import { GradeIndicator } from './GradeIndicator';
 import { StackCardFaces } from './StackCardFaces';

@@ -1,10 +1,9 @@
 import { memo, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { Flashcard } from '../../content/types';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage, useTranslation } from '../../locales/hooks';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { applyOpacity, radius } from '../../theme/tokens';
 import { CardBack } from './CardBack';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Pill } from '../../components/Pill';
 import type { CardStatus } from '../../domain/cardStatus';
+import { useTranslation } from '../../locales/hooks';
 
 const STATUS_COLORS = {
   new: 'primary',

@@ -1,7 +1,6 @@
 import Award from 'lucide-react-native/icons/award';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
@@ -14,7 +13,7 @@ import { ListRow } from '../../components/ListRow';
 import { Row } from '../../components/Row';
 import { SectionLabel } from '../../components/SectionLabel';
 import type { SessionAnswer } from '../../domain/session';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage, useTranslation } from '../../locales/hooks';
 import { spacing } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { ReportButton } from '../report/ReportButton';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SwatchStrip } from '../../components/figures/SwatchStrip';
@@ -7,7 +6,7 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import type { Flashcard } from '../../content/types';
 import type { CardStatus } from '../../domain/cardStatus';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage, useTranslation } from '../../locales/hooks';
 import { figureColors, radius, sizes, spacing } from '../../theme/tokens';
 import { CardBack } from './CardBack';
 import { StatusPill } from './StatusPill';

@@ -4,7 +4,7 @@ import { AccessibilityInfo, Keyboard } from 'react-native';
 import { revealItem } from '../../application/answerThunks';
 import { useAppDispatch } from '../../application/hooks';
 import type { Flashcard } from '../../content/types';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage } from '../../locales/hooks';
 import { getFaceLabel } from './cardText';
 
 type ListFlips = Readonly<{

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
@@ -10,6 +9,7 @@ import { Note } from '../../components/Note';
 import { Row } from '../../components/Row';
 import { DAILY_ALLOWANCE } from '../../domain/allowance';
 import { ITEM_KINDS } from '../../domain/items';
+import { useTranslation } from '../../locales/hooks';
 import { spacing } from '../../theme/tokens';
 
 export function AllowanceCard(): ReactNode {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../application/hooks';
 import { selectStudySettings } from '../../application/selectors/records';
 import { selectTodayAnswerCount } from '../../application/selectors/statistics';
 import { Meter } from '../../components/Meter';
+import { useTranslation } from '../../locales/hooks';
 
 export function DailyGoalMeter(): ReactNode {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
@@ -10,6 +9,7 @@ import { KasaneMark } from '../../components/KasaneMark';
 import { Row } from '../../components/Row';
 import { Screen, screenStyles } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useTranslation } from '../../locales/hooks';
 import type { TabScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 import { ExamCountdown } from '../examDate/ExamCountdown';

@@ -1,7 +1,6 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../application/hooks';
 import { selectCatalog } from '../../application/selectors/records';
@@ -12,7 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { isDraft, type Session } from '../../domain/session';
 import { getSessionCounts } from '../../domain/sessionStep';
 import { formatDate } from '../../locales/format';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage, useTranslation } from '../../locales/hooks';
 import { usePalette } from '../../theme/usePalette';
 import { useOpenSession } from '../session/useOpenSession';
 import { useSourceName } from '../session/useSourceName';

@@ -5,7 +5,6 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Target from 'lucide-react-native/icons/target';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
@@ -20,7 +19,7 @@ import type { IconComponent } from '../../components/iconType';
 import { Text } from '../../components/Text';
 import { getAccuracyPercent } from '../../domain/statistics';
 import { formatStudyTime } from '../../locales/format';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage, useTranslation } from '../../locales/hooks';
 import { spacing } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { getStatFontSize, TILE_GAP, TILE_ICON_SIZE, TILE_PADDING } from './statFontSize';

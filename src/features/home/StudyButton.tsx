@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Layers from 'lucide-react-native/icons/layers';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../application/hooks';
 import { selectShortSessionPlan } from '../../application/selectors/questions';
@@ -11,6 +10,7 @@ import { selectUnfinishedSession } from '../../application/selectors/sessions';
 import { Button } from '../../components/Button';
 import { isDraft } from '../../domain/session';
 import { getSessionCounts } from '../../domain/sessionStep';
+import { useTranslation } from '../../locales/hooks';
 import { useOpenSession } from '../session/useOpenSession';
 import { useSessionLauncher } from '../session/useSessionLauncher';
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
@@ -10,6 +9,7 @@ import { AreaWheel } from '../../components/AreaWheel';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { useTranslation } from '../../locales/hooks';
 import { spacing } from '../../theme/tokens';
 import { DailyGoalMeter } from './DailyGoalMeter';
 import { StudyButton } from './StudyButton';

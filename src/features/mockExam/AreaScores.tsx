@@ -1,6 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -15,7 +14,7 @@ import { useAnimatedFraction } from '../../components/useAnimatedFraction';
 import { MOCK_EXAM } from '../../domain/mockExam';
 import { getWeakAreaIds } from '../../domain/mockResult';
 import type { AreaScore } from '../../domain/session';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage, useTranslation } from '../../locales/hooks';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { applyOpacity, getAreaColor, radius, spacing } from '../../theme/tokens';
 

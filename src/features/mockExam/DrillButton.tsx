@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../application/hooks';
 import { selectWeakAreaDrill } from '../../application/selectors/mockExam';
 import { Button } from '../../components/Button';
 import { useTapGuard } from '../../components/useTapGuard';
 import type { MockResult } from '../../domain/session';
+import { useTranslation } from '../../locales/hooks';
 import { UpgradePrompt } from '../session/UpgradePrompt';
 import { useSessionLauncher } from '../session/useSessionLauncher';
 

@@ -1,10 +1,10 @@
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Pill } from '../../components/Pill';
 import { Touchable } from '../../components/Touchable';
+import { useTranslation } from '../../locales/hooks';
 import { radius, sizes, spacing } from '../../theme/tokens';
 
 type FlagButtonProps = Readonly<{ flagged: boolean; onToggle: () => void }>;

@@ -1,14 +1,13 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { FREE_MOCK_INTERVAL_DAYS } from '../../domain/mockExam';
 import { formatDate } from '../../locales/format';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage, useTranslation } from '../../locales/hooks';
 import { usePalette } from '../../theme/usePalette';
 
 type FreeExamStatusProps = Readonly<{ available: boolean; nextFreeMockAt: number }>;

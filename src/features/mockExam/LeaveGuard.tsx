@@ -1,10 +1,9 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { formatDate } from '../../locales/format';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage, useTranslation } from '../../locales/hooks';
 
 /** While mounted, asks before the close button, Android back or a swipe removes the screen. */
 export function LeaveGuard({ endsAt }: Readonly<{ endsAt: number }>): ReactNode {

@@ -1,12 +1,12 @@
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { CloseHeader } from '../../components/headers';
 import { Pill } from '../../components/Pill';
 import { Touchable } from '../../components/Touchable';
 import type { MockCounts } from '../../domain/mockItems';
+import { useTranslation } from '../../locales/hooks';
 import { radius, sizes, spacing } from '../../theme/tokens';
 import { isInWarningPeriod, WARNING_MINUTES } from './countdown';
 import { MockTimer } from './MockTimer';

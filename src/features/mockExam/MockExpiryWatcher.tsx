@@ -1,6 +1,5 @@
 import { StackActions, useNavigation, type NavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { selectForeground } from '../../application/deviceSlice';
 import { refreshTime } from '../../application/deviceThunks';
@@ -8,6 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../application/hooks';
 import { scoreExpiredMockExams } from '../../application/mockExamThunks';
 import { selectMockRemainingMs } from '../../application/selectors/mockExam';
 import { useToast } from '../../components/Toast';
+import { useTranslation } from '../../locales/hooks';
 import type { StackParamList } from '../../navigation/routes';
 
 /** The screens of a study session or a purchase, which the result must not cover. */

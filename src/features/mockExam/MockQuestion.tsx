@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useAppDispatch } from '../../application/hooks';
@@ -15,7 +14,7 @@ import { screenStyles } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useTapGuard } from '../../components/useTapGuard';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage, useTranslation } from '../../locales/hooks';
 import { spacing } from '../../theme/tokens';
 import { useStudyTimer } from '../session/useStudyTimer';
 import { FlagButton } from './FlagButton';

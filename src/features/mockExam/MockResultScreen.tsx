@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -11,7 +10,7 @@ import { useTapGuard } from '../../components/useTapGuard';
 import { isExpired, isMockSession } from '../../domain/mockExam';
 import { getWeakAreaIds } from '../../domain/mockResult';
 import { formatDate } from '../../locales/format';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage, useTranslation } from '../../locales/hooks';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useRouteSession } from '../session/useRouteSession';
 import { AreaScores } from './AreaScores';

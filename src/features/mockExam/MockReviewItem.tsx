@@ -2,7 +2,6 @@ import Flag from 'lucide-react-native/icons/flag';
 import Minus from 'lucide-react-native/icons/minus';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { MockItem } from '../../application/selectors/mockExam';
@@ -16,6 +15,7 @@ import { Row } from '../../components/Row';
 import { screenStyles } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { getMockOutcome } from '../../domain/mockItems';
+import { useTranslation } from '../../locales/hooks';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { spacing } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';

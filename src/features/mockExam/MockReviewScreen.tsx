@@ -1,7 +1,6 @@
 import Flag from 'lucide-react-native/icons/flag';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
@@ -19,6 +18,7 @@ import {
   MOCK_REVIEW_FILTERS,
   type MockReviewFilter,
 } from '../../domain/mockItems';
+import { useTranslation } from '../../locales/hooks';
 import type { StackScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 import { useRouteSession } from '../session/useRouteSession';

@@ -1,6 +1,5 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
@@ -17,6 +16,7 @@ import { ListRow } from '../../components/ListRow';
 import { Note } from '../../components/Note';
 import { Screen, screenStyles } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
+import { useTranslation } from '../../locales/hooks';
 import type { TabScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 import { FreeExamStatus } from './FreeExamStatus';

@@ -2,10 +2,10 @@ import { secondsInMinute } from 'date-fns/constants';
 import { identity } from 'es-toolkit';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { useTranslation } from '../../locales/hooks';
 import { typography, type TextVariant } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { formatCountdown, isInWarningPeriod } from './countdown';

@@ -1,7 +1,6 @@
 import { chunk } from 'es-toolkit';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { MockItem } from '../../application/selectors/mockExam';
@@ -11,6 +10,7 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { countMockItems } from '../../domain/mockItems';
+import { useTranslation } from '../../locales/hooks';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { radius, sizes, spacing } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/ListRow';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Text } from '../../components/Text';
 import type { MockResult } from '../../domain/session';
 import { formatDate } from '../../locales/format';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage, useTranslation } from '../../locales/hooks';
 import { getVerdict } from './verdict';
 
 type PastResultRowProps = Readonly<{ result: MockResult; onPress: () => void }>;

@@ -2,7 +2,6 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Target from 'lucide-react-native/icons/target';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
@@ -11,6 +10,7 @@ import type { IconComponent } from '../../components/iconType';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { MOCK_EXAM } from '../../domain/mockExam';
+import { useTranslation } from '../../locales/hooks';
 import { areaColors, radius, spacing } from '../../theme/tokens';
 
 export function RulesCard(): ReactNode {

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
@@ -12,7 +11,7 @@ import { Text } from '../../components/Text';
 import type { MockSession } from '../../domain/mockExam';
 import { getSessionCounts } from '../../domain/sessionStep';
 import { formatDate } from '../../locales/format';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage, useTranslation } from '../../locales/hooks';
 import { MockTimer } from './MockTimer';
 
 export function RunningExamCard({ session }: Readonly<{ session: MockSession }>): ReactNode {

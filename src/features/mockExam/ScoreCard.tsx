@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../components/Card';
@@ -10,6 +9,7 @@ import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { getPassScore } from '../../domain/mockResult';
 import type { MockResult } from '../../domain/session';
+import { useTranslation } from '../../locales/hooks';
 import { spacing } from '../../theme/tokens';
 import { getVerdict } from './verdict';
 

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
 import { startMockExam } from '../../application/mockExamThunks';
@@ -16,7 +15,7 @@ import { Note } from '../../components/Note';
 import { Footer } from '../../components/Screen';
 import { MOCK_EXAM } from '../../domain/mockExam';
 import { formatDate } from '../../locales/format';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage, useTranslation } from '../../locales/hooks';
 import { useOpenSession } from '../session/useOpenSession';
 
 export function StartFooter(): ReactNode {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Text } from '../../components/Text';
 import type { MockCounts } from '../../domain/mockItems';
+import { useTranslation } from '../../locales/hooks';
 import { radius, spacing } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
@@ -14,6 +13,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { DAILY_GOALS, type StudySettingsEdit } from '../../domain/settings';
+import { useTranslation } from '../../locales/hooks';
 import type { StackScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 import { ExamDateRow } from '../examDate/ExamDateRow';

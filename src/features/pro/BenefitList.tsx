@@ -2,13 +2,13 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import InfinityIcon from 'lucide-react-native/icons/infinity';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { DAILY_ALLOWANCE } from '../../domain/allowance';
 import { FREE_MOCK_INTERVAL_DAYS } from '../../domain/mockExam';
+import { useTranslation } from '../../locales/hooks';
 import { usePalette } from '../../theme/usePalette';
 
 const BENEFITS = [

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
@@ -12,6 +11,7 @@ import { CloseHeader } from '../../components/headers';
 import { Footer, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useTranslation } from '../../locales/hooks';
 import type { StackScreenProps } from '../../navigation/routes';
 import { spacing, typography } from '../../theme/tokens';
 import { BenefitList } from './BenefitList';

@@ -1,7 +1,6 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
 import { acquirePro, type PurchaseFailure } from '../../application/purchase/purchaseThunks';
@@ -12,6 +11,7 @@ import { Footer } from '../../components/Screen';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useTapGuard } from '../../components/useTapGuard';
 import type { Entitlement } from '../../domain/entitlement';
+import { useTranslation } from '../../locales/hooks';
 import type { Price } from './usePrice';
 
 type PurchaseFooterProps = Readonly<{ price: Price; onReloadPrice: () => void }>;

@@ -1,7 +1,6 @@
 import Award from 'lucide-react-native/icons/award';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
@@ -17,7 +16,7 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import type { Question } from '../../content/types';
 import { getIntervalDays, getNextStage } from '../../domain/progress';
 import type { SessionAnswer } from '../../domain/session';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage, useTranslation } from '../../locales/hooks';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { radius, spacing } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { AnswerPanel } from '../../components/question/AnswerPanel';
@@ -7,6 +6,7 @@ import { ChoiceList } from '../../components/question/ChoiceList';
 import { useTapGuard } from '../../components/useTapGuard';
 import type { Question } from '../../content/types';
 import type { SessionAnswer } from '../../domain/session';
+import { useTranslation } from '../../locales/hooks';
 
 type QuizFooterProps = Readonly<{
   question: Question;

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../application/hooks';
 import { selectCatalog } from '../../application/selectors/records';
@@ -7,6 +6,7 @@ import { CloseHeader } from '../../components/headers';
 import { Text } from '../../components/Text';
 import { findAnswer, type Session } from '../../domain/session';
 import { getSessionCounts } from '../../domain/sessionStep';
+import { useTranslation } from '../../locales/hooks';
 import { ReportButton } from '../report/ReportButton';
 import { BookmarkButton } from '../session/BookmarkButton';
 

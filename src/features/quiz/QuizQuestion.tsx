@@ -12,7 +12,7 @@ import { QuestionStem } from '../../components/question/QuestionStem';
 import { screenStyles } from '../../components/Screen';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { findAnswer, type Session, type SessionAnswer } from '../../domain/session';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage } from '../../locales/hooks';
 import { spacing } from '../../theme/tokens';
 import { QuestionTopic } from '../session/QuestionTopic';
 import { useStudyTimer } from '../session/useStudyTimer';

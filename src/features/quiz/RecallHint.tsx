@@ -1,10 +1,10 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
+import { useTranslation } from '../../locales/hooks';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { radius, spacing } from '../../theme/tokens';
 

@@ -1,7 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { useAppDispatch, useAppSelector, useServices } from '../../application/hooks';
@@ -14,7 +13,7 @@ import { ListRow } from '../../components/ListRow';
 import { RowIcon } from '../../components/RowIcon';
 import { Sheet } from '../../components/Sheet';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage, useTranslation } from '../../locales/hooks';
 import { formatTimeOfDay } from './formatTimeOfDay';
 import { TimePicker } from './TimePicker';
 import { useReminderSwitch } from './useReminderSwitch';

@@ -1,7 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
@@ -10,7 +9,7 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { shiftTimeOfDay, type TimeOfDay } from '../../domain/reminders';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage, useTranslation } from '../../locales/hooks';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { radius, spacing } from '../../theme/tokens';
 import { formatTimeOfDay } from './formatTimeOfDay';

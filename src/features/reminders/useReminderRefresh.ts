@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { selectForeground } from '../../application/deviceSlice';
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
 import { refreshReminders, type ReminderTexts } from '../../application/reminderThunks';
 import { selectReminder } from '../../application/selectors/reminders';
 import { selectGoalReached } from '../../application/selectors/statistics';
+import { useTranslation } from '../../locales/hooks';
 
 /** Keeps the refresh out of the launch, a run of taps in the time picker, and an answer's feedback. */
 const REFRESH_DELAY_MS = 750;

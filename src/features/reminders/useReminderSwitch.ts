@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { selectForeground } from '../../application/deviceSlice';
 import { useAppDispatch, useAppSelector, useServices } from '../../application/hooks';
 import { enableReminder, updateReminder } from '../../application/reminderThunks';
 import { selectReminder } from '../../application/selectors/reminders';
+import { useTranslation } from '../../locales/hooks';
 
 type ReminderSwitch = Readonly<{
   /** True when the learner asked for reminders and the system does not permit notifications. */

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RadioCard } from '../../components/RadioCard';
@@ -8,6 +7,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
 import { REPORT_CATEGORIES } from '../../domain/errorReport';
 import type { ReportDraft } from '../../domain/reportDraft';
+import { useTranslation } from '../../locales/hooks';
 import { spacing } from '../../theme/tokens';
 
 export function CategoryField({ control }: Readonly<{ control: Control<ReportDraft> }>): ReactNode {

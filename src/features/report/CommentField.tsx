@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { TextInput, useWindowDimensions } from 'react-native';
 
 import { Row } from '../../components/Row';
@@ -8,6 +7,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
 import { MAX_COMMENT_LENGTH } from '../../domain/errorReport';
 import type { DraftProblem, ReportDraft } from '../../domain/reportDraft';
+import { useTranslation } from '../../locales/hooks';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { MAX_FONT_SCALE, radius, spacing, typography } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';

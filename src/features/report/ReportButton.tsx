@@ -1,8 +1,8 @@
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
+import { useTranslation } from '../../locales/hooks';
 import { ReportSheet } from './ReportSheet';
 
 /** Opens the error report form for a question or a card. */

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
 import { queueReport, waitForDelivery } from '../../application/reports';
@@ -12,6 +11,7 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/Toast';
 import { findDraftProblem, hasComment, type ReportDraft } from '../../domain/reportDraft';
+import { useTranslation } from '../../locales/hooks';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { radius, spacing } from '../../theme/tokens';
 import { CategoryField } from './CategoryField';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { selectNow } from '../../application/deviceSlice';
 import { useAppSelector } from '../../application/hooks';
@@ -17,7 +16,7 @@ import { Text } from '../../components/Text';
 import { isDue } from '../../domain/progress';
 import { findAnswer } from '../../domain/session';
 import { formatDate } from '../../locales/format';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage, useTranslation } from '../../locales/hooks';
 import type { StackScreenProps } from '../../navigation/routes';
 import { ReportButton } from '../report/ReportButton';
 import { BookmarkButton } from '../session/BookmarkButton';

@@ -7,7 +7,7 @@ import { ListGroupItem } from '../../components/ListGroup';
 import { screenStyles } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage } from '../../locales/hooks';
 import { spacing } from '../../theme/tokens';
 import { QuestionTopic } from '../session/QuestionTopic';
 

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../application/hooks';
 import { selectForecast } from '../../application/selectors/questions';
@@ -10,6 +9,7 @@ import { Button } from '../../components/Button';
 import { CorrectIcon } from '../../components/CorrectIcon';
 import { EmptyState } from '../../components/EmptyState';
 import type { ReviewTab } from '../../domain/review';
+import { useTranslation } from '../../locales/hooks';
 
 const ICONS = { due: CorrectIcon, wrong: Sparkles, bookmarked: Bookmark };
 

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../application/hooks';
 import { selectQuestionPool } from '../../application/selectors/questions';
@@ -9,6 +8,7 @@ import { Row } from '../../components/Row';
 import { Footer } from '../../components/Screen';
 import { limitToAllowance } from '../../domain/allowance';
 import { REVIEW_BATCH_SIZE, type ReviewTab } from '../../domain/review';
+import { useTranslation } from '../../locales/hooks';
 import { UpgradePrompt } from '../session/UpgradePrompt';
 import { useSessionLauncher } from '../session/useSessionLauncher';
 

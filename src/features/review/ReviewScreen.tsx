@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { revealItem } from '../../application/answerThunks';
@@ -9,6 +8,7 @@ import { TabHeader } from '../../components/headers';
 import { Screen, screenStyles } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { REVIEW_TABS } from '../../domain/review';
+import { useTranslation } from '../../locales/hooks';
 import type { TabScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 import { UpgradePrompt } from '../session/UpgradePrompt';

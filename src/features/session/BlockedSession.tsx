@@ -1,10 +1,10 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import type { ComponentProps, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { useTranslation } from '../../locales/hooks';
 import { UpgradePrompt } from './UpgradePrompt';
 
 /** The content of a session screen when only new items are left and the allowance is used up. */

@@ -1,11 +1,11 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { toggleBookmark } from '../../application/answerThunks';
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
 import { selectProgressById } from '../../application/selectors/records';
 import { IconButton } from '../../components/IconButton';
+import { useTranslation } from '../../locales/hooks';
 
 export function BookmarkButton({ questionId }: Readonly<{ questionId: string }>): ReactNode {
   const { t } = useTranslation();

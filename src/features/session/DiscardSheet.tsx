@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useTapGuard } from '../../components/useTapGuard';
 import type { Session } from '../../domain/session';
+import { useTranslation } from '../../locales/hooks';
 import { useSourceName } from './useSourceName';
 
 type DiscardSheetProps = Readonly<{

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../application/hooks';
 import { selectProgressById } from '../../application/selectors/records';
 import { MasteryDots } from '../../components/question/MasteryDots';
 import { TopicLine } from '../../components/question/TopicLine';
 import type { Question } from '../../content/types';
+import { useTranslation } from '../../locales/hooks';
 import { useSourceName } from './useSourceName';
 
 /** A question's area and subtopic, and its progress toward mastery. */

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
@@ -12,6 +11,7 @@ import { Text } from '../../components/Text';
 import { useTapGuard } from '../../components/useTapGuard';
 import { DAILY_ALLOWANCE } from '../../domain/allowance';
 import type { ItemKind } from '../../domain/items';
+import { useTranslation } from '../../locales/hooks';
 import { spacing } from '../../theme/tokens';
 
 type UpgradePromptProps = Readonly<{

@@ -1,9 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAppSelector } from '../../application/hooks';
 import { selectCatalog } from '../../application/selectors/records';
 import type { SessionSource } from '../../domain/session';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage, useTranslation } from '../../locales/hooks';
 
 /** Returns the name of what a session was started from. */
 export function useSourceName(source: SessionSource): string {

@@ -1,6 +1,5 @@
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useServices } from '../../application/hooks';
@@ -10,6 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { RowIcon } from '../../components/RowIcon';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useTranslation } from '../../locales/hooks';
 import type { StackScreenProps } from '../../navigation/routes';
 import { PrivacyPolicyRow } from './PrivacyPolicyRow';
 import { SettingsSection } from './SettingsSection';

@@ -1,13 +1,13 @@
 import Languages from 'lucide-react-native/icons/languages';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
 import { selectPreferences } from '../../application/selectors/records';
 import { updatePreferences } from '../../application/settingsThunks';
 import { LANGUAGES } from '../../domain/language';
 import { APPEARANCES } from '../../domain/settings';
+import { useTranslation } from '../../locales/hooks';
 import { PickerRow } from './PickerRow';
 import { SettingsSection } from './SettingsSection';
 

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import licenseGroups from '../../../assets/licenses.json';
@@ -9,6 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { Screen, screenStyles } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { useTranslation } from '../../locales/hooks';
 import { spacing } from '../../theme/tokens';
 import type { LicenseGroup, LicenseNotice } from './licenseTypes';
 

@@ -1,11 +1,11 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { ListRow } from '../../components/ListRow';
 import { RowIcon } from '../../components/RowIcon';
 import { useToast } from '../../components/Toast';
+import { useTranslation } from '../../locales/hooks';
 
 export function PrivacyPolicyRow({ url }: Readonly<{ url: string }>): ReactNode {
   const { t } = useTranslation();

@@ -2,7 +2,6 @@ import BookMarked from 'lucide-react-native/icons/book-marked';
 import Shield from 'lucide-react-native/icons/shield';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppSelector, useServices } from '../../application/hooks';
 import { selectCatalog, selectIsPro } from '../../application/selectors/records';
@@ -13,6 +12,7 @@ import { ListRow } from '../../components/ListRow';
 import { Note } from '../../components/Note';
 import { RowIcon } from '../../components/RowIcon';
 import { Screen } from '../../components/Screen';
+import { useTranslation } from '../../locales/hooks';
 import type { StackScreenProps } from '../../navigation/routes';
 import { DeleteCloudDataRow } from '../sync/DeleteCloudDataRow';
 import { ResetProgressRow } from '../sync/ResetProgressRow';

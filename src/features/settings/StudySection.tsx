@@ -1,11 +1,11 @@
 import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
 import { selectStudySettings } from '../../application/selectors/records';
 import { updateStudySettings } from '../../application/settingsThunks';
 import { DAILY_GOALS } from '../../domain/settings';
+import { useTranslation } from '../../locales/hooks';
 import { ExamDateRow } from '../examDate/ExamDateRow';
 import { ReminderRow } from '../reminders/ReminderRow';
 import { PickerRow } from './PickerRow';

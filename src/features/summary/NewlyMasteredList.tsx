@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Award from 'lucide-react-native/icons/award';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../application/hooks';
 import { selectCatalog } from '../../application/selectors/records';
@@ -10,7 +9,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SectionLabel } from '../../components/SectionLabel';
 import type { Question } from '../../content/types';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage, useTranslation } from '../../locales/hooks';
 import { getAreaColor } from '../../theme/tokens';
 
 export function NewlyMasteredList({

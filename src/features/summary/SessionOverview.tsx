@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
@@ -9,6 +8,7 @@ import { Card } from '../../components/Card';
 import { Celebration } from '../../components/Celebration';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Text } from '../../components/Text';
+import { useTranslation } from '../../locales/hooks';
 import { spacing } from '../../theme/tokens';
 import { DailyGoalMeter } from '../home/DailyGoalMeter';
 import { WeekStrip } from './WeekStrip';

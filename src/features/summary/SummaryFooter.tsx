@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { Footer } from '../../components/Screen';
 import { useTapGuard } from '../../components/useTapGuard';
 import type { SessionPlan } from '../../domain/session';
+import { useTranslation } from '../../locales/hooks';
 import { useSessionLauncher } from '../session/useSessionLauncher';
 
 type SummaryFooterProps = Readonly<{ followUpPlan: SessionPlan; followUpLabel: string }>;

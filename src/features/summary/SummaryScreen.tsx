@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../application/hooks';
 import { selectFollowUpPlan } from '../../application/selectors/questions';
@@ -13,6 +12,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { getStudySeconds } from '../../domain/studyTime';
+import { useTranslation } from '../../locales/hooks';
 import type { StackScreenProps } from '../../navigation/routes';
 import { usePalette } from '../../theme/usePalette';
 import { useRouteSession } from '../session/useRouteSession';

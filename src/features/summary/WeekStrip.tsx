@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
@@ -8,7 +7,7 @@ import { CorrectIcon } from '../../components/CorrectIcon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { formatDate } from '../../locales/format';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage, useTranslation } from '../../locales/hooks';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { radius } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../application/hooks';
 import { selectCatalog } from '../../application/selectors/records';
 import { BackHeader } from '../../components/headers';
 import { Screen } from '../../components/Screen';
+import { useTranslation } from '../../locales/hooks';
 import type { StackScreenProps } from '../../navigation/routes';
 import { QuestionList } from '../review/QuestionList';
 import { useRouteSession } from '../session/useRouteSession';

@@ -1,6 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch } from '../../application/hooks';
 import { deleteCloudData } from '../../application/sync/deleteCloudData';
@@ -9,6 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { Note } from '../../components/Note';
 import { RowIcon } from '../../components/RowIcon';
 import { useToast } from '../../components/Toast';
+import { useTranslation } from '../../locales/hooks';
 
 export function DeleteCloudDataRow(): ReactNode {
   const { t } = useTranslation();

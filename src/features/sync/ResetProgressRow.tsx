@@ -1,6 +1,5 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch } from '../../application/hooks';
 import { resetProgress } from '../../application/sync/resetProgress';
@@ -9,6 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { Note } from '../../components/Note';
 import { RowIcon } from '../../components/RowIcon';
 import { useToast } from '../../components/Toast';
+import { useTranslation } from '../../locales/hooks';
 
 export function ResetProgressRow(): ReactNode {
   const { t } = useTranslation();

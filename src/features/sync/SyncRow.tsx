@@ -2,7 +2,6 @@ import { isSameDay } from 'date-fns/isSameDay';
 import Cloud from 'lucide-react-native/icons/cloud';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { selectNow } from '../../application/deviceSlice';
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
@@ -16,7 +15,7 @@ import { ListRow } from '../../components/ListRow';
 import { RowIcon } from '../../components/RowIcon';
 import { useToast } from '../../components/Toast';
 import { formatDate } from '../../locales/format';
-import { useLanguage } from '../../locales/useLanguage';
+import { useLanguage, useTranslation } from '../../locales/hooks';
 
 function useLastSyncedText(): string | undefined {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
@@ -22,6 +21,7 @@ import { QUESTION_TYPES } from '../../domain/items';
 import type { SessionPlan, Topic } from '../../domain/session';
 import { getCoverage } from '../../domain/statistics';
 import { pickTopicQuestions, SESSION_SIZES, type TopicOptions } from '../../domain/topicSession';
+import { useTranslation } from '../../locales/hooks';
 import { sizes, spacing } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { useSourceName } from '../session/useSourceName';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../application/hooks';
 import { selectReviewSets, selectTopicPool } from '../../application/selectors/questions';
@@ -8,6 +7,7 @@ import { selectPreferences } from '../../application/selectors/records';
 import { isNew } from '../../domain/progress';
 import type { SessionPlan, Topic } from '../../domain/session';
 import type { TopicOptions } from '../../domain/topicSession';
+import { useTranslation } from '../../locales/hooks';
 import { UpgradePrompt } from '../session/UpgradePrompt';
 import { ModePicker } from './ModePicker';
 

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../application/hooks';
 import { selectAreaCoverages, selectOverallCoverage } from '../../application/selectors/statistics';
@@ -8,6 +7,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import type { SessionPlan, Topic } from '../../domain/session';
+import { useTranslation } from '../../locales/hooks';
 import { useSessionLauncher } from '../session/useSessionLauncher';
 import { AreaRow } from './AreaRow';
 import { TopicSheet } from './TopicSheet';
