@@ -88,7 +88,14 @@ const config: ExpoConfig = {
         dark: { image: './assets/icons/splash.png', backgroundColor: palettes.dark.background },
       },
     ],
-    ['expo-localization', { supportedLocales: Object.keys(LOCALES) }],
+    [
+      'expo-localization',
+      {
+        supportedLocales: Object.keys(LOCALES),
+        // Android then recreates the activity on a language change, and the app reads it again.
+        allowDynamicLocaleChangesAndroid: false,
+      },
+    ],
     [
       'expo-tracking-transparency',
       { userTrackingPermission: LOCALES.en.ios.NSUserTrackingUsageDescription },

@@ -4,6 +4,17 @@ const globals = require('globals');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**'];
 
+const PACKAGE_ROOT_IMPORTS = ['date-fns', 'lucide-react-native'].map((name) => ({
+  name,
+  allowTypeImports: true,
+  message: 'Import the single module: the package root adds all of it to the bundle.',
+}));
+
+const FRAMEWORK_IMPORTS = {
+  group: ['react', 'react-*', '@react-*/*', 'redux', '@reduxjs/*'],
+  message: 'The domain must not depend on React, React Native or Redux.',
+};
+
 /** Forbids imports from `src/<layer>` into any directory of `src` outside `allowedLayers`. */
 function restrictLayer(layer, allowedLayers) {
   return { target: `src/${layer}`, from: 'src', except: [layer, ...allowedLayers] };
@@ -44,10 +55,7 @@ module.exports = defineConfig([
             restrictLayer('storage', ['domain']),
             restrictLayer('application', ['storage', 'content', 'domain']),
             restrictLayer('components', ['theme', 'locales', 'content', 'domain']),
-            {
-              target: ['src/features', 'src/navigation', 'src/App.tsx'],
-              from: 'src/infrastructure',
-            },
+            { target: ['src/*.{ts,tsx}', 'src/!(infrastructure)/**'], from: 'src/infrastructure' },
             { target: ['src', 'functions', 'modules', 'index.ts'], from: 'dev' },
           ],
         },
@@ -57,14 +65,15 @@ module.exports = defineConfig([
   {
     files: ['src/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { paths: PACKAGE_ROOT_IMPORTS }] },
+  },
+  {
+    files: ['src/domain/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
     rules: {
       'no-restricted-imports': [
         'error',
-        ...['date-fns', 'lucide-react-native'].map((name) => ({
-          name,
-          allowTypeImports: true,
-          message: 'Import the single module: the package root adds all of it to the bundle.',
-        })),
+        { paths: PACKAGE_ROOT_IMPORTS, patterns: [FRAMEWORK_IMPORTS] },
       ],
     },
   },

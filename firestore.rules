@@ -90,7 +90,7 @@ service cloud.firestore {
         return isSyncedRecord(data, [
             'id', 'kind', 'source', 'itemIds', 'cursor', 'answers', 'state', 'choiceOrders',
             'flaggedItemIds', 'studyMsByItemId', 'contentVersion', 'result', 'startedAt', 'endsAt',
-            'updatedAt'
+            'goalReachedAt', 'updatedAt'
           ])
           && isId(sessionId) && data.id == sessionId
           && data.kind in ['short', 'recall', 'choice', 'review', 'flashcard', 'mock']
@@ -106,6 +106,7 @@ service cloud.firestore {
           && (data.result == null || isMap(data.result, 8))
           && isTime(data.startedAt)
           && isTimeOrNull(data.endsAt)
+          && isTimeOrNull(data.goalReachedAt)
           && isTime(data.updatedAt);
       }
 
@@ -126,20 +127,27 @@ service cloud.firestore {
     match /usage/{date} {
       function isUsage(data) {
         return isSyncedRecord(data, [
-            'date', 'newQuestions', 'newCards', 'answerCount', 'freeMockAt', 'updatedAt'
+            'date', 'newQuestions', 'newCards', 'answerCount', 'resetAt', 'freeMockAt', 'updatedAt'
           ])
           && isDate(date) && data.date == date
           && isCount(data.newQuestions)
           && isCount(data.newCards)
           && isCount(data.answerCount)
+          && isTime(data.resetAt)
           && isTimeOrNull(data.freeMockAt)
           && isTime(data.updatedAt);
+      }
+
+      // answerCount restarts with a later resetAt.
+      function isAnswerCountNotStale() {
+        return request.resource.data.resetAt > resource.data.resetAt
+          || (isNotLower('resetAt') && isNotLower('answerCount'));
       }
 
       allow read, delete: if isOwner();
       allow create: if isOwner() && isUsage(request.resource.data);
       allow update: if isOwner() && isUsage(request.resource.data)
-        && isNotLower('newQuestions') && isNotLower('newCards') && isNotLower('answerCount')
+        && isNotLower('newQuestions') && isNotLower('newCards') && isAnswerCountNotStale()
         && isNotLower('freeMockAt') && isNotLower('updatedAt');
     }
 

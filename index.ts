@@ -19,7 +19,7 @@ async function createServices(): Promise<Services> {
     ...createDeviceServices(),
     ...createSyncServices(),
     crashReporter,
-    deviceId: await getDeviceId(),
+    deviceId: await getDeviceId(crashReporter.recordError),
     reminderScheduler: createReminderScheduler(),
     billing: createStoreBilling(storeBillingModule),
     trackingPermission: createTrackingPermission(),

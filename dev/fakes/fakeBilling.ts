@@ -4,7 +4,7 @@ import type { Billing, PurchaseResult, Receipt } from '../../src/application/ser
 import type { KeyValueStore } from '../../src/storage/keyValueStore';
 import { createFakeReceipt } from '../functions/src/fakeReceipt';
 
-export const FAKE_PRICE = '¥1,200';
+const FAKE_PRICE = '¥1,200';
 export const FAKE_REFUSAL_MESSAGE = 'Your payment method was declined.';
 export const STORE_OUTCOMES = ['succeed', 'refuse', 'cancel', 'pending', 'timeout'] as const;
 export const PRICE_MODES = ['available', 'unavailable', 'slow'] as const;

@@ -30,5 +30,6 @@ export function createFakeServices(content: ContentBundle): Services {
     getDeviceLanguage: () => 'en',
     deviceId: 'device-a',
     appVersion: '1.2.3',
+    privacyPolicyUrl: null,
   };
 }

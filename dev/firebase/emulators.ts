@@ -4,8 +4,9 @@ import { connectFunctionsEmulator } from 'firebase/functions';
 
 import { emulators } from '../../firebase.dev.json';
 import type { FirebaseSdk } from '../../src/infrastructure/firebase/sdk';
+import { EMULATOR_PROJECT_ID } from '../emulatorProject';
 
-export const EMULATOR_APP_OPTIONS = { projectId: 'demo-kasane', apiKey: 'emulator' };
+export const EMULATOR_APP_OPTIONS = { projectId: EMULATOR_PROJECT_ID, apiKey: 'emulator' };
 export const EMULATOR_EMAIL_DOMAIN = 'sync.kasane.invalid';
 
 export function connectEmulators({ auth, firestore, functions }: FirebaseSdk, host: string): void {

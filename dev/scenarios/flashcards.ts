@@ -1,12 +1,16 @@
-import { subDays } from 'date-fns/subDays';
-import { compact, keyBy, maxBy } from 'es-toolkit';
+import { compact, maxBy } from 'es-toolkit';
 
 import type { Catalog } from '../../src/content/catalog';
 import type { Flashcard } from '../../src/content/types';
 import { DECK_IDS } from '../../src/domain/items';
 import type { Language } from '../../src/domain/language';
-import { applyAnswer, createProgress } from '../../src/domain/progress';
-import { combineScenarios, withPausedSession, withUsageToday, type Scenario } from './learner';
+import {
+  combineScenarios,
+  withAnswers,
+  withPausedSession,
+  withUsageToday,
+  type Scenario,
+} from './learner';
 import { returningLearner } from './study';
 
 /** A figure takes about as much height as this many characters. */
@@ -17,15 +21,9 @@ function withDueCards(
   listCards: (catalog: Catalog) => readonly Flashcard[],
   results = [true],
 ): Scenario {
-  return ({ catalog, now }) => {
-    const time = { now: subDays(now, 10).getTime(), resetAt: 0 };
-    const progressList = listCards(catalog).map(({ id }) =>
-      results.reduce(
-        (progress, correct) => applyAnswer(progress, correct, time),
-        createProgress(id, 'card'),
-      ),
-    );
-    return { progress: keyBy(progressList, ({ itemId }) => itemId) };
+  return (context) => {
+    const cardIds = listCards(context.catalog).map(({ id }) => id);
+    return withAnswers(cardIds, results)(context);
   };
 }
 
@@ -69,7 +67,6 @@ export const FLASHCARD_SCENARIOS = {
   cardsPaused: combineScenarios(returningLearner, pausedColorNames),
   cardsDue: withDueCards(listFirstColorNames),
   cardsNearlyMastered: withDueCards(listFirstColorNames, [true, true]),
-  cardsAllowanceLow: withUsageToday({ newCards: 19 }),
   cardsAllowanceUsed: combineScenarios(
     withDueCards(listFirstColorNames),
     withUsageToday({ newCards: 20 }),

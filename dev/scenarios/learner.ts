@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { subDays } from 'date-fns/subDays';
 import { subHours } from 'date-fns/subHours';
 import { toMerged } from 'es-toolkit';
@@ -8,6 +9,7 @@ import type { ItemKind } from '../../src/domain/items';
 import { applyAnswer, createProgress, isDue, type Progress } from '../../src/domain/progress';
 import { shuffleItems, type Random } from '../../src/domain/random';
 import { addAnswer, createSession, type Session, type SessionPlan } from '../../src/domain/session';
+import { DEFAULT_STUDY_SETTINGS } from '../../src/domain/settings';
 import { addTotals, EMPTY_STATS } from '../../src/domain/statistics';
 import { getDateKey } from '../../src/domain/time';
 import { createUsage, type DailyUsage } from '../../src/domain/usage';
@@ -76,14 +78,14 @@ export function withHistory({ firstDayAgo, lastDayAgo, newItemsPerDay }: History
   };
 }
 
-/** Questions that were answered with `results` ten days ago. */
-export function withAnswers(questionIds: readonly string[], results: readonly boolean[]): Scenario {
-  return ({ now }) => {
+/** Questions or cards that were answered with `results` ten days ago. */
+export function withAnswers(itemIds: readonly string[], results: readonly boolean[]): Scenario {
+  return ({ catalog, now }) => {
     const time = { now: subDays(now, 10).getTime(), resetAt: 0 };
-    const progressList = questionIds.map((id) =>
+    const progressList = itemIds.map((id) =>
       results.reduce(
         (progress, correct) => applyAnswer(progress, correct, time),
-        createProgress(id, 'question'),
+        createProgress(id, catalog.findQuestion(id) ? 'question' : 'card'),
       ),
     );
     return {
@@ -96,6 +98,15 @@ export function withUsageToday(fields: Partial<DailyUsage>): Scenario {
   return ({ now }) => {
     const date = getDateKey(now);
     return { usage: { [date]: { ...createUsage(date), updatedAt: now, ...fields } } };
+  };
+}
+
+export function withExamDate(dayOffset: number): Scenario {
+  return ({ now }) => {
+    const examDate = getDateKey(addDays(now, dayOffset));
+    return {
+      settings: { [MAIN_ID]: { ...DEFAULT_STUDY_SETTINGS, examDate, examDateUpdatedAt: now } },
+    };
   };
 }
 

@@ -1,23 +1,7 @@
-import { addDays } from 'date-fns/addDays';
-
-import {
-  DEFAULT_PREFERENCES,
-  DEFAULT_STUDY_SETTINGS,
-  type Preferences,
-} from '../../src/domain/settings';
-import { getDateKey } from '../../src/domain/time';
+import { DEFAULT_PREFERENCES, type Preferences } from '../../src/domain/settings';
 import { MAIN_ID } from '../../src/storage/collections';
-import { combineScenarios, withAnswers, withPro, type Scenario } from './learner';
+import { combineScenarios, withAnswers, withExamDate, withPro, type Scenario } from './learner';
 import { returningLearner } from './study';
-
-function withExamDate(dayOffset: number): Scenario {
-  return ({ now }) => {
-    const examDate = getDateKey(addDays(now, dayOffset));
-    return {
-      settings: { [MAIN_ID]: { ...DEFAULT_STUDY_SETTINGS, examDate, examDateUpdatedAt: now } },
-    };
-  };
-}
 
 function withPreferences(fields: Partial<Preferences>): Scenario {
   return () => ({ preferences: { [MAIN_ID]: { ...DEFAULT_PREFERENCES, ...fields } } });

@@ -8,12 +8,14 @@ import { MAIN_ID } from '../../src/storage/collections';
 import {
   combineScenarios,
   withAnswers,
+  withExamDate,
   withHistory,
   withPausedSession,
   withPro,
   withUsageToday,
   type Scenario,
 } from './learner';
+import { withPastMockResults } from './mockExam';
 
 const NEW_ITEMS_PER_DAY = { question: 14, card: 5 };
 
@@ -71,10 +73,12 @@ export const returningLearner = combineScenarios(
   withUsageToday({ newQuestions: 8, newCards: 6, answerCount: 14 }),
 );
 
+const examCandidate = combineScenarios(withPastMockResults(), returningLearner, withExamDate(38));
+
 export const STUDY_SCENARIOS = {
   firstDay: () => ({}),
-  returning: combineScenarios(returningLearner, withPausedQuiz('choice', 'pccs-hues', 2)),
-  pro: combineScenarios(returningLearner, withPro()),
+  returning: combineScenarios(examCandidate, withPausedQuiz('choice', 'pccs-hues', 2)),
+  pro: combineScenarios(examCandidate, withPro()),
   nothingDue: withHistory({
     firstDayAgo: 1,
     lastDayAgo: 0,

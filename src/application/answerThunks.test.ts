@@ -10,6 +10,7 @@ import {
   parseTime,
   PRO_RECORDS,
 } from '../../tests/support/builders';
+import { simulateFullStorage } from '../../tests/support/storage';
 import { buildContent } from '../../tests/support/testContent';
 import { loadTestStore, type TestOptions } from '../../tests/support/testServices';
 import { getDateKey } from '../domain/time';
@@ -34,7 +35,7 @@ function startQuiz(options?: TestOptions) {
     store,
     services,
     getRecords: () => store.getState().records,
-    answerAt: (index: number, chosen: number | boolean = true) =>
+    submitAnswerAtIndex: (index: number, chosen: number | boolean = true) =>
       store.dispatch(submitAnswer(session.id, QUESTION_IDS[index], chosen)),
   };
 }
@@ -49,26 +50,26 @@ describe('grading', () => {
     [0, false],
     [false, false],
   ])('grades the choice %s of a four-choice question as correct: %s', (chosen, correct) => {
-    const { answerAt, getRecords } = startQuiz();
+    const { submitAnswerAtIndex, getRecords } = startQuiz();
 
-    answerAt(1, chosen);
+    submitAnswerAtIndex(1, chosen);
 
     expect(getRecords().sessions.first().answers).toMatchObject([{ chosen, correct }]);
   });
 
   it('grades an item once per session', () => {
-    const { answerAt, getRecords } = startQuiz();
+    const { submitAnswerAtIndex, getRecords } = startQuiz();
 
-    answerAt(0);
-    answerAt(0);
+    submitAnswerAtIndex(0);
+    submitAnswerAtIndex(0);
 
     expect(getRecords().progress.get('q1-001').totalAttempts).toBe(1);
   });
 
   it('finishes the session with its last answer', () => {
-    const { answerAt, getRecords } = startQuiz();
+    const { submitAnswerAtIndex, getRecords } = startQuiz();
 
-    range(10).forEach((index) => answerAt(index));
+    range(10).forEach((index) => submitAnswerAtIndex(index));
 
     expect(getRecords().sessions.first().state).toBe('finished');
   });
@@ -80,30 +81,30 @@ describe('allowance', () => {
   });
 
   it('counts a revealed and then graded question once', () => {
-    const { store, answerAt } = startQuiz();
+    const { store, submitAnswerAtIndex } = startQuiz();
 
     store.dispatch(revealItem('q1-001'));
-    answerAt(0);
+    submitAnswerAtIndex(0);
 
     expect(selectQuestionAllowance(store.getState())).toBe(29);
   });
 
   it('uses the local date while UTC is on the previous one', () => {
     jest.setSystemTime(parseTime('2027-05-11T07:30'));
-    const { answerAt, getRecords } = startQuiz();
+    const { submitAnswerAtIndex, getRecords } = startQuiz();
 
-    answerAt(0);
+    submitAnswerAtIndex(0);
 
     expect([...getRecords().usage.keys()]).toEqual(['2027-05-11']);
   });
 
   it('splits a session that crosses midnight between the two dates', () => {
     jest.setSystemTime(parseTime('2027-05-10T23:55'));
-    const { store, answerAt, getRecords } = startQuiz();
+    const { store, submitAnswerAtIndex, getRecords } = startQuiz();
 
-    range(4).forEach((index) => answerAt(index));
+    range(4).forEach((index) => submitAnswerAtIndex(index));
     jest.setSystemTime(parseTime('2027-05-11T00:05'));
-    range(4, 10).forEach((index) => answerAt(index));
+    range(4, 10).forEach((index) => submitAnswerAtIndex(index));
 
     expect(
       getRecords()
@@ -114,15 +115,15 @@ describe('allowance', () => {
   });
 
   it('blocks a new question at 0', () => {
-    expect(startQuiz({ records: buildUsageRecords({ newQuestions: 30 }) }).answerAt(0)).toBe(
-      'blocked',
-    );
+    expect(
+      startQuiz({ records: buildUsageRecords({ newQuestions: 30 }) }).submitAnswerAtIndex(0),
+    ).toBe('blocked');
   });
 
   it('does not limit Pro', () => {
     const records = { ...buildUsageRecords({ newQuestions: 80 }), ...PRO_RECORDS };
 
-    expect(startQuiz({ records }).answerAt(0)).toBe('saved');
+    expect(startQuiz({ records }).submitAnswerAtIndex(0)).toBe('saved');
   });
 
   it('reveals exactly the seen questions and 30 new ones a date, for any sequence', () => {
@@ -154,9 +155,11 @@ describe('saving', () => {
     const progressList = range(storedRecordCount).map((index) =>
       buildSeenProgress({ itemId: `q0-${index}` }),
     );
-    const { services, answerAt } = startQuiz({ records: buildProgressRecords(...progressList) });
+    const { services, submitAnswerAtIndex } = startQuiz({
+      records: buildProgressRecords(...progressList),
+    });
     const setSpy = jest.spyOn(services.keyValueStore, 'set');
-    answerAt(0);
+    submitAnswerAtIndex(0);
     return setSpy.mock.calls.length;
   }
 
@@ -192,21 +195,19 @@ describe('saving', () => {
   it('keeps all or none of answer 5 after a kill at any write', () => {
     const values = new Map();
     const keyValueStore = createMemoryStore(values);
-    const { answerAt } = startQuiz({ keyValueStore });
-    range(4).forEach((index) => answerAt(index));
+    const { submitAnswerAtIndex } = startQuiz({ keyValueStore });
+    range(4).forEach((index) => submitAnswerAtIndex(index));
 
-    const snapshots = captureStorageSnapshots(keyValueStore, values, () => answerAt(4));
+    const snapshots = captureStorageSnapshots(keyValueStore, values, () => submitAnswerAtIndex(4));
 
     expect(new Set(snapshots.map(loadAnswerCounts))).toEqual(new Set(['4,4,4,4', '5,5,5,5']));
   });
 
   it('changes no record and reports the failure when the write fails', () => {
-    const { store, services, answerAt, getRecords } = startQuiz();
-    jest.spyOn(services.keyValueStore, 'set').mockImplementation(() => {
-      throw new Error('storage is full');
-    });
+    const { store, services, submitAnswerAtIndex, getRecords } = startQuiz();
+    simulateFullStorage(services.keyValueStore);
 
-    answerAt(0);
+    submitAnswerAtIndex(0);
 
     expect(getRecords().progress.size).toBe(0);
     expect(selectStorageStatus(store.getState())).toBe('writeFailed');

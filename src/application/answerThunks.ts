@@ -1,24 +1,30 @@
 import { applyGrade, applyReveal, canReveal, type ItemRecords } from '../domain/allowance';
+import { applyDailyGoal } from '../domain/dailyGoal';
 import { isNew, setBookmark } from '../domain/progress';
 import { addAnswer, findAnswer, type Session, type SessionAnswer } from '../domain/session';
 import { finishIfComplete } from '../domain/sessionStep';
 import { addTotals } from '../domain/statistics';
 import type { EditTime } from '../domain/time';
 import { MAIN_ID, type RecordChanges } from '../storage/collections';
-import { getEditTime, saveRecords } from './recordThunks';
+import { getEditTime, saveAndQueueRecords } from './recordThunks';
 import {
   selectProgressOrDefault,
   selectRemainingAllowance,
   selectStats,
+  selectStudySettings,
   selectUsageAt,
 } from './selectors/records';
 import { selectSession } from './selectors/sessions';
 import type { AppThunk, RootState } from './store';
 
-/** `blocked`: the item is new and the allowance is used up. `ignored`: nothing was saved. */
+/**
+ * - `saved`: storage holds the answer or the reveal, which for a seen item needs no write.
+ * - `blocked`: the item is new and the allowance is used up.
+ * - `ignored`: the session is missing, the item is already answered, or the write failed.
+ */
 export type StudyOutcome = 'saved' | 'blocked' | 'ignored';
 
-type Response = Pick<SessionAnswer, 'itemId' | 'chosen' | 'correct'>;
+type ItemResponse = Pick<SessionAnswer, 'itemId' | 'chosen' | 'correct'>;
 type GradedItem = Readonly<{ session: Session; itemChanges: RecordChanges }>;
 
 /** Returns `null` when the allowance does not permit revealing the item. */
@@ -40,7 +46,7 @@ function getItemChanges({ progress, usage }: ItemRecords): RecordChanges {
 export function gradeItem(
   state: RootState,
   session: Session,
-  response: Response,
+  response: ItemResponse,
   time: EditTime,
 ): GradedItem | null {
   const records = selectRevealableRecords(state, response.itemId, time.now);
@@ -51,7 +57,12 @@ export function gradeItem(
     ms: session.studyMsByItemId[response.itemId] ?? 0,
     newlyMastered: gradedRecords.progress.mastered && !records.progress.mastered,
   };
-  return { session: addAnswer(session, answer, time), itemChanges: getItemChanges(gradedRecords) };
+  const answeredSession = addAnswer(session, answer, time);
+  const { dailyGoal } = selectStudySettings(state);
+  return {
+    session: applyDailyGoal(answeredSession, gradedRecords.usage, dailyGoal, time.now),
+    itemChanges: getItemChanges(gradedRecords),
+  };
 }
 
 /** Call before showing the answer of a question or the back of a card. */
@@ -61,7 +72,9 @@ export function revealItem(itemId: string): AppThunk<StudyOutcome> {
     const records = selectRevealableRecords(getState(), itemId, time.now);
     if (!records) return 'blocked';
     if (!isNew(records.progress)) return 'saved';
-    return dispatch(saveRecords(getItemChanges(applyReveal(records, time)))) ? 'saved' : 'ignored';
+    return dispatch(saveAndQueueRecords(getItemChanges(applyReveal(records, time))))
+      ? 'saved'
+      : 'ignored';
   };
 }
 
@@ -92,7 +105,7 @@ export function submitAnswer(
       sessions: { [sessionId]: finishIfComplete(graded.session, state.catalog.hasItem) },
       stats: { [MAIN_ID]: addTotals(selectStats(state), deviceId, increment) },
     };
-    return dispatch(saveRecords(changes)) ? 'saved' : 'ignored';
+    return dispatch(saveAndQueueRecords(changes)) ? 'saved' : 'ignored';
   };
 }
 
@@ -101,7 +114,9 @@ export function toggleBookmark(itemId: string): AppThunk {
     const progress = selectProgressOrDefault(getState(), itemId);
     const time = getEditTime(getState(), clock);
     dispatch(
-      saveRecords({ progress: { [itemId]: setBookmark(progress, !progress.bookmarked, time) } }),
+      saveAndQueueRecords({
+        progress: { [itemId]: setBookmark(progress, !progress.bookmarked, time) },
+      }),
     );
   };
 }

@@ -6,6 +6,7 @@ import {
   NOW,
   parseTime,
 } from '../../tests/support/builders';
+import { simulateFullStorage } from '../../tests/support/storage';
 import { loadTestStore } from '../../tests/support/testServices';
 import type { RecordChanges } from '../storage/collections';
 import { revealItem } from './answerThunks';
@@ -32,7 +33,7 @@ function startCardSession(records: RecordChanges = SEEN_RECORDS) {
     store,
     services,
     sessionId,
-    gradeAt: (index: number, correct: boolean) =>
+    gradeCardAtIndex: (index: number, correct: boolean) =>
       store.dispatch(gradeCard(sessionId, index, correct)),
     getProgress: () => store.getState().records.progress.get('c1-001'),
     getSession: () => store.getState().records.sessions.get(sessionId),
@@ -42,27 +43,27 @@ function startCardSession(records: RecordChanges = SEEN_RECORDS) {
 
 describe('gradeCard', () => {
   it('advances the schedule on "Got it"', () => {
-    const { gradeAt, getProgress } = startCardSession();
+    const { gradeCardAtIndex, getProgress } = startCardSession();
 
-    gradeAt(0, true);
+    gradeCardAtIndex(0, true);
 
     expect(getProgress()).toMatchObject({ srStage: 4, dueAt: parseTime('2027-06-09T12:00') });
   });
 
   it('repeats the card at the end of the session on "Again"', () => {
-    const { gradeAt, getSession } = startCardSession();
+    const { gradeCardAtIndex, getSession } = startCardSession();
 
-    gradeAt(0, false);
+    gradeCardAtIndex(0, false);
 
     expect(getSession().itemIds).toEqual(['c1-001', 'c1-002', 'c1-001']);
   });
 
   it('keeps the grade of a repeat out of the schedule', () => {
-    const { gradeAt, getProgress } = startCardSession();
-    gradeAt(0, false);
-    gradeAt(1, true);
+    const { gradeCardAtIndex, getProgress } = startCardSession();
+    gradeCardAtIndex(0, false);
+    gradeCardAtIndex(1, true);
 
-    gradeAt(2, true);
+    gradeCardAtIndex(2, true);
 
     expect(getProgress()).toMatchObject({
       srStage: 0,
@@ -72,40 +73,40 @@ describe('gradeCard', () => {
   });
 
   it('finishes the session with the last grade', () => {
-    const { gradeAt, getSession } = startCardSession();
-    gradeAt(0, true);
+    const { gradeCardAtIndex, getSession } = startCardSession();
+    gradeCardAtIndex(0, true);
 
-    gradeAt(1, true);
+    gradeCardAtIndex(1, true);
 
     expect(getSession().state).toBe('finished');
   });
 
   it('refuses a second grade of the same index', () => {
-    const { gradeAt } = startCardSession();
-    gradeAt(0, false);
+    const { gradeCardAtIndex } = startCardSession();
+    gradeCardAtIndex(0, false);
 
-    expect(gradeAt(0, false)).toBeNull();
+    expect(gradeCardAtIndex(0, false)).toBeNull();
   });
 
   it('refuses a new card that was not flipped', () => {
-    expect(startCardSession({}).gradeAt(0, true)).toBeNull();
+    expect(startCardSession({}).gradeCardAtIndex(0, true)).toBeNull();
   });
 
   it('grades a seen card at allowance 0', () => {
-    const { gradeAt, getUsage } = startCardSession({
+    const { gradeCardAtIndex, getUsage } = startCardSession({
       ...SEEN_RECORDS,
       ...buildUsageRecords({ newCards: 20 }),
     });
 
-    gradeAt(0, true);
+    gradeCardAtIndex(0, true);
 
     expect(getUsage()).toMatchObject({ newCards: 20, answerCount: 1 });
   });
 
   it('adds nothing to the question totals', () => {
-    const { gradeAt, store } = startCardSession();
+    const { gradeCardAtIndex, store } = startCardSession();
 
-    gradeAt(0, true);
+    gradeCardAtIndex(0, true);
 
     expect(selectOverallTotals(store.getState())).toEqual({
       answerCount: 0,
@@ -115,12 +116,10 @@ describe('gradeCard', () => {
   });
 
   it('returns null when the write fails', () => {
-    const { gradeAt, services } = startCardSession();
-    jest.spyOn(services.keyValueStore, 'set').mockImplementation(() => {
-      throw new Error('storage is full');
-    });
+    const { gradeCardAtIndex, services } = startCardSession();
+    simulateFullStorage(services.keyValueStore);
 
-    expect(gradeAt(0, true)).toBeNull();
+    expect(gradeCardAtIndex(0, true)).toBeNull();
   });
 
   it('counts a card once when it is flipped in the list and graded after a relaunch the next day', () => {
@@ -142,9 +141,9 @@ describe('gradeCard', () => {
 
 describe('undoCardGrade', () => {
   it('restores mastery, stage, dueAt and attempts after "Again" on a mastered card', () => {
-    const { store, sessionId, gradeAt, getProgress } = startCardSession();
+    const { store, sessionId, gradeCardAtIndex, getProgress } = startCardSession();
 
-    store.dispatch(undoCardGrade(sessionId, gradeAt(0, false)));
+    store.dispatch(undoCardGrade(sessionId, gradeCardAtIndex(0, false)));
 
     expect(getProgress()).toMatchObject({
       mastered: true,
@@ -155,54 +154,54 @@ describe('undoCardGrade', () => {
   });
 
   it('stamps the restored Progress later than the grade', () => {
-    const { store, sessionId, gradeAt, getProgress } = startCardSession();
+    const { store, sessionId, gradeCardAtIndex, getProgress } = startCardSession();
 
-    store.dispatch(undoCardGrade(sessionId, gradeAt(0, true)));
+    store.dispatch(undoCardGrade(sessionId, gradeCardAtIndex(0, true)));
 
     expect(getProgress().updatedAt).toBe(NOW + 1);
   });
 
   it('removes the repeat that "Again" queued', () => {
-    const { store, sessionId, gradeAt, getSession } = startCardSession();
+    const { store, sessionId, gradeCardAtIndex, getSession } = startCardSession();
 
-    store.dispatch(undoCardGrade(sessionId, gradeAt(0, false)));
+    store.dispatch(undoCardGrade(sessionId, gradeCardAtIndex(0, false)));
 
     expect(getSession()).toMatchObject({ itemIds: ['c1-001', 'c1-002'], answers: [] });
   });
 
   it('neither refunds a new card nor counts it again', () => {
-    const { store, sessionId, gradeAt, getUsage } = startCardSession({});
+    const { store, sessionId, gradeCardAtIndex, getUsage } = startCardSession({});
     store.dispatch(revealItem('c1-001'));
 
-    store.dispatch(undoCardGrade(sessionId, gradeAt(0, true)));
+    store.dispatch(undoCardGrade(sessionId, gradeCardAtIndex(0, true)));
     store.dispatch(revealItem('c1-001'));
 
     expect(getUsage().newCards).toBe(1);
   });
 
   it('leaves Progress alone when it reverts a repeat', () => {
-    const { store, sessionId, gradeAt, getProgress } = startCardSession();
-    gradeAt(0, false);
-    gradeAt(1, true);
+    const { store, sessionId, gradeCardAtIndex, getProgress } = startCardSession();
+    gradeCardAtIndex(0, false);
+    gradeCardAtIndex(1, true);
 
-    store.dispatch(undoCardGrade(sessionId, gradeAt(2, false)));
+    store.dispatch(undoCardGrade(sessionId, gradeCardAtIndex(2, false)));
 
     expect(getProgress()).toMatchObject({ srStage: 0, totalAttempts: 4, updatedAt: NOW });
   });
 
   it('refuses a grade that is not the last one', () => {
-    const { store, sessionId, gradeAt } = startCardSession();
-    const firstGrade = gradeAt(0, true);
-    gradeAt(1, true);
+    const { store, sessionId, gradeCardAtIndex } = startCardSession();
+    const firstGrade = gradeCardAtIndex(0, true);
+    gradeCardAtIndex(1, true);
 
     expect(store.dispatch(undoCardGrade(sessionId, firstGrade))).toBeNull();
   });
 
   it('returns to the last card of a finished session', () => {
-    const { store, sessionId, gradeAt } = startCardSession();
-    gradeAt(0, true);
+    const { store, sessionId, gradeCardAtIndex } = startCardSession();
+    gradeCardAtIndex(0, true);
 
-    const session = store.dispatch(undoCardGrade(sessionId, gradeAt(1, true)));
+    const session = store.dispatch(undoCardGrade(sessionId, gradeCardAtIndex(1, true)));
 
     expect(selectNextStep(store.getState(), session.id)).toEqual({
       type: 'item',
@@ -212,10 +211,10 @@ describe('undoCardGrade', () => {
   });
 
   it('never reopens the record of a finished session', () => {
-    const { store, sessionId, gradeAt, getSession } = startCardSession();
-    gradeAt(0, true);
+    const { store, sessionId, gradeCardAtIndex, getSession } = startCardSession();
+    gradeCardAtIndex(0, true);
 
-    store.dispatch(undoCardGrade(sessionId, gradeAt(1, true)));
+    store.dispatch(undoCardGrade(sessionId, gradeCardAtIndex(1, true)));
 
     expect(getSession().state).toBe('finished');
   });

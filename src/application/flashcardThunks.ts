@@ -8,7 +8,7 @@ import { isNew, type Progress } from '../domain/progress';
 import { addAnswer, type Session } from '../domain/session';
 import { finishIfComplete, getPendingItems, type PendingItem } from '../domain/sessionStep';
 import { gradeItem } from './answerThunks';
-import { getEditTime, saveRecords } from './recordThunks';
+import { getEditTime, saveAndQueueRecords } from './recordThunks';
 import { selectProgressOrDefault } from './selectors/records';
 import { selectSession } from './selectors/sessions';
 import type { AppThunk } from './store';
@@ -51,7 +51,7 @@ export function gradeCard(
 
     const gradedSession = correct ? graded.session : appendRepeat(graded.session, itemId);
     const sessions = { [sessionId]: finishIfComplete(gradedSession, hasItem) };
-    const saved = dispatch(saveRecords({ ...graded.itemChanges, sessions }));
+    const saved = dispatch(saveAndQueueRecords({ ...graded.itemChanges, sessions }));
     const newlyMastered = gradedSession.answers.at(-1)?.newlyMastered === true;
     return saved ? { itemId, index, correct, newlyMastered, previousProgress } : null;
   };
@@ -76,7 +76,7 @@ export function undoCardGrade(sessionId: string, grade: CardGrade): AppThunk<Ses
     const progress = isRepeat(session, itemId, index)
       ? {}
       : { [itemId]: restoreProgress(currentProgress, previousProgress, time) };
-    const saved = dispatch(saveRecords({ progress, sessions: { [id]: revertedSession } }));
+    const saved = dispatch(saveAndQueueRecords({ progress, sessions: { [id]: revertedSession } }));
     return saved ? revertedSession : null;
   };
 }

@@ -9,6 +9,7 @@ import {
   MOCK_ID,
   MOCK_ITEM_IDS,
 } from '../../tests/support/mockExamBuilders';
+import { simulateFullStorage } from '../../tests/support/storage';
 import { loadTestStore } from '../../tests/support/testServices';
 import { loadAppStore } from './launch';
 import {
@@ -18,7 +19,7 @@ import {
   startMockExam,
   toggleMockFlag,
 } from './mockExamThunks';
-import { saveRecords } from './recordThunks';
+import { saveAndQueueRecords } from './recordThunks';
 import { selectMockCooldownEndsAt } from './selectors/mockExam';
 import { selectUsageAt } from './selectors/records';
 import { selectSession } from './selectors/sessions';
@@ -56,7 +57,7 @@ describe('startMockExam', () => {
   it('starts an exam during the cooldown once Pro is granted', () => {
     const { store } = loadTestStore({ records: buildUsageRecords({ freeMockAt: NOW }) });
 
-    store.dispatch(saveRecords(PRO_RECORDS));
+    store.dispatch(saveAndQueueRecords(PRO_RECORDS));
 
     expect(store.dispatch(startMockExam()).kind).toBe('mock');
   });
@@ -71,9 +72,7 @@ describe('startMockExam', () => {
 
   it('starts no cooldown when the write fails', () => {
     const { store, services } = loadTestStore();
-    jest.spyOn(services.keyValueStore, 'set').mockImplementation(() => {
-      throw new Error('Storage is full');
-    });
+    simulateFullStorage(services.keyValueStore);
 
     store.dispatch(startMockExam());
 

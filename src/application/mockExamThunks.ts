@@ -12,7 +12,7 @@ import { scoreSession } from '../domain/mockResult';
 import type { Session, SessionPlan } from '../domain/session';
 import type { EditTime } from '../domain/time';
 import { addAnswerCount } from '../domain/usage';
-import { getEditTime, saveRecords, storeRecords } from './recordThunks';
+import { getEditTime, saveAndQueueRecords, saveRecordsLocally } from './recordThunks';
 import {
   selectCanStartMockExam,
   selectMockItems,
@@ -47,7 +47,7 @@ export function scoreMockExam(sessionId: string): AppThunk<boolean> {
     const answerCount = progressList.length;
     const usage = addAnswerCount(selectUsageAt(state, answerTime.now), answerCount, answerTime);
     return dispatch(
-      saveRecords({
+      saveAndQueueRecords({
         sessions: { [sessionId]: session },
         progress: keyBy(progressList, ({ itemId }) => itemId),
         usage: answerCount > 0 ? { [usage.date]: usage } : {},
@@ -92,7 +92,7 @@ export function startMockExam(): AppThunk<Session | null> {
       sessions: { [session.id]: session },
       usage: selectIsPro(state) ? {} : { [usage.date]: usage },
     };
-    return dispatch(saveRecords(changes)) ? session : null;
+    return dispatch(saveAndQueueRecords(changes)) ? session : null;
   };
 }
 
@@ -105,7 +105,7 @@ function editRunningExam(
     const session = selectUnscoredSession(getState(), sessionId);
     const time = getEditTime(getState(), clock);
     if (!session || isExpired(session, time.now)) return false;
-    return dispatch(saveRecords({ sessions: { [sessionId]: editSession(session, time) } }));
+    return dispatch(saveAndQueueRecords({ sessions: { [sessionId]: editSession(session, time) } }));
   };
 }
 
@@ -132,6 +132,6 @@ export function moveMockCursor(sessionId: string, itemId: string): AppThunk {
     const cursor = session.itemIds.indexOf(itemId);
     if (cursor === -1)
       throw new RangeError(`itemId must be in session ${sessionId}, got ${itemId}`);
-    dispatch(storeRecords({ sessions: { [sessionId]: { ...session, cursor } } }));
+    dispatch(saveRecordsLocally({ sessions: { [sessionId]: { ...session, cursor } } }));
   };
 }

@@ -15,7 +15,7 @@ export function getEditTime(state: RootState, clock: Clock): EditTime {
  * Writes `changes` to storage and then to the state, without queueing an upload. Returns false when
  * the write fails: nothing changes, and the learner sees an error.
  */
-export function storeRecords(changes: RecordChanges): AppThunk<boolean> {
+export function saveRecordsLocally(changes: RecordChanges): AppThunk<boolean> {
   return (dispatch, _getState, { keyValueStore, crashReporter, clock }) => {
     try {
       writeRecords(keyValueStore, changes, crashReporter.recordError);
@@ -30,21 +30,21 @@ export function storeRecords(changes: RecordChanges): AppThunk<boolean> {
 }
 
 /** For background work, which must not continue after a failed write. */
-export function storeRecordsOrThrow(changes: RecordChanges): AppThunk {
+export function saveRecordsLocallyOrThrow(changes: RecordChanges): AppThunk {
   return (dispatch) => {
-    if (!dispatch(storeRecords(changes))) {
+    if (!dispatch(saveRecordsLocally(changes))) {
       throw new Error(`Cannot store changes to ${Object.keys(changes).join(', ')}`);
     }
   };
 }
 
 /** Stores a local edit and, in the same write, queues its synced records for upload. */
-export function saveRecords(changes: RecordChanges): AppThunk<boolean> {
+export function saveAndQueueRecords(changes: RecordChanges): AppThunk<boolean> {
   const unpushed: Record<string, true | null> = { ...changes.unpushed };
   for (const collection of SYNCED_COLLECTIONS) {
     for (const [id, record] of Object.entries(changes[collection] ?? {})) {
       unpushed[getRecordKey(collection, id)] = record === null ? null : true;
     }
   }
-  return storeRecords({ ...changes, unpushed });
+  return saveRecordsLocally({ ...changes, unpushed });
 }

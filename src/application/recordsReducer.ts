@@ -13,7 +13,7 @@ export type RecordsState = {
   readonly [Name in CollectionName]: ImmutableMap<string, RecordOf<Name>>;
 };
 
-/** Dispatched after `changes` is saved. Use `saveRecords` or `storeRecords` to dispatch it. */
+/** Dispatched after `changes` is saved. Use the thunks in `recordThunks.ts` to dispatch it. */
 export const recordsChanged = createAction<{ changes: RecordChanges; now: number }>(
   'records/changed',
 );

@@ -1,12 +1,6 @@
-import {
-  buildProgressRecords,
-  buildSeenProgress,
-  buildUsageRecords,
-  NOW,
-  parseTime,
-} from '../../tests/support/builders';
+import { buildProgressRecords, buildSeenProgress, NOW } from '../../tests/support/builders';
 import { loadTestStore } from '../../tests/support/testServices';
-import { enableReminder, refreshReminders, resumeOrStartShortSession } from './reminderThunks';
+import { enableReminder, refreshReminders } from './reminderThunks';
 import { selectReminder } from './selectors/reminders';
 
 const TEXTS = {
@@ -57,22 +51,5 @@ describe('refreshReminders', () => {
     await store.dispatch(refreshReminders(TEXTS));
 
     expect(services.crashReporter.recordError).toHaveBeenCalledWith(SYSTEM_ERROR);
-  });
-});
-
-describe('resumeOrStartShortSession', () => {
-  const ALLOWANCE_USED_RECORDS = buildUsageRecords({ newQuestions: 30 });
-
-  it('returns null when no question is available', () => {
-    const { store } = loadTestStore({ records: ALLOWANCE_USED_RECORDS });
-
-    expect(store.dispatch(resumeOrStartShortSession())).toBeNull();
-  });
-
-  it('uses the new day’s allowance after a night in the background', () => {
-    const { store } = loadTestStore({ records: ALLOWANCE_USED_RECORDS });
-    jest.setSystemTime(parseTime('2027-05-11T07:30'));
-
-    expect(store.dispatch(resumeOrStartShortSession())?.itemIds).toHaveLength(10);
   });
 });

@@ -1,11 +1,6 @@
-import { isDraft, type Session } from '../domain/session';
 import type { Reminder } from '../domain/settings';
-import { refreshTime } from './deviceThunks';
-import { selectShortSessionPlan } from './selectors/questions';
 import { selectPlannedReminders, selectReminder } from './selectors/reminders';
-import { selectUnfinishedSession } from './selectors/sessions';
 import type { ScheduledReminder } from './services/reminders';
-import { startSession } from './sessionThunks';
 import { updatePreferences } from './settingsThunks';
 import type { AppThunk } from './store';
 
@@ -44,17 +39,5 @@ export function refreshReminders({
     return reminderScheduler
       .replaceReminders(reminders, channelName)
       .catch(crashReporter.recordError);
-  };
-}
-
-/** Returns the paused short session or a new one, or `null` when none can start. */
-export function resumeOrStartShortSession(): AppThunk<Session | null> {
-  return (dispatch, getState) => {
-    // A notification tap can arrive before the foreground event, when the state's time is stale.
-    dispatch(refreshTime());
-    const pausedSession = selectUnfinishedSession(getState(), 'short');
-    if (pausedSession && !isDraft(pausedSession)) return pausedSession;
-    const plan = selectShortSessionPlan(getState());
-    return plan.itemIds.length > 0 ? dispatch(startSession(plan)) : null;
   };
 }

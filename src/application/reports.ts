@@ -4,11 +4,11 @@ import { noop } from 'es-toolkit';
 import type { ErrorReport } from '../domain/errorReport';
 import { getReportFields, type ReportDraft } from '../domain/reportDraft';
 import { selectOnline } from './deviceSlice';
-import { saveRecords } from './recordThunks';
+import { saveRecordsLocally } from './recordThunks';
+import { getAttemptDelayMs, hasNetworkChangedOrAppResumed, recordUnexpectedError } from './retry';
 import type { Unsubscribe } from './services/device';
 import { addAppListener, type AppListenerApi, type AppThunk, type RootState } from './store';
 import { signIn } from './sync/identity';
-import { getAttemptDelayMs, hasConnectivityChanged, recordUnexpectedError } from './sync/retry';
 
 /** A report that the server has not accepted by then is announced as queued. */
 const DELIVERY_TIMEOUT_MS = 4000;
@@ -31,7 +31,7 @@ export function queueReport(itemId: string, draft: ReportDraft): AppThunk<string
       createdAt: clock.now(),
       sent: false,
     };
-    if (!dispatch(saveRecords({ reports: { [report.id]: report } }))) return null;
+    if (!dispatch(saveRecordsLocally({ reports: { [report.id]: report } }))) return null;
     dispatch(deliveryRequested());
     return report.id;
   };
@@ -67,7 +67,7 @@ function sendQueuedReports(): AppThunk<Promise<void>> {
       await Promise.all(
         listQueuedReports(getState()).map(async (report) => {
           await client.sendReport(report);
-          dispatch(saveRecords({ reports: { [report.id]: { ...report, sent: true } } }));
+          dispatch(saveRecordsLocally({ reports: { [report.id]: { ...report, sent: true } } }));
         }),
       );
     } catch (error) {
@@ -76,7 +76,7 @@ function sendQueuedReports(): AppThunk<Promise<void>> {
   };
 }
 
-async function sendUntilDelivered(api: AppListenerApi): Promise<void> {
+async function sendReportsWithRetry(api: AppListenerApi): Promise<void> {
   if (selectOnline(api.getState()) === false) return;
   for (let failureCount = 0; listQueuedReports(api.getState()).length > 0; failureCount += 1) {
     await api.delay(getAttemptDelayMs(failureCount));
@@ -91,10 +91,10 @@ export function watchReports(): AppThunk<Unsubscribe> {
     const removeListener = dispatch(
       addAppListener({
         predicate: (action, state, previousState) =>
-          deliveryRequested.match(action) || hasConnectivityChanged(state, previousState),
+          deliveryRequested.match(action) || hasNetworkChangedOrAppResumed(state, previousState),
         effect(_action, api) {
           api.cancelActiveListeners();
-          return sendUntilDelivered(api);
+          return sendReportsWithRetry(api);
         },
       }),
     );

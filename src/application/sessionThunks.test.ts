@@ -1,3 +1,4 @@
+import { createSeededRandom } from '../../dev/fakes/seededRandom';
 import {
   buildAnswer,
   buildProgressRecords,
@@ -9,7 +10,13 @@ import {
 } from '../../tests/support/builders';
 import { loadTestStore } from '../../tests/support/testServices';
 import { selectOverallTotals } from './selectors/statistics';
-import { advanceSession, closeSession, recordStudyTime, startSession } from './sessionThunks';
+import {
+  advanceSession,
+  closeSession,
+  recordStudyTime,
+  resumeOrStartShortSession,
+  startSession,
+} from './sessionThunks';
 
 const PLAN = {
   kind: 'short',
@@ -28,10 +35,12 @@ beforeEach(() => {
 });
 
 describe('starting', () => {
-  it('stores a choice order for each four-choice question', () => {
-    const { choiceOrders } = loadTestStore().store.dispatch(startSession(PLAN));
+  it('stores a shuffled choice order for each four-choice question', () => {
+    const { choiceOrders } = loadTestStore({ random: createSeededRandom(123456) }).store.dispatch(
+      startSession(PLAN),
+    );
 
-    expect(choiceOrders).toEqual({ 'q1-002': expect.arrayContaining([0, 1, 2, 3]) });
+    expect(choiceOrders).toEqual({ 'q1-002': [2, 3, 1, 0] });
   });
 
   it('finishes the paused session of the same kind and keeps its answers', () => {
@@ -124,5 +133,22 @@ describe('study time', () => {
 
   it('ignores a clock that moved backward', () => {
     expect(recordDurations(5000, -60_000)).toBe(5);
+  });
+});
+
+describe('resumeOrStartShortSession', () => {
+  const ALLOWANCE_USED_RECORDS = buildUsageRecords({ newQuestions: 30 });
+
+  it('returns null when no question is available', () => {
+    const { store } = loadTestStore({ records: ALLOWANCE_USED_RECORDS });
+
+    expect(store.dispatch(resumeOrStartShortSession())).toBeNull();
+  });
+
+  it('uses the new day’s allowance after a night in the background', () => {
+    const { store } = loadTestStore({ records: ALLOWANCE_USED_RECORDS });
+    jest.setSystemTime(parseTime('2027-05-11T07:30'));
+
+    expect(store.dispatch(resumeOrStartShortSession())?.itemIds).toHaveLength(10);
   });
 });

@@ -12,9 +12,16 @@ import { addTotals } from '../domain/statistics';
 import { addStudyTime, getStudySeconds } from '../domain/studyTime';
 import { MAIN_ID } from '../storage/collections';
 import { selectNow } from './deviceSlice';
-import { getEditTime, saveRecords, storeRecords } from './recordThunks';
+import { refreshTime } from './deviceThunks';
+import { getEditTime, saveAndQueueRecords, saveRecordsLocally } from './recordThunks';
+import { selectShortSessionPlan } from './selectors/questions';
 import { selectProgressById, selectRemainingAllowance, selectStats } from './selectors/records';
-import { selectSession, selectSessions, selectUnfinishedSession } from './selectors/sessions';
+import {
+  selectResumableSession,
+  selectSession,
+  selectSessions,
+  selectUnfinishedSession,
+} from './selectors/sessions';
 import type { Services } from './services';
 import type { AppThunk, RootState } from './store';
 
@@ -53,7 +60,19 @@ export function startSession(plan: SessionPlan): AppThunk<Session | null> {
     const sessions: Record<string, Session | null> = { [session.id]: session };
     const previousSession = selectUnfinishedSession(getState(), plan.kind);
     if (previousSession) sessions[previousSession.id] = discardSession(previousSession);
-    return dispatch(saveRecords({ sessions })) ? session : null;
+    return dispatch(saveAndQueueRecords({ sessions })) ? session : null;
+  };
+}
+
+/** Returns the paused short session or a new one, or `null` when none can start. */
+export function resumeOrStartShortSession(): AppThunk<Session | null> {
+  return (dispatch, getState) => {
+    // A notification tap can arrive before the foreground event, when the state's time is stale.
+    dispatch(refreshTime());
+    const pausedSession = selectResumableSession(getState(), 'short');
+    if (pausedSession) return pausedSession;
+    const plan = selectShortSessionPlan(getState());
+    return plan.itemIds.length > 0 ? dispatch(startSession(plan)) : null;
   };
 }
 
@@ -65,7 +84,11 @@ export function advanceSession(sessionId: string): AppThunk<SessionStep> {
     if (!session || session.state === 'finished') return step;
     const sessions = { [sessionId]: applyStep(session, step) };
     // Another device derives the cursor from the answers, so only finishing is uploaded.
-    dispatch(step.type === 'complete' ? saveRecords({ sessions }) : storeRecords({ sessions }));
+    dispatch(
+      step.type === 'complete'
+        ? saveAndQueueRecords({ sessions })
+        : saveRecordsLocally({ sessions }),
+    );
     return step;
   };
 }
@@ -74,7 +97,7 @@ export function closeSession(sessionId: string): AppThunk {
   return (dispatch, getState) => {
     const session = selectSession(getState(), sessionId);
     if (session?.state !== 'active') return;
-    dispatch(saveRecords({ sessions: { [sessionId]: pauseSession(session) } }));
+    dispatch(saveAndQueueRecords({ sessions: { [sessionId]: pauseSession(session) } }));
   };
 }
 
@@ -86,7 +109,7 @@ export function recoverSessions(): AppThunk {
       if (isPastRetention(session, clock.now())) sessions[session.id] = null;
       else if (session.state === 'active') sessions[session.id] = pauseSession(session);
     }
-    if (Object.keys(sessions).length > 0) dispatch(saveRecords({ sessions }));
+    if (Object.keys(sessions).length > 0) dispatch(saveAndQueueRecords({ sessions }));
   };
 }
 
@@ -97,7 +120,7 @@ export function recordStudyTime(sessionId: string, itemId: string, elapsedMs: nu
     const updatedSession = addStudyTime(session, itemId, elapsedMs);
     const studySeconds = getStudySeconds(updatedSession) - getStudySeconds(session);
     dispatch(
-      saveRecords({
+      saveAndQueueRecords({
         sessions: { [sessionId]: updatedSession },
         stats: { [MAIN_ID]: addTotals(selectStats(getState()), deviceId, { studySeconds }) },
       }),

@@ -1,13 +1,15 @@
 import { applySettingsEdit, type Preferences, type StudySettingsEdit } from '../domain/settings';
 import { MAIN_ID } from '../storage/collections';
-import { getEditTime, saveRecords } from './recordThunks';
+import { getEditTime, saveAndQueueRecords, saveRecordsLocally } from './recordThunks';
 import { selectPreferences, selectStudySettings } from './selectors/records';
 import type { AppThunk } from './store';
 
 export function updatePreferences(fields: Partial<Preferences>): AppThunk<boolean> {
   return (dispatch, getState) =>
     dispatch(
-      saveRecords({ preferences: { [MAIN_ID]: { ...selectPreferences(getState()), ...fields } } }),
+      saveRecordsLocally({
+        preferences: { [MAIN_ID]: { ...selectPreferences(getState()), ...fields } },
+      }),
     );
 }
 
@@ -15,7 +17,7 @@ export function updateStudySettings(edit: StudySettingsEdit): AppThunk<boolean> 
   return (dispatch, getState, { clock }) => {
     const state = getState();
     const settings = applySettingsEdit(selectStudySettings(state), edit, getEditTime(state, clock));
-    return dispatch(saveRecords({ settings: { [MAIN_ID]: settings } }));
+    return dispatch(saveAndQueueRecords({ settings: { [MAIN_ID]: settings } }));
   };
 }
 

@@ -31,6 +31,8 @@ export type AppThunk<Result = void> = (
 ) => Result;
 export type AppDispatch = {
   <Result>(thunk: AppThunk<Result>): Result;
+  // The listener middleware returns an unsubscribe function for `addAppListener`. This type cannot be
+  // inferred from the store, because `AppThunk` and the store's own type both refer to it.
   (action: { type: 'listenerMiddleware/add' }): UnsubscribeListener;
 } & Dispatch;
 export type AppStore = { dispatch: AppDispatch } & Store<RootState>;

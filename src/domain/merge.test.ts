@@ -63,6 +63,7 @@ const MERGE_CASES: [string, (a: never, b: never) => unknown, fc.Arbitrary<unknow
         newQuestions: smallInteger,
         newCards: smallInteger,
         answerCount: smallInteger,
+        resetAt: smallInteger,
         freeMockAt: fc.option(smallInteger),
         updatedAt: smallInteger,
       })
@@ -175,6 +176,15 @@ it('takes the maximum of each usage field', () => {
   );
 
   expect(merged).toMatchObject({ newQuestions: 12, newCards: 4, freeMockAt: 7 });
+});
+
+it('drops the answer count that precedes a reset', () => {
+  const merged = mergeUsage(
+    buildUsage({ answerCount: 19 }),
+    buildUsage({ answerCount: 1, resetAt: NOW }),
+  );
+
+  expect(merged.answerCount).toBe(1);
 });
 
 it('drops the totals that precede a reset', () => {

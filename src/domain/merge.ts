@@ -72,11 +72,16 @@ export function mergeSessions(a: Session, b: Session): Session {
 }
 
 export function mergeUsage(a: DailyUsage, b: DailyUsage): DailyUsage {
+  const { answerCount, resetAt } = pickGreater(a, b, [
+    (usage) => usage.resetAt,
+    (usage) => usage.answerCount,
+  ]);
   return {
     date: a.date,
     newQuestions: Math.max(a.newQuestions, b.newQuestions),
     newCards: Math.max(a.newCards, b.newCards),
-    answerCount: Math.max(a.answerCount, b.answerCount),
+    answerCount,
+    resetAt,
     freeMockAt: mergeNullable(a.freeMockAt, b.freeMockAt, Math.max),
     updatedAt: Math.max(a.updatedAt, b.updatedAt),
   };

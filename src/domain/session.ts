@@ -67,6 +67,8 @@ export type Session = SessionPlan &
     result: MockResult | null;
     startedAt: number;
     endsAt: number | null;
+    /** When an answer of this session last completed the daily goal. */
+    goalReachedAt: number | null;
     /** Moves only when an answer or flag changes, so the copy with the latest answer wins a merge. */
     updatedAt: number;
   }>;
@@ -100,6 +102,7 @@ export function createSession(plan: SessionPlan, options: SessionOptions): Sessi
     result: null,
     startedAt,
     endsAt: null,
+    goalReachedAt: null,
     updatedAt: startedAt,
   };
 }

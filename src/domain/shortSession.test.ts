@@ -44,3 +44,13 @@ it('omits a question that was answered today', () => {
 it('omits a due question that is no longer in the bundle', () => {
   expect(pickIds(0, { itemId: 'q9-001', dueAt: NOW })).toEqual([]);
 });
+
+it('takes the ten oldest of twelve due questions', () => {
+  const dueFields = questions
+    .slice(0, 12)
+    .map(({ id }, index) => ({ itemId: id, dueAt: NOW - index }));
+
+  expect(pickIds(30, ...dueFields).join(' ')).toBe(
+    'q1-012 q1-011 q1-010 q1-009 q1-008 q1-007 q1-006 q1-005 q1-004 q1-003',
+  );
+});

@@ -3,9 +3,9 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { compact, groupBy, partition, zip } from 'es-toolkit';
 
 import type { QuestionMetadata } from './items';
-import { compareDueAt, isDue, isNew, listProgress, type ProgressLookup } from './progress';
+import { compareDueAt, isDue, isNew, type Progress, type ProgressLookup } from './progress';
 
-export const SHORT_SESSION_SIZE = 10;
+const SHORT_SESSION_SIZE = 10;
 
 export type QuestionPool = Readonly<{
   questions: readonly QuestionMetadata[];
@@ -30,6 +30,17 @@ function spreadAcrossAreas(newQuestions: readonly QuestionMetadata[]): string[] 
   return pairs.flat().map(({ id }) => id);
 }
 
+/** Returns the ids of the ten items that are due first, without sorting all of `progressList`. */
+function pickEarliestDueIds(progressList: readonly Progress[]): string[] {
+  let earliest: Progress[] = [];
+  for (const progress of progressList) {
+    const cutoff = earliest[SHORT_SESSION_SIZE - 1];
+    if (cutoff && compareDueAt(progress, cutoff) >= 0) continue;
+    earliest = [...earliest, progress].sort(compareDueAt).slice(0, SHORT_SESSION_SIZE);
+  }
+  return earliest.map(({ itemId }) => itemId);
+}
+
 /**
  * Picks up to ten questions: those due by local midnight, then new ones within the allowance, then
  * seen ones that were not answered today.
@@ -39,16 +50,21 @@ export function pickShortSessionIds(pool: QuestionPool, now: number): string[] {
   const dayStart = startOfDay(now).getTime();
   const dayEnd = endOfDay(now).getTime();
 
-  const [newQuestions, seenQuestions] = partition(questions, ({ id }) =>
-    isNew(progressById.get(id)),
-  );
-  const seenProgress = listProgress(seenQuestions, progressById).sort(compareDueAt);
-  const [dueToday, dueLater] = partition(seenProgress, (progress) => isDue(progress, dayEnd));
-  const notAnsweredToday = dueLater.filter(({ updatedAt }) => updatedAt < dayStart);
+  const newQuestions: QuestionMetadata[] = [];
+  const dueToday: Progress[] = [];
+  const notAnsweredToday: Progress[] = [];
+  for (const question of questions) {
+    const progress = progressById.get(question.id);
+    if (!progress || isNew(progress)) newQuestions.push(question);
+    else if (isDue(progress, dayEnd)) dueToday.push(progress);
+    else if (progress.updatedAt < dayStart) notAnsweredToday.push(progress);
+  }
 
+  const dueIds = pickEarliestDueIds(dueToday);
+  if (dueIds.length === SHORT_SESSION_SIZE) return dueIds;
   return [
-    ...dueToday.map(({ itemId }) => itemId),
+    ...dueIds,
     ...spreadAcrossAreas(newQuestions).slice(0, remainingAllowance),
-    ...notAnsweredToday.map(({ itemId }) => itemId),
+    ...pickEarliestDueIds(notAnsweredToday),
   ].slice(0, SHORT_SESSION_SIZE);
 }

@@ -4,7 +4,7 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { subDays } from 'date-fns/subDays';
 import { maxBy, sumBy } from 'es-toolkit';
 
-import { isAnswered, isNew, listProgress, type ProgressLookup } from './progress';
+import { isAnswered, isNew, type ProgressLookup } from './progress';
 import type { MockResult, Session } from './session';
 import { getDateKey, type EditTime } from './time';
 import { getAnswerCount, type UsageLookup } from './usage';
@@ -68,13 +68,14 @@ export function getCoverage(
   items: readonly Readonly<{ id: string }>[],
   progressById: ProgressLookup,
 ): Coverage {
-  const progressList = listProgress(items, progressById);
-  return {
-    totalCount: items.length,
-    seenCount: progressList.filter((progress) => !isNew(progress)).length,
-    answeredCount: progressList.filter(isAnswered).length,
-    masteredCount: progressList.filter(({ mastered }) => mastered).length,
-  };
+  const coverage = { totalCount: items.length, seenCount: 0, answeredCount: 0, masteredCount: 0 };
+  for (const { id } of items) {
+    const progress = progressById.get(id);
+    if (!isNew(progress)) coverage.seenCount += 1;
+    if (isAnswered(progress)) coverage.answeredCount += 1;
+    if (progress?.mastered) coverage.masteredCount += 1;
+  }
+  return coverage;
 }
 
 export function sumCoverage(coverages: readonly Coverage[]): Coverage {

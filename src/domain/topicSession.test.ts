@@ -53,3 +53,13 @@ it('serves 7 new questions when 20 are requested with an allowance of 7', () => 
     limitedByAllowance: true,
   });
 });
+
+it('replays the mastered questions for the size "all" when the allowance withholds the rest', () => {
+  const pool = {
+    ...POOL,
+    questions: [buildQuestion(1, 1), buildQuestion(1, 5)],
+    remainingAllowance: 0,
+  };
+
+  expect(pickTopicQuestions(pool, { ...OPTIONS, size: 'all' }).itemIds).toEqual(['q1-001']);
+});

@@ -1,6 +1,6 @@
 import { partition } from 'es-toolkit';
 
-import { limitToAllowance } from './allowance';
+import { canReveal, limitToAllowance } from './allowance';
 import type { QuestionMetadata, QuestionType } from './items';
 import { isAnswered, isNew, listProgress } from './progress';
 import type { Topic } from './session';
@@ -27,7 +27,7 @@ export function isInTopic(question: QuestionMetadata, { areaId, subtopic }: Topi
 
 /** Orders unanswered, then unmastered, then mastered; answered ones by least recent answer. */
 function listCandidateIds(
-  { questions, progressById }: QuestionPool,
+  { questions, progressById, remainingAllowance }: QuestionPool,
   options: TopicOptions,
 ): string[] {
   const [answered, unanswered] = partition(
@@ -42,7 +42,10 @@ function listCandidateIds(
     (progress) => progress.mastered,
   );
   const unmasteredIds = [...unansweredIds, ...inProgress.map(({ itemId }) => itemId)];
-  if (options.size === 'all' && unmasteredIds.length > 0) return unmasteredIds;
+  const canServeUnmastered = unmasteredIds.some((itemId) =>
+    canReveal(progressById.get(itemId), remainingAllowance),
+  );
+  if (options.size === 'all' && canServeUnmastered) return unmasteredIds;
   return [...unmasteredIds, ...mastered.map(({ itemId }) => itemId)];
 }
 

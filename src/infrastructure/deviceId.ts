@@ -8,10 +8,18 @@ const DEVICE_ID_LENGTH = 16;
  * Hashes the platform's device id, because a backup would copy a stored id to another device. The
  * installation time gives a reinstall, whose totals restart at 0, an id of its own.
  */
-export async function getDeviceId(): Promise<string> {
+async function hashPlatformId(): Promise<string> {
   const platformId = Platform.OS === 'ios' ? await getIosIdForVendorAsync() : getAndroidId();
-  // iOS returns null until the first unlock after a restart. A one-off id keeps the totals correct.
+  // iOS returns null until the first unlock after a restart.
   const source = `${platformId ?? randomUUID()}/${(await getInstallationTimeAsync()).getTime()}`;
   const digest = await digestStringAsync(CryptoDigestAlgorithm.SHA256, source);
   return digest.slice(0, DEVICE_ID_LENGTH);
+}
+
+/** Never rejects. Without a platform id, a random id for this launch keeps the totals correct. */
+export function getDeviceId(onError: (error: unknown) => void): Promise<string> {
+  return hashPlatformId().catch((error: unknown) => {
+    onError(error);
+    return randomUUID();
+  });
 }

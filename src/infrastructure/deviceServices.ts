@@ -19,10 +19,11 @@ function createNetworkMonitor(): NetworkMonitor {
   };
 }
 
+/** iOS is `inactive` under Control Center or a system sheet, which counts as the foreground. */
 const foregroundMonitor: ForegroundMonitor = {
   subscribe(listener) {
     const subscription = AppState.addEventListener('change', (status) =>
-      listener(status === 'active'),
+      listener(status !== 'background'),
     );
     return () => subscription.remove();
   },
@@ -39,5 +40,6 @@ export function createDeviceServices(): Omit<DeviceServices, 'crashReporter' | '
     createId: randomUUID,
     getDeviceLanguage: () => (getLocales()[0].languageCode === 'ja' ? 'ja' : 'en'),
     appVersion: Constants.expoConfig?.version ?? 'unknown',
+    privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL ?? null,
   };
 }

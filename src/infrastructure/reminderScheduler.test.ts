@@ -6,8 +6,9 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   addNotificationResponseReceivedListener: jest.fn(),
-  cancelAllScheduledNotificationsAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -22,7 +23,22 @@ function getLastCallOrder({ mock }: jest.MockInstance<unknown, never>) {
   return Math.max(...mock.invocationCallOrder);
 }
 
-beforeEach(() => jest.resetAllMocks());
+const pendingIdentifiers = new Set<string>();
+
+beforeEach(() => {
+  jest.resetAllMocks();
+  pendingIdentifiers.clear();
+  notifications.scheduleNotificationAsync.mockImplementation(async ({ identifier }) => {
+    pendingIdentifiers.add(identifier);
+    return identifier;
+  });
+  notifications.cancelScheduledNotificationAsync.mockImplementation(async (identifier) => {
+    pendingIdentifiers.delete(identifier);
+  });
+  notifications.getAllScheduledNotificationsAsync.mockImplementation(async () =>
+    [...pendingIdentifiers].map((identifier) => ({ identifier })),
+  );
+});
 
 it('creates the channel before it requests the permission', async () => {
   notifications.requestPermissionsAsync.mockResolvedValue({
@@ -40,6 +56,7 @@ it('schedules a reminder with a date trigger on the channel', async () => {
   await createReminderScheduler().replaceReminders([REMINDER], 'Daily reminder');
 
   expect(notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+    identifier: '1970-01-01',
     content: { title: 'Title', body: 'Body', sound: true },
     trigger: { type: 'date', date: 1000, channelId: 'reminders' },
   });
@@ -53,9 +70,26 @@ it('applies overlapping replacements in order', async () => {
     scheduler.replaceReminders([], 'Daily reminder'),
   ]);
 
-  expect(notifications.scheduleNotificationAsync.mock.invocationCallOrder[0]).toBeLessThan(
-    getLastCallOrder(notifications.cancelAllScheduledNotificationsAsync),
-  );
+  expect([...pendingIdentifiers]).toEqual([]);
+});
+
+it('cancels only the reminders of dates that are no longer planned', async () => {
+  pendingIdentifiers.add('1970-01-01').add('1970-01-02');
+
+  await createReminderScheduler().replaceReminders([REMINDER], 'Daily reminder');
+
+  expect(notifications.cancelScheduledNotificationAsync.mock.calls).toEqual([['1970-01-02']]);
+});
+
+it('keeps the pending reminders when scheduling is interrupted', async () => {
+  pendingIdentifiers.add('1970-01-02');
+  notifications.scheduleNotificationAsync.mockRejectedValueOnce(new Error('unavailable'));
+
+  await expect(
+    createReminderScheduler().replaceReminders([REMINDER], 'Daily reminder'),
+  ).rejects.toThrow('unavailable');
+
+  expect([...pendingIdentifiers]).toEqual(['1970-01-02']);
 });
 
 it('schedules again after a failed replacement', async () => {

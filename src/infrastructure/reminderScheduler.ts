@@ -1,9 +1,10 @@
-import { Mutex } from 'es-toolkit';
+import { difference, Mutex } from 'es-toolkit';
 import {
   addNotificationResponseReceivedListener,
   AndroidImportance,
-  cancelAllScheduledNotificationsAsync,
+  cancelScheduledNotificationAsync,
   clearLastNotificationResponse,
+  getAllScheduledNotificationsAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
   requestPermissionsAsync,
@@ -13,6 +14,7 @@ import {
 } from 'expo-notifications';
 
 import type { ReminderScheduler, ScheduledReminder } from '../application/services/reminders';
+import { getDateKey } from '../domain/time';
 
 const CHANNEL_ID = 'reminders';
 
@@ -21,11 +23,24 @@ async function setChannel(name: string): Promise<void> {
   await setNotificationChannelAsync(CHANNEL_ID, { name, importance: AndroidImportance.DEFAULT });
 }
 
+/** Replaces the pending reminder of the same date. Resolves to its identifier. */
 function scheduleReminder({ scheduledAt, title, body }: ScheduledReminder): Promise<string> {
   return scheduleNotificationAsync({
+    identifier: getDateKey(scheduledAt),
     content: { title, body, sound: true },
     trigger: { type: SchedulableTriggerInputTypes.DATE, date: scheduledAt, channelId: CHANNEL_ID },
   });
+}
+
+async function cancelRemindersExcept(identifiers: readonly string[]): Promise<void> {
+  const pendingIdentifiers = (await getAllScheduledNotificationsAsync()).map(
+    ({ identifier }) => identifier,
+  );
+  await Promise.all(
+    difference(pendingIdentifiers, identifiers).map((identifier) =>
+      cancelScheduledNotificationAsync(identifier),
+    ),
+  );
 }
 
 /** No notification handler is set, so a reminder is not shown while the app is in the foreground. */
@@ -44,8 +59,9 @@ export function createReminderScheduler(): ReminderScheduler {
       await scheduleMutex.acquire();
       try {
         if (reminders.length > 0) await setChannel(channelName);
-        await cancelAllScheduledNotificationsAsync();
-        await Promise.all(reminders.map(scheduleReminder));
+        // Scheduling comes first, so that a kill between the two steps leaves reminders pending.
+        const identifiers = await Promise.all(reminders.map(scheduleReminder));
+        await cancelRemindersExcept(identifiers);
       } finally {
         scheduleMutex.release();
       }

@@ -13,7 +13,8 @@ const QUARANTINE_PREFIX = 'quarantine/';
 type ErrorHandler = (error: unknown) => void;
 
 export type LoadResult =
-  Readonly<{ status: 'loaded'; records: RecordChanges }> | Readonly<{ status: 'newerVersion' }>;
+  | Readonly<{ status: 'loaded'; records: RecordChanges; hasInvalidValues: boolean }>
+  | Readonly<{ status: 'newerVersion' }>;
 
 /**
  * Saves all of `changes`, or throws and saves none. A failure after the commit goes to `onError`:
@@ -66,6 +67,8 @@ export function loadRecords(store: KeyValueStore, onError: ErrorHandler): LoadRe
     return { status: 'newerVersion' };
   }
 
+  let hasInvalidValues = false;
+
   function parseValue<Value>(
     key: string,
     json: string | null | undefined,
@@ -75,6 +78,7 @@ export function loadRecords(store: KeyValueStore, onError: ErrorHandler): LoadRe
     try {
       return v.parse(schema, JSON.parse(json));
     } catch {
+      hasInvalidValues = true;
       quarantineValue(store, key, json, onError);
       return null;
     }
@@ -93,5 +97,5 @@ export function loadRecords(store: KeyValueStore, onError: ErrorHandler): LoadRe
     }
     return [collection, recordById];
   });
-  return { status: 'loaded', records: Object.fromEntries(collections) };
+  return { status: 'loaded', records: Object.fromEntries(collections), hasInvalidValues };
 }

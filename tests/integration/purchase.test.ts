@@ -2,6 +2,7 @@ import { createFakeBilling } from '../../dev/fakes/fakeBilling';
 import { createMemoryStore } from '../../dev/fakes/memoryStore';
 import { signedOutKeyStore } from '../../dev/fakes/signedOutKeyStore';
 import { createRefundRecorder } from '../../dev/functions/src/refundRecorder';
+import { emulators } from '../../firebase.dev.json';
 import { revealItem } from '../../src/application/answerThunks';
 import { acquirePro } from '../../src/application/purchase/purchaseThunks';
 import {
@@ -13,7 +14,14 @@ import { selectIsPro } from '../../src/application/selectors/records';
 import { ServerUnreachableError } from '../../src/application/services/sync';
 import { getDateKey } from '../../src/domain/time';
 import { buildProgressRecords, buildSeenProgress, buildUsageRecords } from '../support/builders';
-import { launchDevice, launchSyncedPair, waitUntil, type Device } from '../support/syncDevice';
+import { createFakePlatformAccount } from '../support/fakePlatformAccount';
+import {
+  launchDevice,
+  launchSyncedPair,
+  waitUntil,
+  waitUntilSynced,
+  type Device,
+} from '../support/syncDevice';
 
 const INVALID_RECEIPT = { store: 'fakeStore', token: 'unsigned', transactionId: '1' };
 
@@ -24,11 +32,14 @@ const UNREACHABLE_VERIFICATION = {
 };
 
 function launchBuyer(options = {}) {
-  const billing = createFakeBilling(createMemoryStore(), createRefundRecorder('127.0.0.1'));
+  const billing = createFakeBilling(
+    createMemoryStore(),
+    createRefundRecorder(emulators.functions.host),
+  );
   return launchDevice({ billing, syncKeyStore: signedOutKeyStore, ...options });
 }
 
-async function launchAndBuy(options = {}) {
+async function launchDeviceWithPurchase(options = {}) {
   const device = launchBuyer(options);
   await device.dispatch(acquirePro('store'));
   return device;
@@ -62,7 +73,7 @@ it('grants Pro at the next launch for a pending purchase that was approved while
 });
 
 it('grants Pro after a verification timeout and a kill, with no second payment', async () => {
-  const device = await launchAndBuy(UNREACHABLE_VERIFICATION);
+  const device = await launchDeviceWithPurchase(UNREACHABLE_VERIFICATION);
   const buy = jest.spyOn(device.services.billing, 'buy');
 
   await waitForPro(await device.relaunch());
@@ -95,7 +106,9 @@ it('keeps the purchase pending while its transaction cannot be finished', async 
 
 it('keeps Pro when verification has been unreachable for 30 days', async () => {
   const clock = { now: () => Date.now() + 30 * 86_400_000 };
-  const device = await (await launchAndBuy()).relaunch({ ...UNREACHABLE_VERIFICATION, clock });
+  const device = await (
+    await launchDeviceWithPurchase()
+  ).relaunch({ ...UNREACHABLE_VERIFICATION, clock });
 
   expect(await device.dispatch(verifyEntitlement())).toBe('unavailable');
   expect(selectIsPro(device.getState())).toBe(true);
@@ -107,7 +120,9 @@ it('stays free for a receipt that the server rejects', async () => {
     .spyOn(device.services.billing, 'buy')
     .mockResolvedValue({ status: 'purchased', receipt: INVALID_RECEIPT });
 
-  expect(await device.dispatch(acquirePro('store'))).toEqual({ status: 'rejected' });
+  await device.dispatch(acquirePro('store'));
+
+  expect(selectPendingPurchase(device.getState()).status).toBe('rejected');
   expect(selectIsPro(device.getState())).toBe(false);
 });
 
@@ -132,7 +147,7 @@ describe('a refund with 80 new questions used today', () => {
 
   beforeEach(async () => {
     const usageRecords = buildUsageRecords({ date: getDateKey(Date.now()), newQuestions: 80 });
-    device = await launchAndBuy({
+    device = await launchDeviceWithPurchase({
       records: { ...usageRecords, ...buildProgressRecords(buildSeenProgress()) },
     });
     await waitForPro(device);
@@ -146,5 +161,27 @@ describe('a refund with 80 new questions used today', () => {
 
   it('keeps a seen question reviewable', () => {
     expect(device.dispatch(revealItem('q1-001'))).toBe('saved');
+  });
+});
+
+describe('with a failing sync key store', () => {
+  const error = new Error('key store is unavailable');
+
+  it('grants Pro to an anonymous user', async () => {
+    const syncKeyStore = { ...createFakePlatformAccount(), listKeys: () => Promise.reject(error) };
+
+    await waitForPro(await launchDeviceWithPurchase({ syncKeyStore }));
+  });
+
+  it('keeps the user of a device that has synced', async () => {
+    const device = launchDevice();
+    await waitUntilSynced(device);
+    const syncedUid = device.getUid();
+    jest.spyOn(device.services.syncKeyStore, 'listKeys').mockRejectedValue(error);
+
+    await device.dispatch(acquirePro('store'));
+    await waitForPro(device);
+
+    expect(device.getUid()).toBe(syncedUid);
   });
 });

@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
+import { EMULATOR_PROJECT_ID } from '../../dev/emulatorProject';
 import { createFakeMonitor } from '../../dev/fakes/fakeMonitor';
 import { signedOutKeyStore } from '../../dev/fakes/signedOutKeyStore';
 import { queueReport, waitForDelivery } from '../../src/application/reports';
@@ -48,15 +49,21 @@ it('sends a report with sync switched off', async () => {
   expect(await listServerDocuments(device.getUid(), 'reports')).toHaveLength(1);
 });
 
-it('stores one document for an offline report after a kill and two reconnects', async () => {
+it('stores one document for an offline report after a kill and a network that goes offline, unknown and online', async () => {
   const firstLaunch = launchDevice({ networkMonitor: createFakeMonitor(false) });
   const reportId = firstLaunch.dispatch(queueReport('q1-002', DRAFT));
   expect(await firstLaunch.dispatch(waitForDelivery(reportId))).toBe('queued');
-  const device = await firstLaunch.relaunch();
+  const failDelivery = jest.fn().mockRejectedValue(new ServerUnreachableError());
+  const interceptClient = jest.fn(() => ({ sendReport: failDelivery }));
+  const device = await firstLaunch.relaunch({ interceptClient });
 
   device.setOnline(true);
-  await waitUntil(() => expect(device.getUid()).not.toBeNull());
-  [false, null, true].forEach(device.setOnline);
+  await waitUntil(() => expect(failDelivery).toHaveBeenCalled());
+  failDelivery.mockClear();
+  [false, null].forEach(device.setOnline);
+  await waitUntil(() => expect(failDelivery).toHaveBeenCalled());
+  interceptClient.mockReset();
+  device.setOnline(true);
   await waitUntilSent(device, reportId);
 
   expect(await listServerDocuments(device.getUid(), 'reports')).toHaveLength(1);
@@ -85,7 +92,7 @@ it('exports a sent report through the npm script', async () => {
 
   await promisify(execFile)(
     'npm',
-    ['run', 'reports:export', '--', '--project', 'demo-kasane', '--output', outputPath],
+    ['run', 'reports:export', '--', '--project', EMULATOR_PROJECT_ID, '--output', outputPath],
     { env: process.env },
   );
 

@@ -32,7 +32,7 @@ import {
 
 const ITEM_IDS = ['q1-001', 'q1-003', 'q1-005'];
 
-function waitOnEach(devices: readonly Device[], assertCondition: (device: Device) => void) {
+function waitForAllDevices(devices: readonly Device[], assertCondition: (device: Device) => void) {
   return waitUntil(() => devices.forEach(assertCondition));
 }
 
@@ -67,7 +67,7 @@ describe('progress', () => {
 
     for (const index of order) await reconnectDevice(devices[index]);
 
-    await waitOnEach(devices, (device) =>
+    await waitForAllDevices(devices, (device) =>
       expect(device.getRecords().progress.get('q1-003')).toMatchObject({
         mastered: true,
         bookmarked: true,
@@ -91,7 +91,7 @@ describe('progress', () => {
 
     answerRecallQuestions(deviceB, ['q1-001', 'q1-003'], false);
 
-    await waitOnEach([deviceA, deviceB], (device) =>
+    await waitForAllDevices([deviceA, deviceB], (device) =>
       expect(device.getRecords().progress.toObject()).toMatchObject({
         'q1-001': { lastWrong: false },
         'q1-003': { lastWrong: true },
@@ -134,7 +134,7 @@ it('adds the study time of two offline devices', async () => {
 
   await Promise.all(devices.map(reconnectDevice));
 
-  await waitOnEach(devices, (device) =>
+  await waitForAllDevices(devices, (device) =>
     expect(selectOverallTotals(device.getState()).studySeconds).toBe(5400),
   );
 });
@@ -185,7 +185,7 @@ describe('a practice session', () => {
 
     await Promise.all(devices.map(reconnectDevice));
 
-    await waitOnEach(devices, (device) =>
+    await waitForAllDevices(devices, (device) =>
       expect(selectUnfinishedSessions(device.getState())).toMatchObject([{ id: laterSession.id }]),
     );
   });
@@ -216,7 +216,7 @@ describe('a mock exam', () => {
     await reconnectDevice(deviceB);
     await reconnectDevice(deviceA);
 
-    await waitOnEach(devices, (device) => {
+    await waitForAllDevices(devices, (device) => {
       const { sessions, progress } = device.getRecords();
       expect([...sessions.values()]).toMatchObject([{ result: { score: 25 } }]);
       expect([...progress.values()].map(({ totalAttempts }) => totalAttempts)).toEqual(
@@ -236,7 +236,7 @@ describe('a mock exam', () => {
 
     await Promise.all(devices.map(reconnectDevice));
 
-    await waitOnEach(devices, (device) =>
+    await waitForAllDevices(devices, (device) =>
       expect(device.getRecords().sessions.get(id).result.score).toBe(3),
     );
   });

@@ -1,5 +1,6 @@
 import { toggleBookmark } from '../../src/application/answerThunks';
 import { selectRemainingAllowance } from '../../src/application/selectors/records';
+import { selectTodayAnswerCount } from '../../src/application/selectors/statistics';
 import { resetProgress } from '../../src/application/sync/resetProgress';
 import { isNew } from '../../src/domain/progress';
 import {
@@ -94,4 +95,18 @@ it('gives a device that joins after a reset none of the earlier study data', asy
 
   expect(listSeenIds(deviceB)).toEqual([]);
   expect(deviceB.getRecords().sessions.size).toBe(0);
+});
+
+it('restarts the answer count of the day on both devices', async () => {
+  const devices = await launchSyncedPair({
+    clock: { now: () => NOW },
+    records: buildUsageRecords({ answerCount: 19, updatedAt: NOW }),
+  });
+
+  devices[0].dispatch(resetProgress());
+  answerRecallQuestions(devices[0], ['q1-001']);
+
+  await waitUntil(() =>
+    expect(devices.map((device) => selectTodayAnswerCount(device.getState()))).toEqual([1, 1]),
+  );
 });

@@ -6,17 +6,20 @@ import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/
 import { getFirestore } from 'firebase-admin/firestore';
 import type { CallableRequest } from 'firebase-functions/https';
 
+import { EMULATOR_PROJECT_ID } from '../../dev/emulatorProject';
+import { EMULATOR_APP_OPTIONS } from '../../dev/firebase/emulators';
 import { createFakeReceipt } from '../../dev/functions/src/fakeReceipt';
 import { createRefundRecorder } from '../../dev/functions/src/refundRecorder';
+import { emulators } from '../../firebase.dev.json';
 import { verifyEntitlement as productionFunction } from '../../functions/src';
 import type { VerifyEntitlementResponse } from '../../functions/src/createVerifyEntitlement';
 import { createAppleSigner } from '../support/appleSigner';
 
-const EMULATOR_HOST = '127.0.0.1';
+const EMULATOR_HOST = emulators.functions.host;
 
 // These keep the Admin SDK on the emulator even outside `firebase emulators:exec`.
-process.env.GCLOUD_PROJECT = 'demo-kasane';
-process.env.FIRESTORE_EMULATOR_HOST = `${EMULATOR_HOST}:8080`;
+process.env.GCLOUD_PROJECT = EMULATOR_PROJECT_ID;
+process.env.FIRESTORE_EMULATOR_HOST = `${EMULATOR_HOST}:${emulators.firestore.port}`;
 process.env.METADATA_SERVER_DETECTION = 'none';
 
 type Device = {
@@ -28,10 +31,12 @@ type Device = {
 const recordRefund = createRefundRecorder(EMULATOR_HOST);
 
 async function createDevice(): Promise<Device> {
-  const app = initializeApp({ projectId: 'demo-kasane', apiKey: 'emulator' }, randomUUID());
-  connectAuthEmulator(getAuth(app), `http://${EMULATOR_HOST}:9099`, { disableWarnings: true });
+  const app = initializeApp(EMULATOR_APP_OPTIONS, randomUUID());
+  connectAuthEmulator(getAuth(app), `http://${EMULATOR_HOST}:${emulators.auth.port}`, {
+    disableWarnings: true,
+  });
   const functions = getFunctions(app, 'asia-northeast1');
-  connectFunctionsEmulator(functions, EMULATOR_HOST, 5001);
+  connectFunctionsEmulator(functions, EMULATOR_HOST, emulators.functions.port);
   const callable = httpsCallable<object, VerifyEntitlementResponse>(functions, 'verifyEntitlement');
   const { user } = await signInAnonymously(getAuth(app));
   return {

@@ -75,6 +75,10 @@ export const DOCUMENT_CASES: readonly DocumentCase[] = [
     malformedFields: { newQuestions: -1, freeMockAt: -1 },
     ...buildOrderedUpdates(
       ...['newQuestions', 'newCards', 'answerCount', 'freeMockAt', 'updatedAt'].map(buildIncrease),
+      [
+        { answerCount: 19, resetAt: 0 },
+        { answerCount: 1, resetAt: 1 },
+      ],
       [{ freeMockAt: null }, { freeMockAt: 1 }],
     ),
   },

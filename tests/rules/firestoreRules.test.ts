@@ -18,6 +18,7 @@ import {
   setLogLevel,
 } from 'firebase/firestore';
 
+import { EMULATOR_PROJECT_ID } from '../../dev/emulatorProject';
 import { emulators } from '../../firebase.dev.json';
 import { DOCUMENT_CASES } from './documentCases';
 
@@ -37,10 +38,6 @@ function getReference(caller: Caller, path: string) {
   return doc(CALLERS[caller](), 'users', ownerUid, path);
 }
 
-function listSiblings(caller: Caller, path: string) {
-  return getDocs(getReference(caller, path).parent);
-}
-
 function seedDocument(path: string, data: object) {
   return environment.withSecurityRulesDisabled((context) =>
     setDoc(doc(context.firestore(), 'users', ownerUid, path), data),
@@ -51,7 +48,7 @@ beforeAll(async () => {
   // The SDK logs every refused write.
   setLogLevel('silent');
   environment = await initializeTestEnvironment({
-    projectId: 'demo-kasane',
+    projectId: EMULATOR_PROJECT_ID,
     firestore: emulators.firestore,
   });
 });
@@ -63,25 +60,31 @@ afterAll(() => environment.cleanup());
 describe.each(DOCUMENT_CASES)(
   '$path',
   ({ path, data, malformedFields, allowedUpdates, refusedUpdates }) => {
-    it('lets the owner create, rewrite, read, list and delete', async () => {
-      const reference = getReference('the owner', path);
-
-      await assertSucceeds(setDoc(reference, data));
-      await assertSucceeds(setDoc(reference, data));
-      await assertSucceeds(getDoc(reference));
-      await assertSucceeds(listSiblings('the owner', path));
-      await assertSucceeds(deleteDoc(reference));
+    const operations = Object.entries({
+      rewrite: (caller: Caller) => setDoc(getReference(caller, path), data),
+      read: (caller: Caller) => getDoc(getReference(caller, path)),
+      list: (caller: Caller) => getDocs(getReference(caller, path).parent),
+      delete: (caller: Caller) => deleteDoc(getReference(caller, path)),
     });
 
-    it.each(NON_OWNERS)('refuses every operation of %s', async (caller) => {
-      const reference = getReference(caller, path);
+    it('lets the owner create', async () => {
+      await assertSucceeds(setDoc(getReference('the owner', path), data));
+    });
 
-      await assertFails(setDoc(reference, data));
-      await seedDocument(path, data);
-      await assertFails(setDoc(reference, data));
-      await assertFails(getDoc(reference));
-      await assertFails(listSiblings(caller, path));
-      await assertFails(deleteDoc(reference));
+    it.each(NON_OWNERS)('refuses a create by %s', async (caller) => {
+      await assertFails(setDoc(getReference(caller, path), data));
+    });
+
+    describe.each(operations)('a %s', (_, runOperation) => {
+      beforeEach(() => seedDocument(path, data));
+
+      it('is allowed for the owner', async () => {
+        await assertSucceeds(runOperation('the owner'));
+      });
+
+      it.each(NON_OWNERS)('is refused for %s', async (caller) => {
+        await assertFails(runOperation(caller));
+      });
     });
 
     it('refuses another document id', async () => {
@@ -97,17 +100,19 @@ describe.each(DOCUMENT_CASES)(
     });
 
     // No field holds a client-chosen Firestore timestamp.
-    it.each(Object.keys(data))(
-      'refuses a wrong type in %s, on create and on update',
-      async (field) => {
-        const reference = getReference('the owner', path);
-        const malformedData = { ...data, [field]: new Date(0) };
+    describe.each(Object.keys(data))('a wrong type in %s', (field) => {
+      const malformedData = { ...data, [field]: new Date(0) };
 
-        await assertFails(setDoc(reference, malformedData));
-        await assertSucceeds(setDoc(reference, data));
-        await assertFails(setDoc(reference, malformedData));
-      },
-    );
+      it('is refused on create', async () => {
+        await assertFails(setDoc(getReference('the owner', path), malformedData));
+      });
+
+      it('is refused on update', async () => {
+        await seedDocument(path, data);
+
+        await assertFails(setDoc(getReference('the owner', path), malformedData));
+      });
+    });
 
     it.each(Object.entries(malformedFields))('refuses an out-of-range %s', async (field, value) => {
       await assertFails(setDoc(getReference('the owner', path), { ...data, [field]: value }));
@@ -149,25 +154,35 @@ describe('entitlement/main', () => {
     await assertFails(getDoc(getReference(caller, path)));
   });
 
-  it.each(Object.keys(CALLERS))('refuses every write of %s', async (caller: Caller) => {
-    const reference = getReference(caller, path);
+  describe.each(Object.keys(CALLERS))('for %s', (caller: Caller) => {
+    it.each([data, { pro: 'yes' }])('refuses to create %j', async (document) => {
+      await assertFails(setDoc(getReference(caller, path), document));
+    });
 
-    await assertFails(setDoc(reference, data));
-    await assertFails(setDoc(reference, { pro: 'yes' }));
-    await seedDocument(path, { ...data, pro: false });
-    await assertFails(setDoc(reference, data));
-    await assertFails(deleteDoc(reference));
+    it('refuses an update', async () => {
+      await seedDocument(path, { ...data, pro: false });
+
+      await assertFails(setDoc(getReference(caller, path), data));
+    });
+
+    it('refuses a delete', async () => {
+      await seedDocument(path, data);
+
+      await assertFails(deleteDoc(getReference(caller, path)));
+    });
   });
 });
 
 describe.each(Object.keys(CALLERS))('other paths, for %s', (caller: Caller) => {
-  it.each(['', 'roles/main', 'progress/q1-001/notes/main'])(
-    'refuses users/{uid}/%s',
-    async (path) => {
-      await assertFails(setDoc(getReference(caller, path), { admin: true }));
-      await assertFails(getDoc(getReference(caller, path)));
-    },
-  );
+  const paths = ['', 'roles/main', 'progress/q1-001/notes/main'];
+
+  it.each(paths)('refuses a write to users/{uid}/%s', async (path) => {
+    await assertFails(setDoc(getReference(caller, path), { admin: true }));
+  });
+
+  it.each(paths)('refuses a read of users/{uid}/%s', async (path) => {
+    await assertFails(getDoc(getReference(caller, path)));
+  });
 
   it('refuses a list of the users', async () => {
     await assertFails(getDocs(collection(CALLERS[caller](), 'users')));

@@ -26,7 +26,7 @@ export function buildMockAnswers(correctCount: number, wrongCount = 0) {
 }
 
 /** An unscored exam that started at `NOW`. */
-export function buildMockSession(fields: Partial<MockSession> = {}): MockSession {
+function buildMockSession(fields: Partial<MockSession> = {}): MockSession {
   return {
     ...buildSession({ id: MOCK_ID, kind: 'mock', itemIds: MOCK_ITEM_IDS }),
     endsAt: ENDS_AT,

@@ -1,14 +1,14 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
-import { createMemoryStore } from '../../dev/fakes/memoryStore';
 import { App } from '../../src/App';
 import type { Services } from '../../src/application/services';
 import { loadRecords } from '../../src/storage/recordStorage';
 import { NOW } from './builders';
+import { copyStorage } from './storage';
 import { createTestServices, type TestOptions } from './testServices';
 
 /** Longer than the tap guard and the transitions. */
-const SETTLE_MS = 400;
+const TRANSITION_DELAY_MS = 400;
 
 export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -16,7 +16,7 @@ export async function advanceTime(durationMs: number) {
 
 async function launchApp(services: ReturnType<typeof createTestServices>) {
   render(<App services={services} />);
-  await advanceTime(SETTLE_MS);
+  await advanceTime(TRANSITION_DELAY_MS);
 
   return {
     services,
@@ -31,12 +31,9 @@ async function launchApp(services: ReturnType<typeof createTestServices>) {
     },
     /** Kills the app, so that no cleanup reaches storage, and launches it again. */
     relaunch(overrides: Partial<Services> = {}) {
-      const { keyValueStore } = services;
-      const values = new Map(
-        keyValueStore.getAllKeys().map((key) => [key, keyValueStore.getString(key)]),
-      );
+      const keyValueStore = copyStorage(services.keyValueStore);
       screen.unmount();
-      return launchApp({ ...services, keyValueStore: createMemoryStore(values), ...overrides });
+      return launchApp({ ...services, keyValueStore, ...overrides });
     },
   };
 }
@@ -50,7 +47,7 @@ export function renderApp({ now = NOW, ...options }: TestOptions & { now?: numbe
 export async function pressControl(role: string, name: string | RegExp) {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime(0);
-  await advanceTime(SETTLE_MS);
+  await advanceTime(TRANSITION_DELAY_MS);
 }
 
 export function pressButton(name: string | RegExp) {
@@ -60,5 +57,11 @@ export function pressButton(name: string | RegExp) {
 /** Opens a tab of the bottom bar, whose role differs by platform. */
 export async function openTab(name: string) {
   fireEvent.press(screen.getAllByLabelText(new RegExp(`^${name}(, \\d+ due)?$`)).at(-1));
-  await advanceTime(SETTLE_MS);
+  await advanceTime(TRANSITION_DELAY_MS);
+}
+
+export async function renderSettings(options?: TestOptions) {
+  const app = await renderApp(options);
+  await pressButton('Settings');
+  return app;
 }

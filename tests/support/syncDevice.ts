@@ -4,12 +4,12 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
 
-import { createMemoryStore } from '../../dev/fakes/memoryStore';
 import {
   connectEmulators,
   EMULATOR_APP_OPTIONS,
   EMULATOR_EMAIL_DOMAIN,
 } from '../../dev/firebase/emulators';
+import { emulators } from '../../firebase.dev.json';
 import { submitAnswer } from '../../src/application/answerThunks';
 import { startWatchers } from '../../src/application/launch';
 import type { FirebaseAuth, FirebaseClient } from '../../src/application/services/sync';
@@ -22,6 +22,7 @@ import { initializeSdk } from '../../src/infrastructure/firebase/sdk';
 import { enableEmailEnumerationProtection, serverFirestore } from './emulatorServer';
 import { reopenStreams, reopenStreamsOnCorruption } from './emulatorStreams';
 import { createFakePlatformAccount } from './fakePlatformAccount';
+import { copyStorage } from './storage';
 import { loadTestStore, type TestOptions } from './testServices';
 
 const POLL_INTERVAL_MS = 25;
@@ -59,7 +60,7 @@ function interceptClients(
 export function launchDevice({ interceptClient, ...options }: DeviceOptions = {}) {
   const app = initializeApp(EMULATOR_APP_OPTIONS, randomUUID());
   const sdk = initializeSdk(app, inMemoryPersistence);
-  connectEmulators(sdk, '127.0.0.1');
+  connectEmulators(sdk, emulators.firestore.host);
   const auth = createFirebaseAuth(sdk, {
     emailDomain: EMULATOR_EMAIL_DOMAIN,
     hashText: async (text) => createHash('sha256').update(text).digest('hex'),
@@ -90,12 +91,9 @@ export function launchDevice({ interceptClient, ...options }: DeviceOptions = {}
     setOnline: services.networkMonitor.setStatus,
     /** Kills the app and launches it on a copy of its storage, without `interceptClient`. */
     async relaunch(overrides: DeviceOptions = {}) {
-      const { keyValueStore } = services;
-      const values = new Map(
-        keyValueStore.getAllKeys().map((key) => [key, keyValueStore.getString(key)]),
-      );
+      const keyValueStore = copyStorage(services.keyValueStore);
       await killApp();
-      return launchDevice({ ...services, keyValueStore: createMemoryStore(values), ...overrides });
+      return launchDevice({ ...services, keyValueStore, ...overrides });
     },
   };
 }

@@ -1,6 +1,7 @@
 import { createFakeServices } from '../../dev/fakes/fakeServices';
 import { loadAppStore } from '../../src/application/launch';
 import type { Services } from '../../src/application/services';
+import type { FirebaseClient } from '../../src/application/services/sync';
 import { DEFAULT_PREFERENCES } from '../../src/domain/settings';
 import type { RecordChanges } from '../../src/storage/collections';
 import { writeRecords } from '../../src/storage/recordStorage';
@@ -27,4 +28,13 @@ export function createTestServices({ records, ...overrides }: TestOptions = {}) 
 export function loadTestStore(options?: TestOptions) {
   const services = createTestServices(options);
   return { services, store: loadAppStore(services) };
+}
+
+/** Returns a `loadFirebase` that signs in one anonymous user, whose client has only `methods`. */
+export function stubFirebase(methods: Partial<FirebaseClient>) {
+  const auth = {
+    runExclusively: (task) => task(),
+    signInAnonymously: async () => ({ uid: 'user-1', ...methods }),
+  };
+  return async () => auth;
 }

@@ -1,8 +1,10 @@
+import { emulators } from '../../../firebase.dev.json';
 import type { Receipt } from '../../../src/application/services/billing';
+import { EMULATOR_PROJECT_ID } from '../../emulatorProject';
 
 /** Creates the `recordRefund` argument of `createFakeBilling` for the Functions emulator. */
 export function createRefundRecorder(emulatorHost: string): (receipt: Receipt) => Promise<void> {
-  const url = `http://${emulatorHost}:5001/demo-kasane/asia-northeast1/refundFakePurchase`;
+  const url = `http://${emulatorHost}:${emulators.functions.port}/${EMULATOR_PROJECT_ID}/asia-northeast1/refundFakePurchase`;
 
   return async ({ transactionId }) => {
     const response = await fetch(url, { method: 'POST', body: transactionId });

@@ -1,21 +1,25 @@
-import type { Entitlement } from '../../domain/entitlement';
+import { isPurchaseStatusExpired, type Entitlement } from '../../domain/entitlement';
 import { MAIN_ID, type RecordOf } from '../../storage/collections';
-import { storeRecords } from '../recordThunks';
+import { selectNow } from '../deviceSlice';
+import { saveRecordsLocally } from '../recordThunks';
+import { recordUnexpectedError } from '../retry';
 import { selectIsPro } from '../selectors/records';
 import type { VerificationResponse } from '../services/sync';
 import type { AppThunk, RootState } from '../store';
 import { signIn } from '../sync/identity';
-import { recordUnexpectedError } from '../sync/retry';
 
 type PendingPurchase = RecordOf<'pendingPurchase'>;
 export type ReceiptStatus = VerificationResponse['receiptStatus'];
 
+/** Omits an expired status. An unverified purchase was paid for, so it never expires. */
 export function selectPendingPurchase(state: RootState): PendingPurchase | undefined {
-  return state.records.pendingPurchase.get(MAIN_ID);
+  const purchase = state.records.pendingPurchase.get(MAIN_ID);
+  if (!purchase || purchase.status === 'unverified') return purchase;
+  return isPurchaseStatusExpired(purchase.updatedAt, selectNow(state)) ? undefined : purchase;
 }
 
 export function storePendingPurchase(pendingPurchase: PendingPurchase | null): AppThunk<boolean> {
-  return storeRecords({ pendingPurchase: { [MAIN_ID]: pendingPurchase } });
+  return saveRecordsLocally({ pendingPurchase: { [MAIN_ID]: pendingPurchase } });
 }
 
 export function needsRetry(receiptStatus: ReceiptStatus): boolean {
@@ -27,18 +31,18 @@ export function cacheEntitlement(entitlement: Entitlement): AppThunk<boolean> {
   return (dispatch, getState) => {
     const cachedEntitlement = getState().records.entitlement.get(MAIN_ID);
     if (cachedEntitlement && cachedEntitlement.verifiedAt >= entitlement.verifiedAt) return true;
-    return dispatch(storeRecords({ entitlement: { [MAIN_ID]: entitlement } }));
+    return dispatch(saveRecordsLocally({ entitlement: { [MAIN_ID]: entitlement } }));
   };
 }
 
 function requestVerification(): AppThunk<Promise<ReceiptStatus>> {
-  return async (dispatch, getState, { billing }) => {
+  return async (dispatch, getState, { billing, clock }) => {
     const ownedReceipt = await billing.getOwnedReceipt();
     const pendingPurchase = selectPendingPurchase(getState());
-    const { receipt, source } =
-      pendingPurchase?.status === 'unverified'
-        ? pendingPurchase
-        : { receipt: ownedReceipt, source: 'store' as const };
+    const unverifiedPurchase = pendingPurchase?.status === 'unverified' ? pendingPurchase : null;
+    // The store's current receipt replaces a stored one, which the server may never accept.
+    const receipt = ownedReceipt ?? unverifiedPurchase?.receipt ?? null;
+    const source = unverifiedPurchase?.source ?? 'store';
     if (!selectIsPro(getState())) {
       if (!receipt) return 'absent';
       dispatch(storePendingPurchase({ status: 'unverified', receipt, source }));
@@ -51,7 +55,8 @@ function requestVerification(): AppThunk<Promise<ReceiptStatus>> {
 
     // Google Play refunds a purchase that is not finished, so a failure here keeps it pending.
     if (receiptStatus === 'valid') await billing.finishTransaction(receipt);
-    dispatch(storePendingPurchase(null));
+    const rejection = { status: 'rejected', updatedAt: clock.now() } as const;
+    dispatch(storePendingPurchase(selectIsPro(getState()) ? null : rejection));
     return receiptStatus;
   };
 }

@@ -2,10 +2,10 @@ import { createAction } from '@reduxjs/toolkit';
 import { noop } from 'es-toolkit';
 
 import { selectOnline } from '../deviceSlice';
+import { getAttemptDelayMs, hasNetworkChangedOrAppResumed } from '../retry';
 import { selectIsPro } from '../selectors/records';
 import type { Unsubscribe } from '../services/device';
 import { addAppListener, type AppListenerApi, type AppThunk, type RootState } from '../store';
-import { getAttemptDelayMs, hasConnectivityChanged } from '../sync/retry';
 import { selectUid } from '../sync/syncSlice';
 import { needsRetry, verifyEntitlement } from './verification';
 
@@ -16,7 +16,7 @@ function hasUserChanged(state: RootState, previousState: RootState): boolean {
 }
 
 /** Resolves to false when it stops because the device is offline. */
-async function verifyUntilSettled(api: AppListenerApi): Promise<boolean> {
+async function verifyEntitlementWithRetry(api: AppListenerApi): Promise<boolean> {
   for (let failureCount = 0; selectOnline(api.getState()) !== false; failureCount += 1) {
     await api.delay(getAttemptDelayMs(failureCount));
     if (!needsRetry(await api.pause(api.dispatch(verifyEntitlement())))) return true;
@@ -38,12 +38,14 @@ export function watchEntitlement(): AppThunk<Unsubscribe> {
         predicate(action, state, previousState) {
           if (verificationRequested.match(action) || hasUserChanged(state, previousState))
             return true;
-          return hasConnectivityChanged(state, previousState) && !(settled && selectIsPro(state));
+          return (
+            hasNetworkChangedOrAppResumed(state, previousState) && !(settled && selectIsPro(state))
+          );
         },
         async effect(_action, api) {
           api.cancelActiveListeners();
           settled = false;
-          settled = await verifyUntilSettled(api);
+          settled = await verifyEntitlementWithRetry(api);
         },
       }),
     );

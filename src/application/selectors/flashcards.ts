@@ -10,7 +10,12 @@ import { getPendingItems, type PendingItem } from '../../domain/sessionStep';
 import { getCoverage, type Coverage } from '../../domain/statistics';
 import { selectNow } from '../deviceSlice';
 import type { RootState } from '../store';
-import { selectCatalog, selectProgressById, selectRemainingAllowance } from './records';
+import {
+  selectCatalog,
+  selectProgressById,
+  selectProgressIndex,
+  selectRemainingAllowance,
+} from './records';
 
 export type DeckSummary = Readonly<{ deck: DeckId; coverage: Coverage; dueCount: number }>;
 
@@ -19,7 +24,7 @@ export function selectCardAllowance(state: RootState): number {
 }
 
 export const selectDeckSummaries = createSelector(
-  [selectCatalog, selectProgressById, selectNow],
+  [selectCatalog, selectProgressIndex, selectNow],
   (catalog, progressById, now): DeckSummary[] =>
     DECK_IDS.map((deck) => {
       const cards = catalog.listDeckCards(deck);

@@ -1,20 +1,20 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { listProgress, type Progress } from '../../domain/progress';
+import { isDue, listProgress, type Progress } from '../../domain/progress';
 import { getForecast, getReviewSets } from '../../domain/review';
 import type { Session, SessionPlan, Topic } from '../../domain/session';
 import { pickShortSessionIds, type QuestionPool } from '../../domain/shortSession';
 import { isInTopic } from '../../domain/topicSession';
 import { selectNow } from '../deviceSlice';
 import type { RootState } from '../store';
-import { selectCatalog, selectProgressById, selectRemainingAllowance } from './records';
+import { selectCatalog, selectProgressIndex, selectRemainingAllowance } from './records';
 
 export function selectQuestionAllowance(state: RootState): number {
   return selectRemainingAllowance(state, 'question');
 }
 
 export const selectQuestionPool = createSelector(
-  [selectCatalog, selectProgressById, selectQuestionAllowance],
+  [selectCatalog, selectProgressIndex, selectQuestionAllowance],
   ({ questions }, progressById, remainingAllowance): QuestionPool => ({
     questions,
     progressById,
@@ -59,8 +59,13 @@ export const selectFollowUpPlan = createSelector(
 
 /** Omits the records of questions that are no longer in the bundle. */
 export const selectQuestionProgress = createSelector(
-  [selectCatalog, selectProgressById],
+  [selectCatalog, selectProgressIndex],
   ({ questions }, progressById): Progress[] => listProgress(questions, progressById),
+);
+
+export const selectDueQuestionCount = createSelector(
+  [selectQuestionProgress, selectNow],
+  (progressList, now): number => progressList.filter((progress) => isDue(progress, now)).length,
 );
 
 export const selectReviewSets = createSelector([selectQuestionProgress, selectNow], getReviewSets);

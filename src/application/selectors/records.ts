@@ -1,8 +1,10 @@
+import { createSelector } from '@reduxjs/toolkit';
+
 import type { Catalog } from '../../content/catalog';
 import { getRemainingAllowance } from '../../domain/allowance';
 import type { ItemKind } from '../../domain/items';
 import type { Language } from '../../domain/language';
-import { createProgress, type Progress } from '../../domain/progress';
+import { createProgress, type Progress, type ProgressLookup } from '../../domain/progress';
 import {
   DEFAULT_PREFERENCES,
   DEFAULT_STUDY_SETTINGS,
@@ -24,6 +26,16 @@ export function selectCatalog(state: RootState): Catalog {
 export function selectProgressById(state: RootState): RecordsState['progress'] {
   return state.records.progress;
 }
+
+/** A native copy for selectors that scan the catalog: a lookup in the persistent map hashes its key. */
+export const selectProgressIndex = createSelector(
+  [selectProgressById],
+  (progressById): ProgressLookup => {
+    const index = new Map<string, Progress>();
+    progressById.forEach((progress, itemId) => index.set(itemId, progress));
+    return index;
+  },
+);
 
 /** Returns the stored Progress, or a new object for an item that has none. For use in thunks. */
 export function selectProgressOrDefault(state: RootState, itemId: string): Progress {

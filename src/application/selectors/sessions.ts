@@ -3,6 +3,7 @@ import { orderBy } from 'es-toolkit';
 
 import {
   findAnswer,
+  isDraft,
   type Session,
   type SessionAnswer,
   type SessionKind,
@@ -29,6 +30,16 @@ export const selectUnfinishedSessions = createSelector([selectSessions], (sessio
 
 export function selectUnfinishedSession(state: RootState, kind: SessionKind): Session | undefined {
   return selectUnfinishedSessions(state).find((session) => session.kind === kind);
+}
+
+/** The unfinished sessions except drafts, which hold nothing to resume. */
+export const selectResumableSessions = createSelector(
+  [selectUnfinishedSessions],
+  (sessions): Session[] => sessions.filter((session) => !isDraft(session)),
+);
+
+export function selectResumableSession(state: RootState, kind: SessionKind): Session | undefined {
+  return selectResumableSessions(state).find((session) => session.kind === kind);
 }
 
 export function selectSessionAnswer(

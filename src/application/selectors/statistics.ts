@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { Area, Subtopic } from '../../content/types';
+import { hasReachedGoalToday } from '../../domain/dailyGoal';
 import {
   getBestMockResult,
   getCoverage,
@@ -16,13 +17,13 @@ import { selectNow } from '../deviceSlice';
 import type { RootState } from '../store';
 import {
   selectCatalog,
-  selectProgressById,
+  selectProgressIndex,
   selectStats,
   selectStudySettings,
   selectUsageAt,
   selectUsageByDate,
 } from './records';
-import { selectSessions } from './sessions';
+import { selectSession, selectSessions } from './sessions';
 
 export type AreaCoverage = Readonly<{
   area: Area;
@@ -31,7 +32,7 @@ export type AreaCoverage = Readonly<{
 }>;
 
 export const selectAreaCoverages = createSelector(
-  [selectCatalog, selectProgressById],
+  [selectCatalog, selectProgressIndex],
   (catalog, progressById): AreaCoverage[] =>
     catalog.areas.map((area) => {
       const subtopics = catalog.subtopics
@@ -67,4 +68,9 @@ export function selectTodayAnswerCount(state: RootState): number {
 
 export function selectGoalReached(state: RootState): boolean {
   return selectTodayAnswerCount(state) >= selectStudySettings(state).dailyGoal;
+}
+
+export function selectGoalReachedBySession(state: RootState, sessionId: string): boolean {
+  const session = selectSession(state, sessionId);
+  return session !== undefined && hasReachedGoalToday(session, selectNow(state));
 }

@@ -1,5 +1,9 @@
 import type { RootState } from '../store';
-import { selectQuestionAllowance, selectReviewSets, selectShortSessionPlan } from './questions';
+import {
+  selectDueQuestionCount,
+  selectQuestionAllowance,
+  selectShortSessionPlan,
+} from './questions';
 import { selectGoalReached, selectOverallCoverage } from './statistics';
 
 export type TodayStatus =
@@ -8,7 +12,7 @@ export type TodayStatus =
 /** Returns the fact about today that Home leads with. */
 export function selectTodayStatus(state: RootState): TodayStatus {
   if (selectShortSessionPlan(state).itemIds.length === 0) return 'allDone';
-  if (selectReviewSets(state).due.length > 0) return 'due';
+  if (selectDueQuestionCount(state) > 0) return 'due';
   if (selectOverallCoverage(state).answeredCount === 0) return 'firstDay';
   if (selectGoalReached(state)) return 'goalReached';
   return selectQuestionAllowance(state) === 0 ? 'allowanceUsed' : 'nothingDue';

@@ -21,7 +21,10 @@ export type Billing = Readonly<{
   buy(): Promise<PurchaseResult>;
   /** May show the store's sign-in prompt, so call it only from the Restore button. */
   restore(): Promise<RestoreResult>;
-  /** Resolves to whether `getOwnedReceipt` finds a receipt, verified or not. */
+  /**
+   * Resolves to whether the store holds a receipt, verified or not. The app uses `getOwnedReceipt`
+   * instead, because the server needs the receipt itself.
+   */
   isPro(): Promise<boolean>;
   /** Never prompts. Null also stands for an unreachable store, so it must not revoke Pro. */
   getOwnedReceipt(): Promise<Receipt | null>;

@@ -29,4 +29,5 @@ export type DeviceServices = Readonly<{
   /** Stable for this installation, and not carried to another device by a backup. */
   deviceId: string;
   appVersion: string;
+  privacyPolicyUrl: string | null;
 }>;

@@ -8,7 +8,7 @@ export type ReminderScheduler = Readonly<{
   hasPermission(): Promise<boolean>;
   /** Shows the system prompt if the system still allows one. */
   requestPermission(channelName: string): Promise<boolean>;
-  /** Cancels every pending reminder and schedules `reminders`. Calls take effect in order. */
+  /** Schedules `reminders`, one per date, then cancels all others. Calls take effect in order. */
   replaceReminders(reminders: readonly ScheduledReminder[], channelName: string): Promise<void>;
   /** Calls `listener` for each tap on a reminder, including the tap that launched the app. */
   subscribeToOpens(listener: () => void): Unsubscribe;

@@ -1,10 +1,10 @@
 import { compact, uniq } from 'es-toolkit';
 
 import { selectOnline } from '../deviceSlice';
+import { recordUnexpectedError } from '../retry';
 import type { FirebaseAuth } from '../services/sync';
 import type { AppThunk } from '../store';
 import { discardSyncKey, runAuthTask } from './identity';
-import { recordUnexpectedError } from './retry';
 import { selectSyncState, updateSyncState } from './syncState';
 
 /** After `failed`, sync is off and some documents may remain. A retry deletes the rest. */

@@ -101,13 +101,21 @@ export function signInForSync(): AppThunk<Promise<FirebaseClient | null>> {
  * the next `uidChanged` action.
  */
 export function signIn(): AppThunk<Promise<FirebaseClient>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { crashReporter }) => {
+    /** A failure of the sync identity must not block a report or a purchase. */
+    function handleKeyError(error: unknown): null {
+      if (error instanceof ServerUnreachableError) throw error;
+      crashReporter.recordError(error);
+      return null;
+    }
+
     async function signInAsAnyUser(auth: FirebaseAuth): Promise<FirebaseClient> {
-      const syncClient = await dispatch(signInWithAccountKey(auth));
+      const syncClient = await dispatch(signInWithAccountKey(auth)).catch(handleKeyError);
       if (syncClient) return syncClient;
-      // Switching sync off keeps the key, and so the uid.
+      // The stored key keeps the uid while sync is off or the key store fails.
       const { syncKey } = selectSyncState(getState());
-      const linkedClient = syncKey && (await auth.signInWithKey(syncKey.value));
+      const linkedClient =
+        syncKey && (await auth.signInWithKey(syncKey.value).catch(handleKeyError));
       return linkedClient ?? auth.signInAnonymously();
     }
 

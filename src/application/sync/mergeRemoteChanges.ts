@@ -1,4 +1,5 @@
 import { isEqual } from 'es-toolkit';
+import { shallowEqual } from 'react-redux';
 import * as v from 'valibot';
 
 import { mergeSettings, mergeStats, mergeUsage } from '../../domain/merge';
@@ -20,7 +21,7 @@ import {
   type SyncedCollection,
 } from '../../storage/collections';
 import { scoreMockExam } from '../mockExamThunks';
-import { getEditTime, saveRecords, storeRecordsOrThrow } from '../recordThunks';
+import { getEditTime, saveAndQueueRecords, saveRecordsLocallyOrThrow } from '../recordThunks';
 import { selectStats } from '../selectors/records';
 import { selectSession, selectSessions } from '../selectors/sessions';
 import type { RemoteChanges } from '../services/sync';
@@ -82,7 +83,11 @@ function storeMergedRecords<Name extends SyncedCollection>(
 
     for (const [id, remote] of Object.entries(remoteById)) {
       const local = state.records[collection].get(id);
-      const { record, needsPush } = RECONCILERS[collection](local, remote, time);
+      // Most of a full pull is flat Progress records that the device already holds.
+      const { record, needsPush } =
+        local && shallowEqual(local, remote)
+          ? { record: local, needsPush: false }
+          : RECONCILERS[collection](local, remote, time);
       if (!isEqual(record, local ?? null)) changedById[id] = record;
 
       const recordKey = getRecordKey(collection, id);
@@ -95,7 +100,7 @@ function storeMergedRecords<Name extends SyncedCollection>(
       [collection]: Math.max(cursor, storedCursor),
     };
     dispatch(
-      storeRecordsOrThrow({
+      saveRecordsLocallyOrThrow({
         [collection]: changedById,
         unpushed,
         ...getSyncStateChanges(state, { cursors }),
@@ -107,7 +112,7 @@ function storeMergedRecords<Name extends SyncedCollection>(
 function finishSession(session: Session): AppThunk {
   return (dispatch, getState) => {
     if (session.kind === 'mock') dispatch(scoreMockExam(session.id));
-    else dispatch(saveRecords({ sessions: { [session.id]: discardSession(session) } }));
+    else dispatch(saveAndQueueRecords({ sessions: { [session.id]: discardSession(session) } }));
 
     if (selectSession(getState(), session.id)?.state !== 'finished') {
       throw new Error(`Cannot store session ${session.id} as finished`);
@@ -134,7 +139,7 @@ function mergeRemoteStats(changes: RemoteChanges): AppThunk {
     const remoteById = dispatch(parseDocuments('stats', changes));
     const remoteStats = remoteById[MAIN_ID];
     if (remoteStats && remoteStats.resetAt > selectStats(getState()).resetAt) {
-      dispatch(storeRecordsOrThrow(getResetChanges(getState(), remoteStats)));
+      dispatch(saveRecordsLocallyOrThrow(getResetChanges(getState(), remoteStats)));
     } else {
       dispatch(storeMergedRecords('stats', remoteById, changes.cursor));
     }

@@ -1,19 +1,23 @@
-import { chunk, isEqual } from 'es-toolkit';
+import { chunk, difference, isEqual } from 'es-toolkit';
 
 import { getSharedSession } from '../../domain/reconcile';
 import { isDraft } from '../../domain/session';
 import { getRecordKey, SYNCED_COLLECTIONS, type SyncedCollection } from '../../storage/collections';
-import { storeRecordsOrThrow } from '../recordThunks';
+import { saveRecordsLocallyOrThrow } from '../recordThunks';
 import { selectSession } from '../selectors/sessions';
 import type { FirebaseClient } from '../services/sync';
 import type { AppListenerApi, AppThunk, RootState } from '../store';
 import { mergeRemoteChanges } from './mergeRemoteChanges';
+import { rejectionsReported, selectReportedRecordKeys } from './syncSlice';
 import { getSyncStateChanges, selectSyncState } from './syncState';
 
 /** Small enough for the last write of a group to finish within its timeout on a slow network. */
 const CONCURRENT_PUSH_COUNT = 50;
 
 type RecordPath = Readonly<{ collection: SyncedCollection; id: string }>;
+
+/** The values that the rules rejected during one sync run, by record key. */
+export type RejectedUploads = Map<string, object>;
 
 /** Returns the value to upload, or `undefined` for a draft or a record that is not queued. */
 function selectUpload(state: RootState, { collection, id }: RecordPath): object | undefined {
@@ -46,7 +50,7 @@ export function prepareSyncForUser(uid: string): AppThunk {
         unpushed[getRecordKey(collection, id)] = true;
     }
     dispatch(
-      storeRecordsOrThrow({
+      saveRecordsLocallyOrThrow({
         unpushed,
         ...getSyncStateChanges(state, { syncedUid: uid, cursors: {} }),
       }),
@@ -55,43 +59,48 @@ export function prepareSyncForUser(uid: string): AppThunk {
 }
 
 /**
- * Pushes one record. A stale one is merged with the server's copy, which queues the result. Resolves
- * to false for a refusal that the merge does not explain.
+ * Pushes one record. A stale one is merged with the server's copy, which queues the result. A refusal
+ * that the merge does not explain is added to `rejectedUploads`, and that value is not pushed again.
  */
 async function pushOrMergeRecord(
   api: AppListenerApi,
   client: FirebaseClient,
   path: RecordPath,
-): Promise<boolean> {
+  rejectedUploads: RejectedUploads,
+): Promise<void> {
   const { collection, id } = path;
+  const recordKey = getRecordKey(collection, id);
   const record = selectUpload(api.getState(), path);
-  if (!record) return true;
-  if ((await client.pushRecord(collection, id, record)) === 'accepted') return true;
+  if (!record || isEqual(record, rejectedUploads.get(recordKey))) return;
+  if ((await client.pushRecord(collection, id, record)) === 'accepted') return;
 
   const changes = await client.pullDocument(collection, id);
   api.throwIfCancelled();
   api.dispatch(mergeRemoteChanges(collection, changes));
-  return !isEqual(selectUpload(api.getState(), path), record);
+  if (isEqual(selectUpload(api.getState(), path), record)) rejectedUploads.set(recordKey, record);
 }
 
-/** Pushes the upload queue. Throws for records that the rules reject, after pushing the others. */
+/** Reports each of `recordKeys` at most once per launch. */
+function reportRejectedRecords(recordKeys: readonly string[]): AppThunk {
+  return (dispatch, getState, { crashReporter }) => {
+    const newKeys = difference(recordKeys, selectReportedRecordKeys(getState()));
+    if (newKeys.length === 0) return;
+    crashReporter.recordError(
+      new Error(`The rules rejected the record ${newKeys[0]} (${newKeys.length} in all)`),
+    );
+    dispatch(rejectionsReported(newKeys));
+  };
+}
+
+/** Pushes the upload queue. A record that the rules reject stays queued for the next run. */
 export async function pushQueuedRecords(
   api: AppListenerApi,
   client: FirebaseClient,
+  rejectedUploads: RejectedUploads,
 ): Promise<void> {
-  const rejectedKeys: string[] = [];
   for (const paths of chunk(listUnpushedPaths(api.getState()), CONCURRENT_PUSH_COUNT)) {
     api.throwIfCancelled();
-    await Promise.all(
-      paths.map(async (path) => {
-        const handled = await pushOrMergeRecord(api, client, path);
-        if (!handled) rejectedKeys.push(getRecordKey(path.collection, path.id));
-      }),
-    );
+    await Promise.all(paths.map((path) => pushOrMergeRecord(api, client, path, rejectedUploads)));
   }
-  if (rejectedKeys.length > 0) {
-    throw new Error(
-      `The rules rejected the record ${rejectedKeys[0]} (${rejectedKeys.length} in all)`,
-    );
-  }
+  api.dispatch(reportRejectedRecords([...rejectedUploads.keys()]));
 }

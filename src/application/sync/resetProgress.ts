@@ -1,7 +1,7 @@
 import { applyReset, getNextResetAt, isRemovedByReset } from '../../domain/reset';
 import type { StudyStats } from '../../domain/statistics';
 import { getRecordKey, MAIN_ID, type RecordChanges } from '../../storage/collections';
-import { getEditTime, storeRecords } from '../recordThunks';
+import { getEditTime, saveRecordsLocally } from '../recordThunks';
 import { selectSessions } from '../selectors/sessions';
 import type { AppThunk, RootState } from '../store';
 import { getSyncStateChanges } from './syncState';
@@ -35,7 +35,7 @@ export function resetProgress(): AppThunk<boolean> {
     const resetAt = getNextResetAt(records, getEditTime(state, clock));
     const changes = getResetChanges(state, { resetAt, totalsByDevice: {} });
     return dispatch(
-      storeRecords({
+      saveRecordsLocally({
         ...changes,
         unpushed: { ...changes.unpushed, [getRecordKey('stats', MAIN_ID)]: true },
       }),

@@ -13,6 +13,8 @@ type SyncSliceState = {
   /** The highest priority among the edits since the last push began. */
   pushPriority: 'none' | 'low' | 'high';
   consecutiveFailureCount: number;
+  /** The records whose rejection by the rules has been reported. */
+  reportedRecordKeys: string[];
 };
 
 const initialState: SyncSliceState = {
@@ -20,6 +22,7 @@ const initialState: SyncSliceState = {
   uid: null,
   pushPriority: 'none',
   consecutiveFailureCount: 0,
+  reportedRecordKeys: [],
 };
 
 /** True for a step of an open session or a reveal. The next one rewrites the same records. */
@@ -46,6 +49,9 @@ export const syncSlice = createSlice({
       state.phase = 'syncing';
       state.pushPriority = 'none';
     },
+    rejectionsReported(state, action: PayloadAction<string[]>) {
+      state.reportedRecordKeys = state.reportedRecordKeys.concat(action.payload);
+    },
     syncSucceeded(state) {
       state.phase = 'synced';
       state.consecutiveFailureCount = 0;
@@ -66,6 +72,7 @@ export const syncSlice = createSlice({
     selectUid: (state) => state.uid,
     selectSyncPhase: (state) => state.phase,
     selectPushPriority: (state) => state.pushPriority,
+    selectReportedRecordKeys: (state) => state.reportedRecordKeys,
     selectSyncFailureCount: (state) => state.consecutiveFailureCount,
   },
 });
@@ -75,8 +82,14 @@ export const {
   syncPhaseChanged,
   syncRestarted,
   pushStarted,
+  rejectionsReported,
   syncSucceeded,
   syncFailed,
 } = syncSlice.actions;
-export const { selectUid, selectSyncPhase, selectPushPriority, selectSyncFailureCount } =
-  syncSlice.selectors;
+export const {
+  selectUid,
+  selectSyncPhase,
+  selectPushPriority,
+  selectReportedRecordKeys,
+  selectSyncFailureCount,
+} = syncSlice.selectors;

@@ -1,7 +1,7 @@
 import { MAIN_ID, type RecordChanges, type SyncedCollection } from '../../storage/collections';
 import type { SyncOffReason, SyncState } from '../../storage/schemas/sync';
 import { selectOnline } from '../deviceSlice';
-import { storeRecords, storeRecordsOrThrow } from '../recordThunks';
+import { saveRecordsLocally, saveRecordsLocallyOrThrow } from '../recordThunks';
 import type { AppThunk, RootState } from '../store';
 import { selectSyncPhase, type SyncPhase } from './syncSlice';
 
@@ -11,6 +11,7 @@ export const DEFAULT_SYNC_STATE: SyncState = {
   offReason: null,
   syncKey: null,
   syncedUid: null,
+  syncedAppVersion: null,
   cursors: {},
   lastSyncedAt: null,
 };
@@ -40,12 +41,27 @@ export function getSyncStateChanges(state: RootState, fields: Partial<SyncState>
 /** Throws when the write fails. */
 export function updateSyncState(fields: Partial<SyncState>): AppThunk {
   return (dispatch, getState) =>
-    dispatch(storeRecordsOrThrow(getSyncStateChanges(getState(), fields)));
+    dispatch(saveRecordsLocallyOrThrow(getSyncStateChanges(getState(), fields)));
+}
+
+/** Makes the next pull read every document. */
+export function clearCursors(): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(saveRecordsLocally(getSyncStateChanges(getState(), { cursors: {} })));
+  };
+}
+
+/** Another app version may be able to read a document that the previous one skipped as malformed. */
+export function clearCursorsOnVersionChange(): AppThunk {
+  return (dispatch, getState, { appVersion }) => {
+    if (selectSyncState(getState()).syncedAppVersion === appVersion) return;
+    dispatch(updateSyncState({ syncedAppVersion: appVersion, cursors: {} }));
+  };
 }
 
 export function setSyncEnabled(enabled: boolean): AppThunk {
   return (dispatch, getState) => {
     const offReason = enabled ? null : 'switchedOff';
-    dispatch(storeRecords(getSyncStateChanges(getState(), { offReason })));
+    dispatch(saveRecordsLocally(getSyncStateChanges(getState(), { offReason })));
   };
 }

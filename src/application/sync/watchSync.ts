@@ -4,14 +4,14 @@ import { noop } from 'es-toolkit';
 import { SYNCED_COLLECTIONS } from '../../storage/collections';
 import { selectForeground, selectOnline } from '../deviceSlice';
 import { cacheEntitlement } from '../purchase/verification';
+import { getAttemptDelayMs, hasNetworkChangedOrAppResumed, recordUnexpectedError } from '../retry';
 import { selectStats } from '../selectors/records';
 import type { Unsubscribe } from '../services/device';
 import type { FirebaseClient, SyncKeyEvent } from '../services/sync';
 import { addAppListener, type AppListenerApi, type AppThunk, type RootState } from '../store';
 import { applySyncKeyEvent, signInForSync } from './identity';
 import { mergeRemoteChanges } from './mergeRemoteChanges';
-import { prepareSyncForUser, pushQueuedRecords } from './push';
-import { getAttemptDelayMs, hasConnectivityChanged, recordUnexpectedError } from './retry';
+import { prepareSyncForUser, pushQueuedRecords, type RejectedUploads } from './push';
 import {
   pushStarted,
   selectPushPriority,
@@ -21,7 +21,12 @@ import {
   syncRestarted,
   syncSucceeded,
 } from './syncSlice';
-import { selectCursor, selectSyncEnabled, updateSyncState } from './syncState';
+import {
+  clearCursorsOnVersionChange,
+  selectCursor,
+  selectSyncEnabled,
+  updateSyncState,
+} from './syncState';
 
 const PUSH_DELAY_MS = 1000;
 const LOW_PRIORITY_PUSH_DELAY_MS = 30_000;
@@ -32,7 +37,7 @@ const syncKeyEventReceived = createAction<SyncKeyEvent>('sync/keyEventReceived')
 function shouldRestartSync(action: unknown, state: RootState, previousState: RootState): boolean {
   return (
     isAnyOf(syncRequested, syncKeyEventReceived, syncFailed)(action) ||
-    hasConnectivityChanged(state, previousState) ||
+    hasNetworkChangedOrAppResumed(state, previousState) ||
     selectSyncEnabled(state) !== selectSyncEnabled(previousState) ||
     selectStats(state).resetAt !== selectStats(previousState).resetAt
   );
@@ -102,19 +107,25 @@ function subscribeToAllCollections(api: AppListenerApi, client: FirebaseClient):
   api.signal.addEventListener('abort', unsubscribeFromEntitlement);
 }
 
-async function pushEdits(api: AppListenerApi, client: FirebaseClient): Promise<void> {
+async function pushEdits(
+  api: AppListenerApi,
+  client: FirebaseClient,
+  rejectedUploads: RejectedUploads,
+): Promise<void> {
   api.dispatch(pushStarted());
-  await api.pause(pushQueuedRecords(api, client));
+  await api.pause(pushQueuedRecords(api, client, rejectedUploads));
   api.dispatch(updateSyncState({ lastSyncedAt: api.extra.clock.now() }));
   api.dispatch(syncSucceeded());
 }
 
 /** Resolves when the user of `client` is no longer the one to sync with. */
 async function syncAsUser(api: AppListenerApi, client: FirebaseClient): Promise<void> {
+  const rejectedUploads: RejectedUploads = new Map();
   api.dispatch(prepareSyncForUser(client.uid));
+  api.dispatch(clearCursorsOnVersionChange());
   await api.pause(client.reconnect());
   await pullAllCollections(api, client);
-  await pushEdits(api, client);
+  await pushEdits(api, client, rejectedUploads);
   subscribeToAllCollections(api, client);
 
   for (;;) {
@@ -122,7 +133,7 @@ async function syncAsUser(api: AppListenerApi, client: FirebaseClient): Promise<
     // Firestore accepts the ID token of a user deleted on another device for up to an hour.
     const currentClient = await api.pause(api.dispatch(signInForSync()));
     if (currentClient?.uid !== client.uid) return;
-    await pushEdits(api, client);
+    await pushEdits(api, client, rejectedUploads);
   }
 }
 

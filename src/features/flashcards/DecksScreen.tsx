@@ -3,12 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { useAppSelector, useAppStore } from '../../application/hooks';
 import { selectDeckPlan, selectDeckSummaries } from '../../application/selectors/flashcards';
 import { selectCatalog } from '../../application/selectors/records';
-import { selectUnfinishedSession } from '../../application/selectors/sessions';
+import { selectResumableSession } from '../../application/selectors/sessions';
 import { TabHeader } from '../../components/headers';
 import { Screen } from '../../components/Screen';
 import { getSessionDeck } from '../../domain/flashcardSession';
 import type { DeckId } from '../../domain/items';
-import { isDraft, type Session } from '../../domain/session';
+import type { Session } from '../../domain/session';
 import { getSessionCounts } from '../../domain/sessionStep';
 import { useTranslation } from '../../locales/hooks';
 import { useOpenSession } from '../session/useOpenSession';
@@ -22,13 +22,13 @@ export function DecksScreen(): ReactNode {
   const store = useAppStore();
   const { hasItem } = useAppSelector(selectCatalog);
   const summaries = useAppSelector(selectDeckSummaries);
-  const session = useAppSelector((state) => selectUnfinishedSession(state, 'flashcard'));
+  const session = useAppSelector((state) => selectResumableSession(state, 'flashcard'));
   const openSession = useOpenSession();
   const { launchSession, discardSheet } = useSessionLauncher();
   const [blockedDeck, setBlockedDeck] = useState<DeckId | null>(null);
 
   function findPausedSession(deck: DeckId): Session | undefined {
-    return session && !isDraft(session) && getSessionDeck(session) === deck ? session : undefined;
+    return session && getSessionDeck(session) === deck ? session : undefined;
   }
 
   function openDeck(deck: DeckId): void {

@@ -4,14 +4,17 @@ import {
   buildAnswer,
   buildMasteredProgress,
   buildProgressRecords,
+  buildSeenProgress,
   buildSession,
   buildUsageRecords,
   NOW,
   parseTime,
   PRO_RECORDS,
 } from '../../../tests/support/builders';
+import { buildMockRecords } from '../../../tests/support/mockExamBuilders';
 import { answerQuestions, getStem } from '../../../tests/support/quizSteps';
 import { advanceTime, pressButton, renderApp } from '../../../tests/support/renderApp';
+import { simulateFullStorage } from '../../../tests/support/storage';
 
 describe('the allowance, used up at 23:59', () => {
   const OPTIONS = {
@@ -82,4 +85,48 @@ it('does not count a mastered question that is no longer in the bundle', async (
   await renderApp({ records: buildProgressRecords(buildMasteredProgress({ itemId: 'q9-001' })) });
 
   expect(screen.getByTestId('stat-mastered')).toHaveAccessibleName('Mastered, 0');
+});
+
+it('starts a session from the main button after a failed write left a draft', async () => {
+  const app = await renderApp();
+  await pressButton('Study 10 questions');
+  const setValue = simulateFullStorage(app.services.keyValueStore);
+  await pressButton('Close');
+  setValue.mockRestore();
+  await pressButton('OK');
+
+  await pressButton('Study 10 questions');
+
+  expect(getStem()).toHaveTextContent('Stem q1-001');
+});
+
+it.each(['stat-accuracy', 'stat-best-mock-score'])(
+  'shows a dash in %s before the first answer',
+  async (testId) => {
+    await renderApp();
+
+    expect(screen.getByTestId(testId)).toHaveTextContent(/^–/);
+  },
+);
+
+it('lists a running mock exam before a session with a later answer', async () => {
+  const session = buildSession({ answers: [buildAnswer()], updatedAt: NOW + 1 });
+
+  await renderApp({
+    records: { sessions: { [session.id]: session, ...buildMockRecords().sessions } },
+  });
+
+  const [firstTitle, secondTitle] = screen.getAllByText(/^(Resume:|Mock exam in progress)/);
+  expect(firstTitle).toHaveTextContent('Mock exam in progress');
+  expect(secondTitle).toHaveTextContent(/^Resume:/);
+});
+
+it('shows the number of due cards on the Cards tab', async () => {
+  const progressList = ['c1-001', 'c2-001', 'q1-001'].map((itemId) =>
+    buildSeenProgress({ itemId, dueAt: NOW }),
+  );
+
+  await renderApp({ records: buildProgressRecords(...progressList) });
+
+  expect(screen.getByLabelText('Cards, 2 due')).toHaveTextContent(/2/);
 });

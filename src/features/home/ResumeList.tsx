@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 
 import { useAppSelector } from '../../application/hooks';
 import { selectCatalog } from '../../application/selectors/records';
-import { selectUnfinishedSessions } from '../../application/selectors/sessions';
+import { selectResumableSessions } from '../../application/selectors/sessions';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { isDraft, type Session } from '../../domain/session';
+import type { Session } from '../../domain/session';
 import { getSessionCounts } from '../../domain/sessionStep';
 import { formatDate } from '../../locales/format';
 import { useLanguage, useTranslation } from '../../locales/hooks';
@@ -17,7 +17,7 @@ import { useOpenSession } from '../session/useOpenSession';
 import { useSourceName } from '../session/useSourceName';
 
 export function ResumeList(): ReactNode {
-  const sessions = useAppSelector(selectUnfinishedSessions).filter((session) => !isDraft(session));
+  const sessions = useAppSelector(selectResumableSessions);
   if (sessions.length === 0) return null;
   return (
     <ListGroup>

@@ -6,9 +6,8 @@ import type { ReactNode } from 'react';
 import { useAppSelector } from '../../application/hooks';
 import { selectShortSessionPlan } from '../../application/selectors/questions';
 import { selectCatalog, selectIsPro } from '../../application/selectors/records';
-import { selectUnfinishedSession } from '../../application/selectors/sessions';
+import { selectResumableSession } from '../../application/selectors/sessions';
 import { Button } from '../../components/Button';
-import { isDraft } from '../../domain/session';
 import { getSessionCounts } from '../../domain/sessionStep';
 import { useTranslation } from '../../locales/hooks';
 import { useOpenSession } from '../session/useOpenSession';
@@ -21,11 +20,11 @@ export function StudyButton(): ReactNode {
   const catalog = useAppSelector(selectCatalog);
   const isPro = useAppSelector(selectIsPro);
   const plan = useAppSelector(selectShortSessionPlan);
-  const pausedSession = useAppSelector((state) => selectUnfinishedSession(state, 'short'));
+  const pausedSession = useAppSelector((state) => selectResumableSession(state, 'short'));
   const openSession = useOpenSession();
   const { launchSession } = useSessionLauncher();
 
-  if (pausedSession && !isDraft(pausedSession)) {
+  if (pausedSession) {
     const { nextPosition, totalCount } = getSessionCounts(pausedSession, catalog.hasItem);
     return (
       <Button

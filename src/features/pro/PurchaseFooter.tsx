@@ -70,7 +70,8 @@ export function PurchaseFooter({ price, onReloadPrice }: PurchaseFooterProps): R
 }
 
 type PurchaseNoticeProps = Readonly<{
-  status: PurchaseFailure['status'] | 'awaitingApproval' | 'unverified' | 'priceUnavailable';
+  status:
+    PurchaseFailure['status'] | 'awaitingApproval' | 'unverified' | 'rejected' | 'priceUnavailable';
   /** The store's own text, shown instead of the app's. */
   message?: string | null;
 }>;

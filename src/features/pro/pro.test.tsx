@@ -4,6 +4,7 @@ import { FakeAdSlot } from '../../../dev/fakes/FakeAdSlot';
 import { buildSession, buildUsageRecords, NOW, PRO_RECORDS } from '../../../tests/support/builders';
 import { openModePicker } from '../../../tests/support/quizSteps';
 import { advanceTime, openTab, pressButton, renderApp } from '../../../tests/support/renderApp';
+import { stubFirebase } from '../../../tests/support/testServices';
 import { ServerUnreachableError } from '../../application/services/sync';
 
 const AD_TEXT = 'No limits, no ads. Pay once.';
@@ -11,11 +12,11 @@ const GRANT = { entitlement: PRO_RECORDS.entitlement.main, receiptStatus: 'valid
 const ALLOWANCE_USED = { records: buildUsageRecords({ newQuestions: 30, freeMockAt: NOW - 1 }) };
 
 function renderWithServer(options = {}, verifyEntitlement = async () => GRANT) {
-  const auth = {
-    runExclusively: (task) => task(),
-    signInAnonymously: async () => ({ uid: 'user-1', verifyEntitlement }),
-  };
-  return renderApp({ AdSlot: FakeAdSlot, loadFirebase: async () => auth, ...options });
+  return renderApp({
+    AdSlot: FakeAdSlot,
+    loadFirebase: stubFirebase({ verifyEntitlement }),
+    ...options,
+  });
 }
 
 async function buyWithOutcome(outcome: string) {
@@ -62,6 +63,18 @@ describe('the Pro screen', () => {
     expect(screen.getByRole('button', { name: 'Buy for ¥1,200' })).toBeDisabled();
   });
 
+  it('shows a rejection that arrives on a later attempt', async () => {
+    const verifyEntitlement = jest.fn().mockRejectedValue(new ServerUnreachableError('timeout'));
+    await renderWithServer({}, verifyEntitlement);
+    await pressButton(AD_TEXT);
+    await pressButton('Buy for ¥1,200');
+
+    verifyEntitlement.mockResolvedValue({ entitlement: null, receiptStatus: 'invalid' });
+    await advanceTime(3000);
+
+    expect(screen.getByText('We couldn’t confirm the purchase')).toBeOnTheScreen();
+  });
+
   it('says when there is nothing to restore', async () => {
     await renderWithServer();
     await pressButton(AD_TEXT);
@@ -84,7 +97,7 @@ describe('the Pro screen', () => {
 });
 
 describe('lifting a limit', () => {
-  async function buyAndReturn(offer: string) {
+  async function buyProFromOffer(offer: string) {
     await pressButton(offer);
     await pressButton('Buy for ¥1,200');
     await pressButton('Keep studying');
@@ -94,7 +107,7 @@ describe('lifting a limit', () => {
     await renderWithServer(ALLOWANCE_USED);
     await openModePicker();
 
-    await buyAndReturn('Unlock everything with Pro');
+    await buyProFromOffer('Unlock everything with Pro');
 
     expect(screen.getByRole('button', { name: 'Start · 10 questions' })).toBeOnTheScreen();
   });
@@ -103,7 +116,7 @@ describe('lifting a limit', () => {
     await renderWithServer(ALLOWANCE_USED);
     await openTab('Exam');
 
-    await buyAndReturn('Take one now with Pro');
+    await buyProFromOffer('Take one now with Pro');
 
     expect(screen.getByRole('button', { name: 'Start mock exam' })).toBeOnTheScreen();
   });

@@ -15,6 +15,7 @@ import {
   startTopicSession,
 } from '../../../tests/support/quizSteps';
 import { advanceTime, openTab, pressButton, renderApp } from '../../../tests/support/renderApp';
+import { simulateFullStorage } from '../../../tests/support/storage';
 import * as textModule from '../../components/Text';
 
 function tapButton(name: string | RegExp) {
@@ -82,9 +83,7 @@ describe('feedback', () => {
 
   it('is withheld, with an error, when the answer cannot be saved', async () => {
     const app = await openChoiceQuestion();
-    jest.spyOn(app.services.keyValueStore, 'set').mockImplementation(() => {
-      throw new Error('storage is full');
-    });
+    simulateFullStorage(app.services.keyValueStore);
 
     await pressButton(/Key$/);
 

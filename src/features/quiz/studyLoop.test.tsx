@@ -64,7 +64,7 @@ describe('a new learner', () => {
   });
 });
 
-describe('acceptance check 1', () => {
+describe('acceptance check 1: mastery after three correct answers', () => {
   it('masters a question after three correct answers across sessions', async () => {
     await renderApp({ content: ONE_QUESTION });
 
@@ -132,7 +132,7 @@ describe('acceptance check 3: after 30 new questions today', () => {
   });
 });
 
-describe('acceptance check 7', () => {
+describe('acceptance check 7: resuming after a kill', () => {
   it('resumes at question 5 after a kill that follows four answers', async () => {
     const app = await renderApp();
     await startTopicSession('Four-choice');
@@ -146,7 +146,7 @@ describe('acceptance check 7', () => {
   });
 });
 
-describe('acceptance check 11', () => {
+describe('acceptance check 11: a content update keeps progress', () => {
   it('shows the corrected choice of a new bundle and keeps mastery', async () => {
     const app = await renderApp({ content: ONE_QUESTION, records: MASTERED_RECORDS });
     const choices = ['Distractor 1', 'Corrected key', 'Distractor 2', 'Distractor 3'].map(

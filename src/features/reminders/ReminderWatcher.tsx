@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
 import { useAppDispatch, useServices } from '../../application/hooks';
-import { resumeOrStartShortSession } from '../../application/reminderThunks';
+import { resumeOrStartShortSession } from '../../application/sessionThunks';
 import type { StackParamList } from '../../navigation/routes';
 import { useReminderRefresh } from './useReminderRefresh';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
-import { selectUnfinishedSessions } from '../../application/selectors/sessions';
+import { selectResumableSessions } from '../../application/selectors/sessions';
 import { startSession } from '../../application/sessionThunks';
 import type { Session, SessionPlan } from '../../domain/session';
 import { DiscardSheet } from './DiscardSheet';
@@ -19,7 +19,7 @@ export function useSessionLauncher(method?: OpenMethod): SessionLauncher {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const openSession = useOpenSession(method);
-  const unfinishedSessions = useAppSelector(selectUnfinishedSessions);
+  const resumableSessions = useAppSelector(selectResumableSessions);
   const [conflict, setConflict] = useState<{ plan: SessionPlan; pausedSession: Session } | null>(
     null,
   );
@@ -39,7 +39,7 @@ export function useSessionLauncher(method?: OpenMethod): SessionLauncher {
   function launchSession(plan: SessionPlan): void {
     // After the first tap of a double tap, the session's screen has the focus.
     if (!navigation.isFocused()) return;
-    const pausedSession = unfinishedSessions.find(({ kind }) => kind === plan.kind);
+    const pausedSession = resumableSessions.find(({ kind }) => kind === plan.kind);
     if (pausedSession) setConflict({ plan, pausedSession });
     else startPlan(plan);
   }

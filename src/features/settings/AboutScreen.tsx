@@ -20,8 +20,7 @@ const CREDIT_IDS = ['colorNames', 'pccs', 'colorimetry', 'munsell', 'typeface'] 
 
 export function AboutScreen({ navigation }: StackScreenProps<'About'>): ReactNode {
   const { t } = useTranslation();
-  const { appVersion } = useServices();
-  const privacyPolicyUrl = process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL;
+  const { appVersion, privacyPolicyUrl } = useServices();
   return (
     <Screen header={<BackHeader title={t('about.title')} />}>
       <BrandWheel size={120} />

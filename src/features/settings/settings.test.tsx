@@ -1,17 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { buildAnswer, buildSession, NOW, PRO_RECORDS } from '../../../tests/support/builders';
-import { getStem } from '../../../tests/support/quizSteps';
-import { pressButton, pressControl, renderApp } from '../../../tests/support/renderApp';
+import { PRO_RECORDS } from '../../../tests/support/builders';
+import { answerQuestion, getStem } from '../../../tests/support/quizSteps';
+import {
+  pressButton,
+  pressControl,
+  renderApp,
+  renderSettings,
+} from '../../../tests/support/renderApp';
 import { buildContent } from '../../../tests/support/testContent';
 import type { TestOptions } from '../../../tests/support/testServices';
-
-async function renderSettings(options?: TestOptions) {
-  const app = await renderApp(options);
-  await pressButton('Settings');
-  return app;
-}
 
 async function chooseOption(rowName: RegExp, optionName: string | RegExp) {
   await pressButton(rowName);
@@ -62,33 +61,42 @@ describe('a changed setting', () => {
 });
 
 describe('a language change in the middle of a session', () => {
-  const session = buildSession({
-    state: 'paused',
-    answers: [buildAnswer()],
-    choiceOrders: { 'q1-002': [3, 0, 2, 1] },
-    updatedAt: NOW + 1,
-  });
+  function findKeyIndex(keyText: string) {
+    return screen
+      .getAllByTestId(/^answer-option-/)
+      .findIndex((option) => within(option).queryByText(keyText));
+  }
 
   async function resumeInJapanese() {
-    const app = await renderSettings({ records: { sessions: { [session.id]: session } } });
+    await pressButton('Close');
+    await pressButton('Settings');
     await chooseOption(/^Language/, '日本語');
     await pressButton('戻る');
     await pressButton(/^続きから・/);
-    return app;
   }
 
+  let app: Awaited<ReturnType<typeof renderApp>>;
+
+  beforeEach(async () => {
+    app = await renderApp();
+    await pressButton('Study 10 questions');
+    await answerQuestion();
+  });
+
   it('keeps the question and the order of its choices', async () => {
+    const keyIndex = findKeyIndex('Key');
+
     await resumeInJapanese();
 
     expect(getStem()).toHaveTextContent('Stem q1-002 (ja)');
-    expect(screen.getByTestId('answer-option-3')).toHaveTextContent(/Key \(ja\)$/);
+    expect(screen.getByTestId(`answer-option-${keyIndex}`)).toHaveTextContent(/Key \(ja\)$/);
   });
 
   it('keeps the answers given so far', async () => {
-    const app = await resumeInJapanese();
+    await resumeInJapanese();
 
-    expect(app.readRecords().sessions[session.id].answers).toMatchObject([
-      { itemId: 'q1-001', correct: true },
+    expect(Object.values(app.readRecords().sessions)).toMatchObject([
+      { answers: [{ itemId: 'q1-001', correct: true }] },
     ]);
   });
 });
@@ -112,14 +120,10 @@ it('shows the content and app versions', async () => {
 describe('About', () => {
   const POLICY_URL = 'https://example.com/privacy';
 
-  async function renderAbout() {
-    await renderSettings();
+  async function renderAbout(options?: TestOptions) {
+    await renderSettings(options);
     await pressButton('About and privacy');
   }
-
-  afterEach(() => {
-    delete process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL;
-  });
 
   it.each([
     /東京商工会議所.*not affiliated/,
@@ -138,9 +142,8 @@ describe('About', () => {
   });
 
   it('opens the privacy policy', async () => {
-    process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL = POLICY_URL;
     const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValueOnce(true);
-    await renderAbout();
+    await renderAbout({ privacyPolicyUrl: POLICY_URL });
 
     await pressButton('Privacy policy');
 
@@ -148,9 +151,8 @@ describe('About', () => {
   });
 
   it('shows the URL when no browser opens it', async () => {
-    process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL = POLICY_URL;
     jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('no handler for the URL'));
-    await renderAbout();
+    await renderAbout({ privacyPolicyUrl: POLICY_URL });
 
     await pressButton('Privacy policy');
 

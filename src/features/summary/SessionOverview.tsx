@@ -1,14 +1,18 @@
-import { useState, type ReactNode } from 'react';
+import { useRoute } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
-import { selectStudySettings } from '../../application/selectors/records';
-import { selectStreakDays, selectTodayAnswerCount } from '../../application/selectors/statistics';
+import {
+  selectGoalReachedBySession,
+  selectStreakDays,
+} from '../../application/selectors/statistics';
 import { Card } from '../../components/Card';
 import { Celebration } from '../../components/Celebration';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Text } from '../../components/Text';
 import { useTranslation } from '../../locales/hooks';
+import type { StackScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 import { DailyGoalMeter } from '../home/DailyGoalMeter';
 import { WeekStrip } from './WeekStrip';
@@ -20,7 +24,7 @@ type SessionOverviewProps = Readonly<{
   answerCount: number;
   /** Names what `correctCount` counts, inside the ring. */
   scoreCaption: string;
-  /** Replaced by the daily goal headline when this session reached the goal. */
+  /** Replaced by the daily goal headline when the route's session reached the goal. */
   headline: string;
   detail: string;
 }>;
@@ -35,9 +39,10 @@ export function SessionOverview({
 }: SessionOverviewProps): ReactNode {
   const { t } = useTranslation();
   const streakDays = useAppSelector(selectStreakDays);
-  const todayCount = useAppSelector(selectTodayAnswerCount);
-  const { dailyGoal } = useAppSelector(selectStudySettings);
-  const [reachedGoal] = useState(todayCount >= dailyGoal && todayCount - answerCount < dailyGoal);
+  const { params } = useRoute<StackScreenProps<'Summary' | 'FlashcardSession'>['route']>();
+  const reachedGoal = useAppSelector((state) =>
+    selectGoalReachedBySession(state, params.sessionId),
+  );
 
   return (
     <>

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildAnswer, buildSession, buildUsageRecords, NOW } from '../../../tests/support/builders';
+import {
+  buildAnswer,
+  buildSession,
+  buildUsageRecords,
+  NOW,
+  parseTime,
+} from '../../../tests/support/builders';
 import { answerQuestion, getStem } from '../../../tests/support/quizSteps';
 import { pressButton, renderApp } from '../../../tests/support/renderApp';
 
@@ -49,3 +55,18 @@ it('says that the session reached the daily goal', async () => {
 
   expect(screen.getByText('Daily goal reached')).toBeOnTheScreen();
 });
+
+it.each([
+  ['never reached it', null],
+  ['reached it yesterday', parseTime('2027-05-09T12:00')],
+])(
+  'does not repeat today’s reached goal for a resumed session that %s',
+  async (_, goalReachedAt) => {
+    await finishWithWrongAnswer(
+      { goalReachedAt },
+      buildUsageRecords({ answerCount: 20, updatedAt: NOW }),
+    );
+
+    expect(screen.queryByRole('heading', { name: 'Daily goal reached' })).toBeNull();
+  },
+);

@@ -7,8 +7,7 @@ import {
   parseTime,
 } from '../../../tests/support/builders';
 import { createFakePlatformAccount } from '../../../tests/support/fakePlatformAccount';
-import { pressButton, pressControl, renderApp } from '../../../tests/support/renderApp';
-import type { TestOptions } from '../../../tests/support/testServices';
+import { pressButton, pressControl, renderSettings } from '../../../tests/support/renderApp';
 import { ServerUnreachableError } from '../../application/services/sync';
 import { DEFAULT_SYNC_STATE } from '../../application/sync/syncState';
 
@@ -18,21 +17,15 @@ const UNREACHABLE_SERVER = {
   syncKeyStore: createFakePlatformAccount(),
 };
 
-async function openSettings(options?: TestOptions) {
-  const app = await renderApp(options);
-  await pressButton('Settings');
-  return app;
-}
-
 describe('the sync row', () => {
   it('shows Sync off in a build with no Firebase configuration', async () => {
-    await openSettings();
+    await renderSettings();
 
     expect(screen.getByRole('switch', { name: /Sync off · not available/ })).not.toBeChecked();
   });
 
   it('shows Sync off while the server is unreachable', async () => {
-    await openSettings(UNREACHABLE_SERVER);
+    await renderSettings(UNREACHABLE_SERVER);
 
     expect(screen.getByText(/^Sync off · can’t reach the server/)).toBeOnTheScreen();
   });
@@ -42,7 +35,7 @@ describe('the sync row', () => {
       main: { ...DEFAULT_SYNC_STATE, lastSyncedAt: parseTime('2027-05-09T21:05') },
     };
 
-    await openSettings({
+    await renderSettings({
       ...UNREACHABLE_SERVER,
       networkMonitor: createFakeMonitor(false),
       records: { syncState },
@@ -52,7 +45,7 @@ describe('the sync row', () => {
   });
 
   it('stays switched off after a relaunch', async () => {
-    const app = await openSettings(UNREACHABLE_SERVER);
+    const app = await renderSettings(UNREACHABLE_SERVER);
     await pressControl('switch', /^Sync/);
 
     await app.relaunch();
@@ -69,7 +62,7 @@ describe('Reset progress', () => {
     ['clears mastery after the second confirmation', 'Erase my progress', false],
     ['keeps mastery when the second confirmation is cancelled', 'Cancel', true],
   ])('%s', async (_, buttonLabel, expectedMastered) => {
-    const app = await openSettings({ records: MASTERED_RECORDS });
+    const app = await renderSettings({ records: MASTERED_RECORDS });
     await pressButton('Reset progress');
     await pressButton('Continue');
 
@@ -84,7 +77,7 @@ describe('Delete cloud data', () => {
     [false, /^You’re offline, so nothing was deleted/],
     [true, /^Couldn’t finish deleting/],
   ])('explains a failure when online is %s', async (online, expectedMessage) => {
-    await openSettings({ ...UNREACHABLE_SERVER, networkMonitor: createFakeMonitor(online) });
+    await renderSettings({ ...UNREACHABLE_SERVER, networkMonitor: createFakeMonitor(online) });
     await pressButton('Delete cloud data');
 
     await pressButton('Delete from the cloud');

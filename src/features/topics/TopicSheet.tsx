@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 
 import { useAppSelector } from '../../application/hooks';
-import { selectReviewSets, selectTopicPool } from '../../application/selectors/questions';
+import { selectDueQuestionCount, selectTopicPool } from '../../application/selectors/questions';
 import { selectPreferences } from '../../application/selectors/records';
 import { isNew } from '../../domain/progress';
 import type { SessionPlan, Topic } from '../../domain/session';
@@ -24,7 +24,7 @@ export function TopicSheet({ topic, onStart, onClose }: TopicSheetProps): ReactN
   const { questions, progressById, remainingAllowance } = useAppSelector((state) =>
     selectTopicPool(state, topic),
   );
-  const dueCount = useAppSelector(selectReviewSets).due.length;
+  const dueCount = useAppSelector(selectDueQuestionCount);
   const { topicOptions } = useAppSelector(selectPreferences);
   const seenQuestions = questions.filter(({ id }) => !isNew(progressById.get(id)));
   const blocked = remainingAllowance === 0 && seenQuestions.length < questions.length;

@@ -9,9 +9,9 @@ export const entitlementSchema: v.GenericSchema<Entitlement> = v.object({
   verifiedAt: timestampSchema,
 });
 
-/** A purchase that awaits the store's approval or the server's verification. */
+/** A purchase that awaits the store's approval or the server's verification, or that failed it. */
 export const pendingPurchaseSchema = v.variant('status', [
-  v.object({ status: v.literal('awaitingApproval') }),
+  v.object({ status: v.picklist(['awaitingApproval', 'rejected']), updatedAt: timestampSchema }),
   v.object({
     status: v.literal('unverified'),
     receipt: v.object({ store: v.string(), token: v.string(), transactionId: v.string() }),

@@ -70,6 +70,7 @@ export const sessionSchema: v.GenericSchema<Session> = v.object({
   studyMsByItemId: v.record(v.string(), v.number()),
   contentVersion: countSchema,
   result: v.nullable(mockResultSchema),
+  goalReachedAt: v.nullable(timestampSchema),
   startedAt: timestampSchema,
   endsAt: v.nullable(timestampSchema),
   updatedAt: timestampSchema,
@@ -80,6 +81,7 @@ export const usageSchema: v.GenericSchema<DailyUsage> = v.object({
   newQuestions: countSchema,
   newCards: countSchema,
   answerCount: countSchema,
+  resetAt: timestampSchema,
   freeMockAt: v.nullable(timestampSchema),
   updatedAt: timestampSchema,
 });

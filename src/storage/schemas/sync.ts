@@ -9,6 +9,8 @@ export const syncStateSchema = v.object({
   syncKey: v.nullable(v.object({ value: v.string(), published: v.boolean() })),
   /** The user to whom `cursors` and the upload queue refer. */
   syncedUid: v.nullable(v.string()),
+  /** The app version that advanced `cursors`. */
+  syncedAppVersion: v.nullable(v.string()),
   /** The latest `syncedAt` received, by collection. */
   cursors: v.record(v.string(), timestampSchema),
   lastSyncedAt: v.nullable(timestampSchema),

@@ -1,6 +1,6 @@
-import { selectForeground, selectOnline } from '../deviceSlice';
-import { ServerUnreachableError } from '../services/sync';
-import type { AppThunk, RootState } from '../store';
+import { selectForeground, selectOnline } from './deviceSlice';
+import { ServerUnreachableError } from './services/sync';
+import type { AppThunk, RootState } from './store';
 
 /** Lets the first frame draw before the Firebase SDK loads, and joins triggers that come together. */
 const FIRST_ATTEMPT_DELAY_MS = 250;
@@ -12,8 +12,7 @@ export function getAttemptDelayMs(failureCount: number): number {
   return Math.min(1000 * 2 ** failureCount, MAX_RETRY_DELAY_MS);
 }
 
-/** True when the network status changed or the app returned to the foreground. */
-export function hasConnectivityChanged(state: RootState, previousState: RootState): boolean {
+export function hasNetworkChangedOrAppResumed(state: RootState, previousState: RootState): boolean {
   return (
     selectOnline(state) !== selectOnline(previousState) ||
     (selectForeground(state) && !selectForeground(previousState))
