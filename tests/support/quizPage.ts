@@ -1,3 +1,4 @@
+import { describeColor } from '../../src/components/question/colorDescription';
 import { bundledContent } from '../../src/content/bundledContent';
 import type { AppPage } from './appPage';
 
@@ -17,7 +18,11 @@ export async function answerQuestion(app: AppPage, correct: boolean) {
     await app.pressButton(app.t('quiz.showAnswer'));
     await app.pressButton(app.t(correct ? 'quiz.knewIt' : 'quiz.didNotKnow'));
   } else {
-    const choice = question.choices[(question.answerIndex + (correct ? 0 : 1)) % 4][app.language];
+    const choiceIndex = (question.answerIndex + (correct ? 0 : 1)) % 4;
+    const choice =
+      question.choiceSwatches?.[choiceIndex]
+        .map((color) => describeColor(color, app.t))
+        .join('; ') ?? question.choices[choiceIndex][app.language];
     const labels = await app.page
       .getByTestId(/^answer-option-/)
       .evaluateAll((options) => options.map((option) => option.ariaLabel));

@@ -16,17 +16,14 @@ export type FigureProps<Kind extends Figure = Figure> = Readonly<{
   maxHeight?: number;
 }>;
 
-type Props = Readonly<{ size: Size; maxHeight?: number; children: ReactNode }>;
+type FigureCanvasProps = Readonly<{ size: Size; maxHeight?: number; children: ReactNode }>;
 
 /** Scales a viewBox of `size` to the available width, up to `maxHeight`. */
-export function FigureCanvas({
-  size,
-  maxHeight = Math.min(DEFAULT_MAX_HEIGHT, size.height * DEFAULT_MAX_SCALE),
-  children,
-}: Props): ReactElement {
+export function FigureCanvas({ size, maxHeight, children }: FigureCanvasProps): ReactElement {
+  const heightLimit = maxHeight ?? Math.min(DEFAULT_MAX_HEIGHT, size.height * DEFAULT_MAX_SCALE);
   const aspectRatio = size.width / size.height;
   return (
-    <View style={[styles.canvas, { maxWidth: maxHeight * aspectRatio }]}>
+    <View style={[styles.canvas, { maxWidth: heightLimit * aspectRatio }]}>
       <View style={{ aspectRatio }}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${size.width} ${size.height}`}>
           {children}

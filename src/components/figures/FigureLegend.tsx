@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { FigureNote } from './FigureNote';
 import { spacing } from '../../theme/tokens';
 
-type Props = Readonly<{
+type FigureLegendProps = Readonly<{
   entries: readonly Readonly<{ text: string | undefined; sample: ReactElement }>[];
 }>;
 
 /** Lists the entries that have a `text`, wrapping to as many rows as they need. */
-export function FigureLegend({ entries }: Props): ReactElement | null {
+export function FigureLegend({ entries }: FigureLegendProps): ReactElement | null {
   if (entries.every(({ text }) => text === undefined)) return null;
   return (
     <View style={styles.legend}>

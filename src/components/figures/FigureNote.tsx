@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 import { figureColors } from '../../theme/tokens';
 import { Text } from '../Text';
 
-type Props = Readonly<{ text: string }>;
+type FigureNoteProps = Readonly<{ text: string }>;
 
 /** Wrapping text below a drawing: a caption or a legend entry. */
-export function FigureNote({ text }: Props): ReactElement {
+export function FigureNote({ text }: FigureNoteProps): ReactElement {
   return (
     <Text variant="label" centered style={styles.note}>
       {text}

@@ -8,14 +8,14 @@ import { figureColors } from '../../theme/tokens';
 const DASH_PATTERNS = [undefined, [6, 5], [0.5, 4.5], [9, 4.5, 0.5, 4.5]];
 
 type SeriesStyle = Readonly<{ seriesIndex: number; color?: string }>;
-type Props = SeriesStyle & Readonly<{ path: string; strokeWidth?: number }>;
+type SeriesLineProps = SeriesStyle & Readonly<{ path: string; strokeWidth?: number }>;
 
 export function SeriesLine({
   path,
   seriesIndex,
   color = figureColors.text,
   strokeWidth = 2,
-}: Props): ReactElement {
+}: SeriesLineProps): ReactElement {
   return (
     <G
       fill="none"

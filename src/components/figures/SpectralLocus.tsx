@@ -62,10 +62,10 @@ function ColorRegions(): ReactElement {
   );
 }
 
-type Props = Readonly<{ isMonochrome?: boolean }>;
+type SpectralLocusProps = Readonly<{ isMonochrome?: boolean }>;
 
 /** The area enclosed by the spectral locus and the purple boundary. */
-export function SpectralLocus({ isMonochrome }: Props): ReactElement {
+export function SpectralLocus({ isMonochrome }: SpectralLocusProps): ReactElement {
   return (
     <>
       {isMonochrome ? <Path d={LOCUS_PATH} fill="white" fillOpacity={0.6} /> : <ColorRegions />}

@@ -17,7 +17,7 @@ const VARIANTS = {
   },
 } as const;
 
-type Props = Point &
+type SvgLabelProps = Point &
   Readonly<{
     text: string;
     variant?: keyof typeof VARIANTS;
@@ -35,7 +35,7 @@ export function SvgLabel({
   anchor = 'middle',
   color = VARIANTS[variant].fill,
   fontSize = VARIANTS[variant].fontSize,
-}: Props): ReactElement {
+}: SvgLabelProps): ReactElement {
   return (
     <Text
       x={x}

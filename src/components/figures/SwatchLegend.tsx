@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import { FigureLegend } from './FigureLegend';
 import { SwatchStrip } from './SwatchStrip';
 
-type Props = Readonly<{
+type SwatchLegendProps = Readonly<{
   entries: readonly Readonly<{ text: string | undefined; colors: readonly string[] }>[];
 }>;
 
-export function SwatchLegend({ entries }: Props): ReactElement {
+export function SwatchLegend({ entries }: SwatchLegendProps): ReactElement {
   return (
     <FigureLegend
       entries={entries.map(({ text, colors }) => ({

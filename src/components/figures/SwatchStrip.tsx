@@ -4,14 +4,14 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { isNearBackground } from './swatchContrast';
 import { figureColors, radius } from '../../theme/tokens';
 
-type Props = Readonly<{
+type SwatchStripProps = Readonly<{
   colors: readonly string[];
   /** Gives the size, and may override the frame's `padding` and `borderRadius`. */
   style?: StyleProp<ViewStyle>;
 }>;
 
 /** Joined colors of equal width, framed by the figure background. */
-export function SwatchStrip({ colors, style }: Props): ReactElement {
+export function SwatchStrip({ colors, style }: SwatchStripProps): ReactElement {
   return (
     <View style={[styles.frame, style]} accessibilityIgnoresInvertColors>
       <View style={[styles.row, colors.some(isNearBackground) && styles.hairline]}>

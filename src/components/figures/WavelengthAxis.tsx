@@ -29,9 +29,9 @@ const BAND_STOPS = [
   [780, '#521012'],
 ] as const;
 
-type Props = Readonly<{ language: Language }>;
+type WavelengthAxisProps = Readonly<{ language: Language }>;
 
-export function WavelengthAxis({ language }: Props): ReactElement {
+export function WavelengthAxis({ language }: WavelengthAxisProps): ReactElement {
   const gradientId = useId();
   return (
     <>

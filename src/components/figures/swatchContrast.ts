@@ -6,7 +6,7 @@ const MIN_CHANNEL_DIFFERENCE = 36;
 const EQUAL_CONTRAST_LUMINANCE = 0.179;
 const LUMINANCE_WEIGHTS = [0.2126, 0.7152, 0.0722];
 
-function getChannel(color: string, channelIndex: number): number {
+export function getChannel(color: string, channelIndex: number): number {
   const start = 1 + channelIndex * 2;
   return parseInt(color.slice(start, start + 2), 16);
 }
@@ -25,7 +25,7 @@ export function isNearBackground(color: string): boolean {
   );
 }
 
-function getLuminance(color: string): number {
+export function getLuminance(color: string): number {
   return LUMINANCE_WEIGHTS.reduce(
     (total, weight, index) => total + weight * linearizeChannel(getChannel(color, index)),
     0,

@@ -10,6 +10,7 @@ import { SwatchStrip } from '../figures/SwatchStrip';
 import type { IconComponent } from '../iconType';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { describeColor } from './colorDescription';
 import { OPTION_BADGE_SIZE, OPTION_BORDER_WIDTH, OPTION_PADDING } from './optionLayout';
 
 export type ChoiceState = 'idle' | 'selected' | 'correct' | 'wrong' | 'dimmed';
@@ -48,13 +49,15 @@ export function ChoiceButton({
   const { background, accent, icon: Icon } = APPEARANCES[state];
   const letter = 'ABCD'.charAt(displayIndex);
   const revealed = state !== 'idle' && state !== 'selected';
+  const spokenLabel =
+    swatches && !revealed ? swatches.map((color) => describeColor(color, t)).join('; ') : label;
   const outcome =
     state === 'correct' || state === 'wrong' ? [t(`question.choiceOutcome.${state}`)] : [];
 
   return (
     <Touchable
       testID={`answer-option-${displayIndex}`}
-      aria-label={[letter, label, ...outcome].join(', ')}
+      aria-label={[letter, spokenLabel, ...outcome].join(', ')}
       aria-selected={state === 'selected'}
       disabled={revealed}
       onPress={onPress}

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { getVisibleFigures } from '../../content/questionFigures';
 import type { Question } from '../../content/types';
 import { useLanguage, useTranslation } from '../../locales/hooks';
 import { usePalette } from '../../theme/usePalette';
@@ -11,12 +10,12 @@ import { Row } from '../Row';
 import { Text } from '../Text';
 import { ZoomableFigure } from './ZoomableFigure';
 
-/** The explanation and its basis. Place it in a `Card`. */
+/** The explanation and its basis. Its parent sets the gap between the parts. */
 export function Explanation({ question }: Readonly<{ question: Question }>): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const palette = usePalette();
-  const { explanationFigure } = getVisibleFigures(question, true);
+  const { explanationFigure } = question;
   return (
     <>
       {explanationFigure && <ZoomableFigure figure={explanationFigure} />}

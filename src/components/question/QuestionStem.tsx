@@ -1,22 +1,20 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { getVisibleFigures } from '../../content/questionFigures';
 import type { Question } from '../../content/types';
 import { useLanguage } from '../../locales/hooks';
+import { Deferred } from '../Deferred';
 import { Text } from '../Text';
 import { getDisplayLength } from './optionLayout';
 import { ZoomableFigure } from './ZoomableFigure';
 
 const LONG_STEM_LENGTH = 100;
 
-type QuestionStemProps = Readonly<{ question: Question; revealed?: boolean }>;
+/** Pass `deferFigure` where nothing is below the figure, so that its late mount moves nothing. */
+type QuestionStemProps = Readonly<{ question: Question; deferFigure?: boolean }>;
 
-export const QuestionStem = memo(function QuestionStem({
-  question,
-  revealed = false,
-}: QuestionStemProps): ReactNode {
+export function QuestionStem({ question, deferFigure }: QuestionStemProps): ReactNode {
   const stem = question.stem[useLanguage()];
-  const { stemFigure } = getVisibleFigures(question, revealed);
+  const figure = question.figure && <ZoomableFigure figure={question.figure} />;
   return (
     <>
       <Text
@@ -26,7 +24,7 @@ export const QuestionStem = memo(function QuestionStem({
       >
         {stem}
       </Text>
-      {stemFigure && <ZoomableFigure figure={stemFigure} />}
+      {deferFigure && figure ? <Deferred>{figure}</Deferred> : figure}
     </>
   );
-});
+}

@@ -41,7 +41,7 @@ export function QuestionDetailScreen({ route }: StackScreenProps<'QuestionDetail
       }
     >
       <QuestionTopic question={question} />
-      <QuestionStem question={question} revealed />
+      <QuestionStem question={question} />
       {question.type === 'choice' && (
         <ChoiceList
           question={question}

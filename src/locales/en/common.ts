@@ -4,6 +4,7 @@ export const common = {
   cancel: 'Cancel',
   close: 'Close',
   dismiss: 'Dismiss',
+  sheet: 'Dialog',
   done: 'Done',
   today: 'Today',
   pair: '{{first}} · {{second}}',

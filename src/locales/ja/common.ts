@@ -4,6 +4,7 @@ export const common = {
   cancel: 'キャンセル',
   close: '閉じる',
   dismiss: 'シートを閉じる',
+  sheet: 'ダイアログ',
   done: '完了',
   today: '今日',
   pair: '{{first}}・{{second}}',

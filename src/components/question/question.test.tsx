@@ -1,0 +1,78 @@
+import { screen } from '@testing-library/react-native';
+import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
+
+import { pressButton, renderApp } from '../../../tests/support/renderApp';
+import { buildContent, buildQuestion, buildText } from '../../../tests/support/testContent';
+import * as haptics from '../haptics';
+
+function buildFigure(caption: string) {
+  return {
+    kind: 'swatches',
+    layout: 'joined',
+    colors: [{ color: '#CB2E46' }],
+    caption: buildText(caption),
+  };
+}
+
+async function openQuestion(fields: object, language = 'en') {
+  const content = buildContent({ questions: [{ ...buildQuestion(1, 2), ...fields }] });
+  await renderApp({ content, getDeviceLanguage: () => language });
+  await pressButton(/^(Study 1 question|1問はじめる)$/);
+}
+
+describe('color options', () => {
+  beforeEach(() =>
+    openQuestion({ choiceSwatches: [['#EBC600'], ['#CB2E46'], ['#009D58'], ['#0058A0']] }),
+  );
+
+  it('are not named for a screen reader before the answer', () => {
+    expect(screen.queryByLabelText(/Key|Distractor/)).toBeNull();
+  });
+
+  it('show their names after the answer', async () => {
+    await pressButton(/, red, lightness/);
+
+    expect(screen.getByText('Key')).toBeOnTheScreen();
+  });
+});
+
+describe('figures', () => {
+  beforeEach(() =>
+    openQuestion({ figure: buildFigure('Stem figure'), explanationFigure: buildFigure('Reason') }),
+  );
+
+  it('hide the explanation figure before the answer', () => {
+    expect(screen.queryByText('Reason')).toBeNull();
+  });
+
+  it('show the explanation figure after the answer', async () => {
+    await pressButton(/Key$/);
+
+    expect(screen.getByText('Reason')).toBeOnTheScreen();
+  });
+
+  it('open with zoom controls on a tap', async () => {
+    await pressButton('Stem figure');
+
+    expect(screen.getByRole('radio', { name: '200%' })).toBeOnTheScreen();
+  });
+});
+
+it('marks a correct answer in Japanese with a circle and no check mark', async () => {
+  await openQuestion({}, 'ja');
+
+  await pressButton(/Key/);
+
+  expect(screen.UNSAFE_queryAllByType(Circle)).toHaveLength(2);
+  expect(screen.UNSAFE_queryAllByType(Check)).toHaveLength(0);
+});
+
+it('plays a haptic for the grade', async () => {
+  const playGradeHaptic = jest.spyOn(haptics, 'playGradeHaptic');
+  await openQuestion({});
+
+  await pressButton('I’m not sure');
+
+  expect(playGradeHaptic.mock.calls).toEqual([[false]]);
+});
