@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './browserStandIns';
 
 import { registerRootComponent } from 'expo';
 

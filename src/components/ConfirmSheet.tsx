@@ -12,7 +12,6 @@ type ConfirmSheetProps = Readonly<{
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
-  loading?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
   /** Shown below the message. */
@@ -25,7 +24,6 @@ export function ConfirmSheet({
   confirmLabel,
   cancelLabel,
   destructive,
-  loading,
   onConfirm,
   onCancel,
   children,
@@ -40,7 +38,6 @@ export function ConfirmSheet({
           <Button
             label={confirmLabel}
             variant={destructive ? 'danger' : 'primary'}
-            loading={loading}
             onPress={() => guardTap(onConfirm)}
           />
           <Button

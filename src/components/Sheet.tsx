@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import {
+  AccessibilityInfo,
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
@@ -25,11 +26,13 @@ import { durations, radius, spacing } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { screenStyles } from './Screen';
-import { useSheetRegistration } from './SheetHost';
+import { useIsCoveredSheet } from './SheetHost';
 import { Text } from './Text';
 
 const ENTRY_OFFSET = 160;
 const DISMISS_DISTANCE = 80;
+/** Above this font scale a pinned footer would leave the content no room, so it scrolls too. */
+const MAX_PINNED_FOOTER_FONT_SCALE = 1.3;
 
 type SheetProps = Readonly<{
   onClose: () => void;
@@ -59,14 +62,20 @@ function SheetOverlay({ onClose, title, footer, children }: SheetProps): ReactNo
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [availableHeight, setAvailableHeight] = useState(useWindowDimensions().height);
+  const { height, fontScale } = useWindowDimensions();
+  const [availableHeight, setAvailableHeight] = useState(height);
+  const handle = useRef<View>(null);
+  const footerPinned = fontScale <= MAX_PINNED_FOOTER_FONT_SCALE;
   const bounds = {
     maxHeight: availableHeight - insets.top - spacing.md,
     paddingBottom: Math.max(insets.bottom, spacing.lg),
   };
   const offset = useSharedValue(ENTRY_OFFSET);
   const position = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  useSheetRegistration();
+  const covered = useIsCoveredSheet();
+  useEffect(() => {
+    if (handle.current) AccessibilityInfo.sendAccessibilityEvent(handle.current, 'focus');
+  }, []);
   useEffect(() => offset.set(withTiming(0, { duration: durations.feedback })), [offset]);
 
   const dragGesture = Gesture.Pan()
@@ -78,7 +87,11 @@ function SheetOverlay({ onClose, title, footer, children }: SheetProps): ReactNo
     });
 
   return (
-    <Animated.View entering={FadeIn.duration(durations.feedback)} style={StyleSheet.absoluteFill}>
+    <Animated.View
+      aria-hidden={covered}
+      entering={FadeIn.duration(durations.feedback)}
+      style={StyleSheet.absoluteFill}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View
           style={styles.fill}
@@ -96,7 +109,12 @@ function SheetOverlay({ onClose, title, footer, children }: SheetProps): ReactNo
             >
               <GestureDetector gesture={dragGesture}>
                 <View collapsable={false}>
-                  <View style={styles.handle} />
+                  <View
+                    ref={handle}
+                    accessible
+                    aria-label={t('common.sheet')}
+                    style={styles.handle}
+                  />
                   {title !== undefined && (
                     <Row style={styles.titleRow}>
                       <Text role="heading" variant="heading" style={styles.fill}>
@@ -113,8 +131,9 @@ function SheetOverlay({ onClose, title, footer, children }: SheetProps): ReactNo
                 contentContainerStyle={styles.content}
               >
                 {children}
+                {!footerPinned && footer}
               </ScrollView>
-              {footer && <View style={styles.footer}>{footer}</View>}
+              {footer && footerPinned && <View style={styles.footer}>{footer}</View>}
             </Animated.View>
           </Modal>
         </View>

@@ -3,6 +3,7 @@ import {
   createContext,
   useContext,
   useEffect,
+  useId,
   useState,
   type Dispatch,
   type ReactNode,
@@ -11,28 +12,32 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
-const SetOpenCountContext = createContext<Dispatch<SetStateAction<number>>>(noop);
+/** The ids of the open sheets, the top one last, and their setter. */
+const OpenSheetsContext = createContext<[string[], Dispatch<SetStateAction<string[]>>]>([[], noop]);
 
 /** Shows sheets above `children`, and hides `children` from screen readers while one is open. */
 export function SheetHost({ children }: Readonly<{ children: ReactNode }>): ReactNode {
-  const [openCount, setOpenCount] = useState(0);
+  const [openIds, setOpenIds] = useState<string[]>([]);
   return (
-    <SetOpenCountContext value={setOpenCount}>
+    <OpenSheetsContext value={[openIds, setOpenIds]}>
       <Portal.Host>
-        <View aria-hidden={openCount > 0} collapsable={false} style={styles.content}>
+        <View aria-hidden={openIds.length > 0} collapsable={false} style={styles.content}>
           {children}
         </View>
       </Portal.Host>
-    </SetOpenCountContext>
+    </OpenSheetsContext>
   );
 }
 
-export function useSheetRegistration(): void {
-  const setOpenCount = useContext(SetOpenCountContext);
+/** Registers the calling sheet as open, and returns whether another one is open above it. */
+export function useIsCoveredSheet(): boolean {
+  const id = useId();
+  const [openIds, setOpenIds] = useContext(OpenSheetsContext);
   useEffect(() => {
-    setOpenCount((count) => count + 1);
-    return () => setOpenCount((count) => count - 1);
-  }, [setOpenCount]);
+    setOpenIds((ids) => [...ids, id]);
+    return () => setOpenIds((ids) => ids.filter((openId) => openId !== id));
+  }, [id, setOpenIds]);
+  return openIds.slice(0, -1).includes(id);
 }
 
 const styles = StyleSheet.create({

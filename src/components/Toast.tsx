@@ -1,11 +1,12 @@
 import { noop } from 'es-toolkit';
 import { createContext, useCallback, useContext, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, sizes, spacing } from '../theme/tokens';
 import { Text } from './Text';
+import { announceMessage } from './useAnnouncement';
 
 const TOAST_DURATION_MS = 4000;
 
@@ -23,7 +24,7 @@ export function ToastProvider({ children }: Readonly<{ children: ReactNode }>): 
   const [toast, setToast] = useState({ id: 0, message: '', visible: false });
   const showToast = useCallback((message: string) => {
     setToast(({ id }) => ({ id: id + 1, message, visible: true }));
-    AccessibilityInfo.announceForAccessibility(message);
+    announceMessage(message);
   }, []);
 
   return (

@@ -1,15 +1,30 @@
 import {
+  AndroidHaptics,
   impactAsync,
   ImpactFeedbackStyle,
   notificationAsync,
   NotificationFeedbackType,
+  performAndroidHapticsAsync,
+  selectionAsync,
 } from 'expo-haptics';
+import { Platform } from 'react-native';
 
-export function playGradeHaptic(correct: boolean): void {
-  void impactAsync(correct ? ImpactFeedbackStyle.Light : ImpactFeedbackStyle.Medium);
+/** On Android, expo-haptics would imitate the iOS effects with the vibration motor. */
+function playHaptic(androidEffect: AndroidHaptics, playIosEffect: () => Promise<void>): void {
+  void (Platform.OS === 'android' ? performAndroidHapticsAsync(androidEffect) : playIosEffect());
 }
 
-/** For mastery and the daily goal. */
+export function playGradeHaptic(correct: boolean): void {
+  if (correct) playHaptic(AndroidHaptics.Virtual_Key, () => impactAsync(ImpactFeedbackStyle.Light));
+  else playHaptic(AndroidHaptics.Long_Press, () => impactAsync(ImpactFeedbackStyle.Medium));
+}
+
+export function playThresholdHaptic(): void {
+  playHaptic(AndroidHaptics.Clock_Tick, selectionAsync);
+}
+
 export function playSuccessHaptic(): void {
-  void notificationAsync(NotificationFeedbackType.Success);
+  playHaptic(AndroidHaptics.Context_Click, () =>
+    notificationAsync(NotificationFeedbackType.Success),
+  );
 }

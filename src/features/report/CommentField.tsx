@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { TextInput, useWindowDimensions } from 'react-native';
 
 import { Row } from '../../components/Row';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { MAX_COMMENT_LENGTH } from '../../domain/errorReport';
 import type { DraftProblem, ReportDraft } from '../../domain/reportDraft';
 import { useTranslation } from '../../locales/hooks';
@@ -23,9 +24,12 @@ export function CommentField({ control, problem }: CommentFieldProps): ReactNode
   const palette = usePalette();
   const height = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
   const { value, onChange } = useController({ control, name: 'comment' }).field;
+  // The input is uncontrolled, because setting `value` interrupts Japanese composition on iOS.
+  const [initialValue] = useState(value);
   const lengths = { length: value.length, maxLength: MAX_COMMENT_LENGTH };
   const tooLong = problem === 'tooLong';
   const detailColor = tooLong ? 'error' : 'secondaryText';
+  useAnnouncement(tooLong ? t('report.problems.tooLong', lengths) : '');
 
   return (
     <>
@@ -42,11 +46,11 @@ export function CommentField({ control, problem }: CommentFieldProps): ReactNode
         placeholder={t('report.commentPlaceholder')}
         placeholderTextColor={palette.mutedText}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        value={value}
+        defaultValue={initialValue}
         onChangeText={onChange}
         style={[styles.input, tooLong && styles.invalidInput, { height }]}
       />
-      <Text variant="detail" color={detailColor} aria-live="polite" style={styles.problem}>
+      <Text variant="detail" color={detailColor} style={styles.problem}>
         {problem && t(`report.problems.${problem}`, lengths)}
       </Text>
     </>
