@@ -24,11 +24,12 @@ const sharedConfig = {
 
 /** Component and screen tests (`.test.tsx`) run once for each platform. */
 function createPlatformProject(platform) {
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
   return {
     ...sharedConfig,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: { '\\.[jt]sx?$': ['babel-jest', { caller }], '\\.mjs$': 'babel-jest' },
     testMatch: ['<rootDir>/{src,dev}/**/*.test.tsx'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setUpNativeMocks.ts'],

@@ -32,7 +32,12 @@ export function StackNavigator(): ReactNode {
     <Stack.Navigator
       initialRouteName={onboarded ? 'Tabs' : 'Onboarding'}
       screenLayout={({ children }) => <FocusedStoreProvider>{children}</FocusedStoreProvider>}
-      screenOptions={{ headerShown: false, animation: reducedMotion ? 'fade' : 'default' }}
+      screenOptions={{
+        headerShown: false,
+        animation: reducedMotion ? 'fade' : 'default',
+        // A swipe to the right grades a card, so the back swipe starts only at the edge.
+        fullScreenGestureEnabled: false,
+      }}
     >
       <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -40,12 +45,7 @@ export function StackNavigator(): ReactNode {
       <Stack.Screen name="Summary" component={SummaryScreen} options={{ animation: 'fade' }} />
       <Stack.Screen name="WrongAnswers" component={WrongAnswersScreen} />
       <Stack.Screen name="QuestionDetail" component={QuestionDetailScreen} />
-      {/* The back swipe starts only at the edge here, because a swipe on the card grades it. */}
-      <Stack.Screen
-        name="FlashcardSession"
-        component={FlashcardSessionScreen}
-        options={{ fullScreenGestureEnabled: false }}
-      />
+      <Stack.Screen name="FlashcardSession" component={FlashcardSessionScreen} />
       <Stack.Screen name="CardList" component={CardListScreen} />
       <Stack.Screen name="MockExam" component={MockExamScreen} />
       <Stack.Screen

@@ -130,8 +130,9 @@ describe('with a screen reader', () => {
 
     await activateCard('Front c1-001');
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
       'Front c1-001, Back c1-001',
+      { queue: true },
     );
   });
 

@@ -7,6 +7,7 @@ import { selectCatalog, selectProgressById } from '../../application/selectors/r
 import { Button } from '../../components/Button';
 import { Celebration } from '../../components/Celebration';
 import { CorrectIcon } from '../../components/CorrectIcon';
+import { Deferred } from '../../components/Deferred';
 import { Row } from '../../components/Row';
 import { Footer, screenStyles } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -51,7 +52,13 @@ export function SessionControls({ item, cardSession }: SessionControlsProps): Re
             {t(gradable ? 'flashcards.session.gradeHint' : 'flashcards.session.flipHint')}
           </Text>
         )}
-        <View style={styles.reportSlot}>{flipped && <ReportButton itemId={item.itemId} />}</View>
+        <View style={styles.reportSlot}>
+          {flipped && (
+            <Deferred>
+              <ReportButton itemId={item.itemId} />
+            </Deferred>
+          )}
+        </View>
       </Row>
       <Footer>
         {gradable ? (

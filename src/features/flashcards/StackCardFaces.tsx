@@ -2,6 +2,7 @@ import { memo, useRef, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { Deferred } from '../../components/Deferred';
 import type { Flashcard } from '../../content/types';
 import { useLanguage, useTranslation } from '../../locales/hooks';
 import { createStylesHook } from '../../theme/createStylesHook';
@@ -13,7 +14,6 @@ import { FlipView } from './FlipView';
 import type { DisplayStatus } from './StatusPill';
 import { TAP_SLOP } from './useCardSwipe';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 const MIN_REGULAR_WINDOW_HEIGHT = 640;
 
 type StackCardFacesProps = Readonly<{
@@ -42,9 +42,11 @@ export const StackCardFaces = memo(function StackCardFaces({
         </FaceButton>
       }
       back={
-        <FaceButton label={getFaceLabel(card, true, language)} onFlip={onFlip}>
-          <CardBack card={card} size={size} />
-        </FaceButton>
+        <Deferred>
+          <FaceButton label={getFaceLabel(card, true, language)} onFlip={onFlip}>
+            <CardBack card={card} size={size} />
+          </FaceButton>
+        </Deferred>
       }
     />
   );
@@ -73,7 +75,8 @@ function FaceButton({ label, onFlip, children }: FaceButtonProps): ReactNode {
           role="button"
           aria-label={label}
           accessibilityHint={t('flashcards.flipHint')}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          accessibilityActions={[{ name: 'activate', label: t('flashcards.flipHint') }]}
+          onAccessibilityTap={onFlip}
           onAccessibilityAction={onFlip}
           style={styles.content}
         >

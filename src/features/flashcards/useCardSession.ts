@@ -1,11 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { revealItem } from '../../application/answerThunks';
 import { gradeCard, undoCardGrade, type CardGrade } from '../../application/flashcardThunks';
-import { useAppDispatch, useAppStore } from '../../application/hooks';
-import { advanceSession, selectNextStep } from '../../application/sessionThunks';
+import { useAppDispatch } from '../../application/hooks';
 import { playGradeHaptic } from '../../components/haptics';
 import type { SessionStep } from '../../domain/sessionStep';
+import { useSessionStep } from '../session/useSessionStep';
 
 /** `flipped` is the face that was showing, which undo restores. */
 type HistoryEntry = CardGrade & Readonly<{ flipped: boolean }>;
@@ -28,21 +28,15 @@ export type CardSession = Readonly<{
 
 export function useCardSession(initialSessionId: string): CardSession {
   const dispatch = useAppDispatch();
-  const store = useAppStore();
   const [sessionId, setSessionId] = useState(initialSessionId);
-  // The step is local state, so that a synced change never swaps the card on screen.
-  const [step, setStep] = useState(() => selectNextStep(store.getState(), sessionId));
+  const { step, advanceStep } = useSessionStep(initialSessionId);
   const [flippedIndex, setFlippedIndex] = useState<number | null>(null);
   const [history, setHistory] = useState<readonly HistoryEntry[]>([]);
   const [masteredCardId, setMasteredCardId] = useState<string | null>(null);
   const flipped = step.type === 'item' && step.index === flippedIndex;
 
-  useEffect(() => {
-    dispatch(advanceSession(initialSessionId));
-  }, [dispatch, initialSessionId]);
-
   function showNextStep(): void {
-    setStep(dispatch(advanceSession(sessionId)));
+    advanceStep(sessionId);
   }
 
   function flipCurrentCard(): void {
@@ -72,7 +66,7 @@ export function useCardSession(initialSessionId: string): CardSession {
     setFlippedIndex(entry.flipped ? entry.index : null);
     setMasteredCardId(null);
     setSessionId(session.id);
-    setStep(dispatch(advanceSession(session.id)));
+    advanceStep(session.id);
   }
 
   return {

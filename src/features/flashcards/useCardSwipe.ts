@@ -1,4 +1,3 @@
-import { selectionAsync } from 'expo-haptics';
 import { useCallback, useEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
@@ -10,6 +9,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { playThresholdHaptic } from '../../components/haptics';
 import { getSwipeDirection, type SwipeDirection } from './swipe';
 
 /** A touch that moves farther than this many points is a drag, not a tap. */
@@ -38,10 +38,6 @@ type CardSwipe = Readonly<{
   offsetX: SharedValue<number>;
   offsetY: SharedValue<number>;
 }>;
-
-function playThresholdHaptic(): void {
-  void selectionAsync();
-}
 
 export function useCardSwipe(options: CardSwipeOptions): CardSwipe {
   const { enabled, gradable, restDirection, onFlip, onGrade } = options;

@@ -1,8 +1,9 @@
 import { useCallback, useState } from 'react';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { revealItem } from '../../application/answerThunks';
 import { useAppDispatch } from '../../application/hooks';
+import { announceMessage } from '../../components/useAnnouncement';
 import type { Flashcard } from '../../content/types';
 import { useLanguage } from '../../locales/hooks';
 import { getFaceLabel } from './cardText';
@@ -31,7 +32,7 @@ export function useListFlips(): ListFlips {
       setBlockedCard(outcome === 'blocked' ? card : null);
       if (outcome !== 'saved') return;
       setFlippedById((current) => ({ ...current, [card.id]: flipped }));
-      AccessibilityInfo.announceForAccessibility(getFaceLabel(card, flipped, language));
+      announceMessage(getFaceLabel(card, flipped, language));
     },
     [dispatch, language],
   );

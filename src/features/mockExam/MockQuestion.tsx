@@ -60,7 +60,7 @@ export function MockQuestion({
           />
         </Row>
         <FadeInView style={styles.stem}>
-          <QuestionStem question={question} />
+          <QuestionStem question={question} deferFigure />
         </FadeInView>
       </ScrollView>
       <AnswerPanel

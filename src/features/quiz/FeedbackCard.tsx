@@ -8,13 +8,20 @@ import { selectProgressById } from '../../application/selectors/records';
 import { Card } from '../../components/Card';
 import { Celebration } from '../../components/Celebration';
 import { CorrectIcon } from '../../components/CorrectIcon';
+import { Deferred } from '../../components/Deferred';
 import { Explanation } from '../../components/question/Explanation';
+import { MasteryDots } from '../../components/question/MasteryDots';
 import { RecallAnswer } from '../../components/question/RecallAnswer';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import type { Question } from '../../content/types';
-import { getIntervalDays, getNextStage } from '../../domain/progress';
+import {
+  createProgress,
+  getIntervalDays,
+  getNextStage,
+  type Progress,
+} from '../../domain/progress';
 import type { SessionAnswer } from '../../domain/session';
 import { useLanguage, useTranslation } from '../../locales/hooks';
 import { createStylesHook } from '../../theme/createStylesHook';
@@ -28,9 +35,9 @@ export function FeedbackCard({ question, answer }: FeedbackCardProps): ReactNode
   const { t } = useTranslation();
   const styles = useStyles();
   const language = useLanguage();
-  const srStage = useAppSelector(
-    (state) => selectProgressById(state).get(question.id)?.srStage ?? 0,
-  );
+  const progress =
+    useAppSelector((state) => selectProgressById(state).get(question.id)) ??
+    createProgress(question.id, 'question');
   const correctAnswer =
     question.type === 'recall' ? question.recallAnswer : question.choices[question.answerIndex];
   const outcome = answer ? `${t(answer.correct ? 'quiz.correct' : 'quiz.wrong')}. ` : '';
@@ -39,14 +46,16 @@ export function FeedbackCard({ question, answer }: FeedbackCardProps): ReactNode
   return (
     <View style={styles.feedback}>
       <Card>
-        {answer && <OutcomeRow correct={answer.correct} intervalDays={getIntervalDays(srStage)} />}
+        {answer && <OutcomeRow correct={answer.correct} progress={progress} />}
         {answer?.newlyMastered && <MasteryBanner />}
         {question.type === 'recall' && <RecallAnswer question={question} />}
-        <Explanation question={question} />
+        <Deferred>
+          <Explanation question={question} />
+        </Deferred>
       </Card>
       {!answer && (
         <Text variant="label" color="secondaryText" centered>
-          {t('quiz.nextReviewIfKnown', { count: getIntervalDays(getNextStage(srStage)) })}
+          {t('quiz.nextReviewIfKnown', { count: getIntervalDays(getNextStage(progress.srStage)) })}
         </Text>
       )}
     </View>
@@ -55,10 +64,11 @@ export function FeedbackCard({ question, answer }: FeedbackCardProps): ReactNode
 
 function OutcomeRow({
   correct,
-  intervalDays,
-}: Readonly<{ correct: boolean; intervalDays: number }>): ReactNode {
+  progress,
+}: Readonly<{ correct: boolean; progress: Progress }>): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
+  const intervalDays = getIntervalDays(progress.srStage);
   const color = correct ? 'success' : 'error';
   const Icon = correct ? CorrectIcon : X;
   return (
@@ -68,6 +78,7 @@ function OutcomeRow({
         <Text variant="subheading" color={color}>
           {t(correct ? 'quiz.correct' : 'quiz.wrong')}
         </Text>
+        <MasteryDots consecutiveCorrect={progress.consecutiveCorrect} />
       </Row>
       <Text variant="detail" color="secondaryText">
         {intervalDays === 1

@@ -63,7 +63,7 @@ export function QuizQuestion({ session, questionId, onNext }: QuizQuestionProps)
       <ScrollView ref={scrollView} contentContainerStyle={[screenStyles.content, styles.content]}>
         <FadeInView style={styles.stem}>
           <QuestionTopic question={question} />
-          <QuestionStem question={question} revealed={revealed} />
+          <QuestionStem question={question} deferFigure />
         </FadeInView>
         {revealed && (
           <FadeInView onLayout={scrollToFeedback}>

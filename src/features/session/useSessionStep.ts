@@ -1,0 +1,18 @@
+import { useEffect, useState } from 'react';
+
+import { useAppDispatch, useAppStore } from '../../application/hooks';
+import { advanceSession, selectNextStep } from '../../application/sessionThunks';
+import type { SessionStep } from '../../domain/sessionStep';
+
+type SessionStepState = Readonly<{ step: SessionStep; advanceStep: (sessionId: string) => void }>;
+
+/** Resumes a session. The step is local state, so that a synced change never swaps the item on screen. */
+export function useSessionStep(initialSessionId: string): SessionStepState {
+  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const [step, setStep] = useState(() => selectNextStep(store.getState(), initialSessionId));
+  useEffect(() => {
+    dispatch(advanceSession(initialSessionId));
+  }, [dispatch, initialSessionId]);
+  return { step, advanceStep: (sessionId) => setStep(dispatch(advanceSession(sessionId))) };
+}
