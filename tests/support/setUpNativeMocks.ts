@@ -7,5 +7,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+// jest-expo's native mock lacks the Android haptics method.
+jest.mock('expo-haptics');
 
 setUpTests();
