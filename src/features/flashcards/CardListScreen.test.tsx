@@ -34,7 +34,7 @@ function getOnlyCard() {
   return screen.getByRole('button', { name: /^Front/ });
 }
 
-describe('acceptance check 4', () => {
+describe('acceptance check 4: flipping new cards in the list with one left today', () => {
   async function flipLastAllowedCard() {
     const app = await openCardList(buildUsageRecords({ newCards: 19 }));
     await pressButton('Front c1-001, New');

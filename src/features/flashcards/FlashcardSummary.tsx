@@ -56,6 +56,7 @@ export function FlashcardSummary({ session, header }: FlashcardSummaryProps): Re
       ) : (
         <FadeInView style={styles.sections}>
           <SessionOverview
+            sessionId={session.id}
             correctCount={correctAnswers.length}
             answerCount={answers.length}
             scoreCaption={t('flashcards.summary.caption')}

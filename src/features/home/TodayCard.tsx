@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
-import { selectReviewSets } from '../../application/selectors/questions';
+import { selectDueQuestionCount } from '../../application/selectors/questions';
 import { selectAreaCoverages, selectOverallCoverage } from '../../application/selectors/statistics';
 import { selectTodayStatus } from '../../application/selectors/today';
 import { AreaWheel } from '../../components/AreaWheel';
@@ -20,7 +20,7 @@ export function TodayCard(): ReactNode {
   const { t } = useTranslation();
   const narrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const status = useAppSelector(selectTodayStatus);
-  const dueCount = useAppSelector((state) => selectReviewSets(state).due.length);
+  const dueCount = useAppSelector(selectDueQuestionCount);
   return (
     <Card variant="lead">
       <Row gap={spacing.md}>

@@ -1,4 +1,3 @@
-import { useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,7 +11,6 @@ import { Celebration } from '../../components/Celebration';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Text } from '../../components/Text';
 import { useTranslation } from '../../locales/hooks';
-import type { StackScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 import { DailyGoalMeter } from '../home/DailyGoalMeter';
 import { WeekStrip } from './WeekStrip';
@@ -20,17 +18,19 @@ import { WeekStrip } from './WeekStrip';
 const RING_SIZE = 152;
 
 type SessionOverviewProps = Readonly<{
+  sessionId: string;
   correctCount: number;
   answerCount: number;
   /** Names what `correctCount` counts, inside the ring. */
   scoreCaption: string;
-  /** Replaced by the daily goal headline when the route's session reached the goal. */
+  /** Replaced by the daily goal headline when the session reached the goal. */
   headline: string;
   detail: string;
 }>;
 
 /** The top of a quiz or flashcard summary: the score, the streak and the week. */
 export function SessionOverview({
+  sessionId,
   correctCount,
   answerCount,
   scoreCaption,
@@ -39,10 +39,7 @@ export function SessionOverview({
 }: SessionOverviewProps): ReactNode {
   const { t } = useTranslation();
   const streakDays = useAppSelector(selectStreakDays);
-  const { params } = useRoute<StackScreenProps<'Summary' | 'FlashcardSession'>['route']>();
-  const reachedGoal = useAppSelector((state) =>
-    selectGoalReachedBySession(state, params.sessionId),
-  );
+  const reachedGoal = useAppSelector((state) => selectGoalReachedBySession(state, sessionId));
 
   return (
     <>

@@ -62,6 +62,7 @@ export function SummaryScreen({ navigation, route }: StackScreenProps<'Summary'>
         />
       ) : (
         <SessionOverview
+          sessionId={session.id}
           correctCount={correctCount}
           answerCount={answers.length}
           scoreCaption={t('summary.correct')}
