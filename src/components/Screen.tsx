@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../theme/createStylesHook';
@@ -50,26 +50,6 @@ export function Screen({
   );
 }
 
-/** `transparent` is for a footer directly above the tab bar. */
-export function Footer({
-  transparent,
-  style,
-  ...props
-}: ViewProps & Readonly<{ transparent?: boolean }>): ReactNode {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  return (
-    <View
-      style={[
-        !transparent && styles.footerSurface,
-        { paddingBottom: Math.max(insets.bottom, spacing.md) },
-      ]}
-    >
-      <View style={[screenStyles.column, styles.footer, style]} {...props} />
-    </View>
-  );
-}
-
 const COLUMN = { width: '100%', maxWidth: sizes.contentWidth, alignSelf: 'center' } as const;
 
 export const screenStyles = StyleSheet.create({
@@ -81,10 +61,4 @@ const useStyles = createStylesHook((palette) => ({
   screen: { flex: 1, backgroundColor: palette.background },
   body: { flex: 1 },
   sections: { gap: spacing.md },
-  footerSurface: {
-    backgroundColor: palette.surface,
-    borderTopColor: palette.outline,
-    borderTopWidth: 1,
-  },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.edge, paddingTop: spacing.md },
 }));

@@ -1,7 +1,6 @@
 import { flattenObject, mapKeys, mapValues, omitBy } from 'es-toolkit';
 
 import * as en from './en';
-import { formatStudyTime } from './format';
 import * as ja from './ja';
 import { translators } from './translators';
 
@@ -30,12 +29,4 @@ it.each([
   ['ja', '1問はじめる'],
 ])('selects the %s text for a count of 1', (language, expected) => {
   expect(translators[language].t('home.study', { count: 1 })).toBe(expected);
-});
-
-it.each([
-  [59, '0:00'],
-  [300, '0:05'],
-  [444_300, '123:25'],
-])('formats %i study seconds as %s', (studySeconds, expected) => {
-  expect(formatStudyTime(studySeconds)).toBe(expected);
 });

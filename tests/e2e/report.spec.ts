@@ -43,7 +43,9 @@ test.beforeEach(async ({ app }) => {
   await startShortSession(app);
 });
 
-test('a report made offline is queued, and sent on reconnect', async ({ app }) => {
+test('acceptance check 9: a report made offline is queued, and sent on reconnect', async ({
+  app,
+}) => {
   await setOnline(app, false);
   const comment = await submitReport(app);
   await expect(app.page.getByText(/^Report queued/)).toBeVisible();

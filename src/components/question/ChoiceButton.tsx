@@ -11,7 +11,7 @@ import type { IconComponent } from '../iconType';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { describeColor } from './colorDescription';
-import { OPTION_BADGE_SIZE, OPTION_BORDER_WIDTH, OPTION_PADDING } from './optionLayout';
+import { CHOICE_BADGE_SIZE, CHOICE_BORDER_WIDTH, CHOICE_PADDING } from './choiceLayout';
 
 export type ChoiceState = 'idle' | 'selected' | 'correct' | 'wrong' | 'dimmed';
 
@@ -31,6 +31,7 @@ const APPEARANCES: Record<ChoiceState, ChoiceAppearance> = {
 
 type ChoiceButtonProps = Readonly<{
   displayIndex: number;
+  columnCount: 1 | 2;
   label: string;
   swatches?: readonly string[];
   state: ChoiceState;
@@ -39,6 +40,7 @@ type ChoiceButtonProps = Readonly<{
 
 export function ChoiceButton({
   displayIndex,
+  columnCount,
   label,
   swatches,
   state,
@@ -63,6 +65,7 @@ export function ChoiceButton({
       onPress={onPress}
       style={[
         styles.button,
+        columnCount === 2 && styles.halfWidth,
         accent && styles.accentedButton,
         { backgroundColor: palette[background], borderColor: palette[accent ?? 'outline'] },
       ]}
@@ -107,25 +110,28 @@ export function ChoiceButton({
 
 const styles = StyleSheet.create({
   button: {
-    flex: 1,
+    flexGrow: 1,
+    width: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: OPTION_PADDING,
+    gap: CHOICE_PADDING,
     minHeight: sizes.option,
     borderRadius: radius.option,
     // The padding absorbs the difference in border width, so that the label never moves.
-    borderWidth: OPTION_BORDER_WIDTH - 1,
-    paddingHorizontal: OPTION_PADDING + 1,
+    borderWidth: CHOICE_BORDER_WIDTH - 1,
+    paddingHorizontal: CHOICE_PADDING + 1,
     paddingVertical: spacing.xs + 1,
   },
+  // Two fit on a line beside their gap, and grow to fill it.
+  halfWidth: { width: '40%' },
   accentedButton: {
-    borderWidth: OPTION_BORDER_WIDTH,
-    paddingHorizontal: OPTION_PADDING,
+    borderWidth: CHOICE_BORDER_WIDTH,
+    paddingHorizontal: CHOICE_PADDING,
     paddingVertical: spacing.xs,
   },
   badge: {
-    width: OPTION_BADGE_SIZE,
-    height: OPTION_BADGE_SIZE,
+    width: CHOICE_BADGE_SIZE,
+    height: CHOICE_BADGE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.badge,

@@ -1,4 +1,3 @@
-import { chunk } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -6,7 +5,7 @@ import type { ChoiceQuestion } from '../../content/types';
 import { BUNDLE_CHOICE_ORDER, type SessionAnswer } from '../../domain/session';
 import { useLanguage } from '../../locales/hooks';
 import { ChoiceButton, type ChoiceState } from './ChoiceButton';
-import { getOptionColumnCount, OPTION_GAP } from './optionLayout';
+import { getChoiceColumnCount, CHOICE_GAP } from './choiceLayout';
 
 /** Every index here is an index into `question.choices`, never a display position. */
 type ChoiceListProps = Readonly<{
@@ -28,7 +27,7 @@ export function ChoiceList({
   const language = useLanguage();
   const viewport = useWindowDimensions();
   const labels = question.choices.map((choice) => choice[language]);
-  const columnCount = question.choiceSwatches ? 2 : getOptionColumnCount(labels, viewport);
+  const columnCount = question.choiceSwatches ? 2 : getChoiceColumnCount(labels, viewport);
 
   function getChoiceState(choiceIndex: number): ChoiceState {
     if (!revealed) return choiceIndex === chosen ? 'selected' : 'idle';
@@ -38,27 +37,21 @@ export function ChoiceList({
 
   return (
     <View style={styles.list}>
-      {chunk(order, columnCount).map((row) => (
-        <View key={row[0]} style={styles.row}>
-          {row.map((choiceIndex) => (
-            <View key={choiceIndex} style={styles.cell}>
-              <ChoiceButton
-                displayIndex={order.indexOf(choiceIndex)}
-                label={labels[choiceIndex] ?? ''}
-                swatches={question.choiceSwatches?.[choiceIndex]}
-                state={getChoiceState(choiceIndex)}
-                onPress={() => onChoose?.(choiceIndex)}
-              />
-            </View>
-          ))}
-        </View>
+      {order.map((choiceIndex, displayIndex) => (
+        <ChoiceButton
+          key={displayIndex}
+          displayIndex={displayIndex}
+          columnCount={columnCount}
+          label={labels[choiceIndex] ?? ''}
+          swatches={question.choiceSwatches?.[choiceIndex]}
+          state={getChoiceState(choiceIndex)}
+          onPress={() => onChoose?.(choiceIndex)}
+        />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: OPTION_GAP },
-  row: { flexDirection: 'row', gap: OPTION_GAP },
-  cell: { flex: 1, flexDirection: 'row' },
+  list: { flexDirection: 'row', flexWrap: 'wrap', gap: CHOICE_GAP },
 });

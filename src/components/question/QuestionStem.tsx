@@ -4,7 +4,7 @@ import type { Question } from '../../content/types';
 import { useLanguage } from '../../locales/hooks';
 import { Deferred } from '../Deferred';
 import { Text } from '../Text';
-import { getDisplayLength } from './optionLayout';
+import { getDisplayLength } from './choiceLayout';
 import { ZoomableFigure } from './ZoomableFigure';
 
 const LONG_STEM_LENGTH = 100;

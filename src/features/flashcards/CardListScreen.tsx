@@ -34,7 +34,7 @@ import { useListFlips } from './useListFlips';
 
 const INITIAL_CARD_COUNT = 10;
 /** In viewport heights. */
-const RENDER_WINDOW_SIZE = 5;
+const RENDER_WINDOW_SIZE = 3;
 
 export function CardListScreen({ route }: StackScreenProps<'CardList'>): ReactNode {
   const { deck } = route.params;

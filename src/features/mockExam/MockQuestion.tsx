@@ -40,7 +40,7 @@ export function MockQuestion({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const flushStudyTime = useStudyTimer(sessionId, question.id);
-  const guardTap = useTapGuard();
+  const guardTap = useTapGuard(question.id);
   const title = t('mockExam.question.title', { position });
   useAnnouncement(`${title}. ${question.stem[useLanguage()]}`);
 
@@ -51,7 +51,7 @@ export function MockQuestion({
 
   return (
     <>
-      <ScrollView contentContainerStyle={screenStyles.content}>
+      <ScrollView key={question.id} contentContainerStyle={screenStyles.content}>
         <Row spread style={styles.titleRow}>
           <SectionLabel>{title}</SectionLabel>
           <FlagButton
@@ -64,6 +64,7 @@ export function MockQuestion({
         </FadeInView>
       </ScrollView>
       <AnswerPanel
+        questionId={question.id}
         choices={
           <ChoiceList
             question={question}

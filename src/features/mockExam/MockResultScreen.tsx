@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Footer } from '../../components/Footer';
 import { CloseHeader } from '../../components/headers';
 import { Row } from '../../components/Row';
-import { Footer, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useTapGuard } from '../../components/useTapGuard';
 import { isExpired, isMockSession } from '../../domain/mockExam';

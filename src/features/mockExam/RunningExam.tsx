@@ -51,7 +51,6 @@ export function RunningExam({ session, onClose }: RunningExamProps): ReactNode {
       }
     >
       <MockQuestion
-        key={item.question.id}
         sessionId={session.id}
         item={item}
         previousItem={items[index - 1]}

@@ -11,8 +11,8 @@ import {
 } from '../../application/selectors/mockExam';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Footer } from '../../components/Footer';
 import { Note } from '../../components/Note';
-import { Footer } from '../../components/Screen';
 import { MOCK_EXAM } from '../../domain/mockExam';
 import { formatDate } from '../../locales/format';
 import { useLanguage, useTranslation } from '../../locales/hooks';

@@ -7,7 +7,7 @@ import { acquirePro, type PurchaseFailure } from '../../application/purchase/pur
 import { selectPendingPurchase } from '../../application/purchase/verification';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
-import { Footer } from '../../components/Screen';
+import { Footer } from '../../components/Footer';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useTapGuard } from '../../components/useTapGuard';
 import type { Entitlement } from '../../domain/entitlement';

@@ -28,7 +28,7 @@ export function QuizFooter({
   onNext,
 }: QuizFooterProps): ReactNode {
   const { t } = useTranslation();
-  const guardTap = useTapGuard(`${revealed}/${answer !== undefined}`);
+  const guardTap = useTapGuard(`${question.id}/${revealed}/${answer !== undefined}`);
   const chooseAnswer = (chosen: SessionAnswer['chosen']): void => guardTap(() => onAnswer(chosen));
 
   function renderButtons(): ReactNode {
@@ -55,6 +55,7 @@ export function QuizFooter({
 
   return (
     <AnswerPanel
+      questionId={question.id}
       choices={
         question.type === 'choice' && (
           <ChoiceList

@@ -29,15 +29,15 @@ export function QuizQuestion({ session, questionId, onNext }: QuizQuestionProps)
   const flushStudyTime = useStudyTimer(session.id, questionId);
   const reducedMotion = useReducedMotion();
   const scrollView = useRef<ScrollView>(null);
-  const [answerShown, setAnswerShown] = useState(false);
+  const [revealedId, setRevealedId] = useState<string | null>(null);
   const answer = findAnswer(session, questionId);
-  const revealed = answerShown || answer !== undefined;
+  const revealed = revealedId === questionId || answer !== undefined;
   useAnnouncement(question.stem[useLanguage()]);
 
   function showAnswer(): void {
     const outcome = dispatch(revealItem(questionId));
     if (outcome === 'blocked') onNext();
-    if (outcome === 'saved') setAnswerShown(true);
+    if (outcome === 'saved') setRevealedId(questionId);
   }
 
   function gradeAnswer(chosen: SessionAnswer['chosen']): void {
@@ -60,7 +60,11 @@ export function QuizQuestion({ session, questionId, onNext }: QuizQuestionProps)
 
   return (
     <>
-      <ScrollView ref={scrollView} contentContainerStyle={[screenStyles.content, styles.content]}>
+      <ScrollView
+        key={questionId}
+        ref={scrollView}
+        contentContainerStyle={[screenStyles.content, styles.content]}
+      >
         <FadeInView style={styles.stem}>
           <QuestionTopic question={question} />
           <QuestionStem question={question} deferFigure />

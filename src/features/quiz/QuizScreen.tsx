@@ -40,12 +40,7 @@ export function QuizScreen({ navigation, route }: StackScreenProps<'Quiz'>): Rea
       insetBottom={false}
       header={<QuizHeader session={session} questionId={step.itemId} onClose={navigation.goBack} />}
     >
-      <QuizQuestion
-        key={step.itemId}
-        session={session}
-        questionId={step.itemId}
-        onNext={showNextStep}
-      />
+      <QuizQuestion session={session} questionId={step.itemId} onNext={showNextStep} />
     </Screen>
   );
 }

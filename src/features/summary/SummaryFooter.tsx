@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
+import { Footer } from '../../components/Footer';
 import { Row } from '../../components/Row';
-import { Footer } from '../../components/Screen';
 import { useTapGuard } from '../../components/useTapGuard';
 import type { SessionPlan } from '../../domain/session';
 import { useTranslation } from '../../locales/hooks';

@@ -1,4 +1,4 @@
-import { getDisplayLength, getOptionColumnCount } from './optionLayout';
+import { getDisplayLength, getChoiceColumnCount } from './choiceLayout';
 
 it('counts a full-width character double', () => {
   expect(getDisplayLength('色相5R')).toBe(6);
@@ -15,6 +15,6 @@ it.each([
 ])(
   'uses $expected columns for $label at width $width and font scale $fontScale',
   ({ label, expected, ...viewport }) => {
-    expect(getOptionColumnCount(['1', '2', '3', label], viewport)).toBe(expected);
+    expect(getChoiceColumnCount(['1', '2', '3', label], viewport)).toBe(expected);
   },
 );
