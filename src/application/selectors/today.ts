@@ -4,7 +4,7 @@ import {
   selectQuestionAllowance,
   selectShortSessionPlan,
 } from './questions';
-import { selectGoalReached, selectOverallCoverage } from './statistics';
+import { selectGoalReached, selectOverallTotals } from './statistics';
 
 export type TodayStatus =
   'allDone' | 'due' | 'firstDay' | 'goalReached' | 'allowanceUsed' | 'nothingDue';
@@ -13,7 +13,7 @@ export type TodayStatus =
 export function selectTodayStatus(state: RootState): TodayStatus {
   if (selectShortSessionPlan(state).itemIds.length === 0) return 'allDone';
   if (selectDueQuestionCount(state) > 0) return 'due';
-  if (selectOverallCoverage(state).answeredCount === 0) return 'firstDay';
+  if (selectOverallTotals(state).answerCount === 0) return 'firstDay';
   if (selectGoalReached(state)) return 'goalReached';
   return selectQuestionAllowance(state) === 0 ? 'allowanceUsed' : 'nothingDue';
 }

@@ -12,7 +12,7 @@ import { rejectionsReported, selectReportedRecordKeys } from './syncSlice';
 import { getSyncStateChanges, selectSyncState } from './syncState';
 
 /** Small enough for the last write of a group to finish within its timeout on a slow network. */
-const CONCURRENT_PUSH_COUNT = 50;
+const CONCURRENT_PUSH_COUNT = 16;
 
 type RecordPath = Readonly<{ collection: SyncedCollection; id: string }>;
 

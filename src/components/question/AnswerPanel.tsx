@@ -6,7 +6,7 @@ import { Footer } from '../Footer';
 import { Row } from '../Row';
 
 const MAX_HEIGHT_FRACTION = 0.55;
-/** Four one-line choices and the buttons, which a short screen must still show without scrolling. */
+/** Four choices of up to two lines and the buttons, which a short screen must still show without scrolling. */
 const COMPACT_HEIGHT = spacing.md + 4 * (sizes.option + spacing.sm) + sizes.button;
 
 /** `choices` scrolls when the panel is full. `children` is the row of buttons below it. */

@@ -120,14 +120,14 @@ const styles = StyleSheet.create({
     // The padding absorbs the difference in border width, so that the label never moves.
     borderWidth: CHOICE_BORDER_WIDTH - 1,
     paddingHorizontal: CHOICE_PADDING + 1,
-    paddingVertical: spacing.xs + 1,
+    paddingVertical: spacing.xs,
   },
   // Two fit on a line beside their gap, and grow to fill it.
   halfWidth: { width: '40%' },
   accentedButton: {
     borderWidth: CHOICE_BORDER_WIDTH,
     paddingHorizontal: CHOICE_PADDING,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.xs - 1,
   },
   badge: {
     width: CHOICE_BADGE_SIZE,

@@ -11,6 +11,8 @@ import { useLanguage, useTranslation } from '../../locales/hooks';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { applyOpacity, spacing } from '../../theme/tokens';
 
+/** Larger labels would not fit a seventh of the width. */
+const MAX_LABEL_SCALE = 1.2;
 const MIN_BAR_HEIGHT = 3;
 const MAX_BAR_HEIGHT = 56;
 
@@ -35,11 +37,16 @@ export function ForecastCard(): ReactNode {
               aria-label={t('review.forecastDay', { day, count: dueCount })}
               style={styles.column}
             >
-              <Text variant="label" color="secondaryText" bold allowFontScaling={false}>
+              <Text
+                variant="label"
+                color="secondaryText"
+                bold
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              >
                 {dueCount}
               </Text>
               <View style={[styles.bar, index === 0 && styles.todayBar, { height }]} />
-              <Text variant="label" color="secondaryText" allowFontScaling={false}>
+              <Text variant="label" color="secondaryText" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
                 {day}
               </Text>
             </View>

@@ -4,7 +4,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
 import { useAppSelector } from '../../application/hooks';
-import { selectForecast } from '../../application/selectors/questions';
+import { selectForecast, selectQuestionAllowance } from '../../application/selectors/questions';
 import { Button } from '../../components/Button';
 import { CorrectIcon } from '../../components/CorrectIcon';
 import { EmptyState } from '../../components/EmptyState';
@@ -16,6 +16,7 @@ const ICONS = { due: CorrectIcon, wrong: Sparkles, bookmarked: Bookmark };
 export function ReviewEmptyState({ tab }: Readonly<{ tab: ReviewTab }>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const remainingAllowance = useAppSelector(selectQuestionAllowance);
   const [todayCount = 0, tomorrowCount = 0] = useAppSelector(selectForecast).map(
     ({ dueCount }) => dueCount,
   );
@@ -38,7 +39,7 @@ export function ReviewEmptyState({ tab }: Readonly<{ tab: ReviewTab }>): ReactNo
     <EmptyState icon={ICONS[tab]} {...getTexts()}>
       <Button
         variant="tonal"
-        label={t('review.empty.action')}
+        label={t(remainingAllowance > 0 ? 'review.empty.action' : 'upgrade.practiceSeen')}
         onPress={() => navigation.navigate('Tabs', { screen: 'Topics' })}
       />
     </EmptyState>

@@ -23,7 +23,7 @@ export function QuestionTopic({
   return (
     <TopicLine
       areaId={areaId}
-      label={areaOnly ? areaName : t('common.pair', { first: areaName, second: subtopicName })}
+      label={areaOnly ? areaName : t('question.topic', { areaName, subtopicName })}
     >
       <MasteryDots consecutiveCorrect={consecutiveCorrect} />
     </TopicLine>

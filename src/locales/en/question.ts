@@ -1,4 +1,5 @@
 export const question = {
+  topic: '{{areaName}} · {{subtopicName}}',
   answer: 'Answer',
   explanation: 'Explanation',
   basis: 'Basis',

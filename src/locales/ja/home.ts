@@ -25,7 +25,7 @@ export const home = {
     question: '新しい問題',
     card: '新しいカード',
     remaining: '残り{{count}}',
-    usedUp: '0時に回復します。復習はいつでも無料です。',
+    usedUp: '0時に回復します。復習は無制限です。',
   },
   stats: {
     answered: '総解答数',

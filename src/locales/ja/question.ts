@@ -1,4 +1,5 @@
 export const question = {
+  topic: '{{areaName}}／{{subtopicName}}',
   answer: '答え',
   explanation: '解説',
   basis: '根拠',
