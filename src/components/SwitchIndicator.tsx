@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { createStylesHook } from '../theme/createStylesHook';
-import { durations, radius } from '../theme/tokens';
+import { durations, palettes, radius } from '../theme/tokens';
 
 const THUMB_TRAVEL = 20;
 
@@ -17,7 +17,7 @@ export function SwitchIndicator({ checked }: Readonly<{ checked: boolean }>): Re
   }));
   return (
     <View style={[styles.track, checked && styles.checkedTrack]}>
-      <Animated.View style={[styles.thumb, thumbPosition]} />
+      <Animated.View style={[styles.thumb, checked && styles.checkedThumb, thumbPosition]} />
     </View>
   );
 }
@@ -30,5 +30,11 @@ const useStyles = createStylesHook((palette) => ({
     backgroundColor: palette.outlineStrong,
   },
   checkedTrack: { backgroundColor: palette.primary },
-  thumb: { width: 22, height: 22, borderRadius: radius.pill, backgroundColor: palette.surface },
+  thumb: {
+    width: 22,
+    height: 22,
+    borderRadius: radius.pill,
+    backgroundColor: palettes.light.surface,
+  },
+  checkedThumb: { backgroundColor: palette.onPrimary },
 }));

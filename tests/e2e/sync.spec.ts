@@ -53,7 +53,7 @@ test('a session paused on one device resumes on the other', async ({ devices }) 
   const thirdStem = await getStem(deviceA).textContent();
 
   await deviceA.pressButton('Close');
-  await deviceB.pressButton('Resume · question 3 of 10');
+  await deviceB.pressButton('Resume · 3 of 10');
 
   await expect(getStem(deviceB)).toHaveText(thirdStem);
 });
@@ -66,7 +66,7 @@ test('an answer from the other device does not swap the question on screen', asy
   await answerQuestion(deviceA, true);
   const secondStem = await getStem(deviceA).textContent();
   await deviceA.pressButton('Close');
-  for (const device of [deviceB, deviceA]) await device.pressButton('Resume · question 2 of 10');
+  for (const device of [deviceB, deviceA]) await device.pressButton('Resume · 2 of 10');
 
   await answerQuestion(deviceA, true);
   await deviceA.pressButton('Close');

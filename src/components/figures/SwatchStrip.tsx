@@ -8,13 +8,15 @@ type SwatchStripProps = Readonly<{
   colors: readonly string[];
   /** Gives the size, and may override the frame's `padding` and `borderRadius`. */
   style?: StyleProp<ViewStyle>;
+  /** Pass false for a strip without a frame, where no swatch borders the figure background. */
+  hairline?: boolean;
 }>;
 
 /** Joined colors of equal width, framed by the figure background. */
-export function SwatchStrip({ colors, style }: SwatchStripProps): ReactElement {
+export function SwatchStrip({ colors, style, hairline = true }: SwatchStripProps): ReactElement {
   return (
     <View style={[styles.frame, style]} accessibilityIgnoresInvertColors>
-      <View style={[styles.row, colors.some(isNearBackground) && styles.hairline]}>
+      <View style={[styles.row, hairline && colors.some(isNearBackground) && styles.hairline]}>
         {colors.map((color, index) => (
           <View key={index} style={[styles.swatch, { backgroundColor: color }]} />
         ))}

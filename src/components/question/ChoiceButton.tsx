@@ -10,6 +10,7 @@ import { SwatchStrip } from '../figures/SwatchStrip';
 import type { IconComponent } from '../iconType';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useIsShortWindow } from '../useIsShortWindow';
 import { describeColor } from './colorDescription';
 import { CHOICE_BADGE_SIZE, CHOICE_BORDER_WIDTH, CHOICE_PADDING } from './choiceLayout';
 
@@ -49,6 +50,7 @@ export function ChoiceButton({
   const { t } = useTranslation();
   const palette = usePalette();
   const { background, accent, icon: Icon } = APPEARANCES[state];
+  const textVariant = useIsShortWindow() && columnCount === 1 ? 'detail' : 'body';
   const letter = 'ABCD'.charAt(displayIndex);
   const revealed = state !== 'idle' && state !== 'selected';
   const spokenLabel =
@@ -96,7 +98,7 @@ export function ChoiceButton({
         {swatches && <SwatchStrip colors={swatches} style={styles.swatches} />}
         {(!swatches || revealed) && (
           <Text
-            variant={swatches ? 'label' : 'body'}
+            variant={swatches ? 'label' : textVariant}
             bold={state === 'correct'}
             color={state === 'dimmed' ? 'mutedText' : 'text'}
           >

@@ -7,13 +7,16 @@ import { sizes, spacing } from '../../theme/tokens';
 import { FigureView } from '../figures/FigureView';
 import { SegmentedControl } from '../SegmentedControl';
 import { Sheet } from '../Sheet';
+import { useIsShortWindow } from '../useIsShortWindow';
 
+const SHORT_WINDOW_FIGURE_HEIGHT = 180;
 const ZOOM_PERCENTS = [100, 150, 200] as const;
 
 /** A figure that opens enlarged on a tap. It shrinks when pressed, since a ripple would tint it. */
 export function ZoomableFigure({ figure }: Readonly<{ figure: Figure }>): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const maxHeight = useIsShortWindow() ? SHORT_WINDOW_FIGURE_HEIGHT : undefined;
   const [enlarged, setEnlarged] = useState(false);
   return (
     <>
@@ -23,7 +26,7 @@ export function ZoomableFigure({ figure }: Readonly<{ figure: Figure }>): ReactN
         onPress={() => setEnlarged(true)}
         style={({ pressed }) => pressed && styles.pressed}
       >
-        <FigureView figure={figure} language={language} />
+        <FigureView figure={figure} language={language} maxHeight={maxHeight} />
       </Pressable>
       {enlarged && <FigureSheet figure={figure} onClose={() => setEnlarged(false)} />}
     </>

@@ -45,7 +45,7 @@ export function DeckCard({ summary, pausedCounts, onPress }: DeckCardProps): Rea
         aria-label={compact([name, subtitle, dueLabel, masteredLabel]).join(', ')}
         onPress={() => onPress()}
       >
-        <SwatchStrip colors={deckColors[deck]} style={styles.strip} />
+        <SwatchStrip hairline={false} colors={deckColors[deck]} style={styles.strip} />
         <View style={styles.body}>
           <Row spread style={styles.titleRow}>
             <View style={styles.titles}>

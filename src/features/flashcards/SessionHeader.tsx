@@ -29,9 +29,11 @@ export function SessionHeader({ session, canUndo, onUndo }: SessionHeaderProps):
       onClose={navigation.goBack}
       progress={{ value: answeredCount, total }}
       center={
-        <Text bold aria-label={t('flashcards.session.position', { position, total })}>
-          {`${position} / ${total}`}
-        </Text>
+        answeredCount < total && (
+          <Text bold aria-label={t('flashcards.session.position', { position, total })}>
+            {`${position} / ${total}`}
+          </Text>
+        )
       }
     >
       <IconButton

@@ -1,8 +1,9 @@
 import { memo, useRef, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Deferred } from '../../components/Deferred';
+import { useIsShortWindow } from '../../components/useIsShortWindow';
 import type { Flashcard } from '../../content/types';
 import { useLanguage, useTranslation } from '../../locales/hooks';
 import { createStylesHook } from '../../theme/createStylesHook';
@@ -13,8 +14,6 @@ import { getFaceLabel } from './cardText';
 import { FlipView } from './FlipView';
 import type { DisplayStatus } from './StatusPill';
 import { TAP_SLOP } from './useCardSwipe';
-
-const MIN_REGULAR_WINDOW_HEIGHT = 640;
 
 type StackCardFacesProps = Readonly<{
   card: Flashcard;
@@ -31,7 +30,7 @@ export const StackCardFaces = memo(function StackCardFaces({
 }: StackCardFacesProps): ReactNode {
   const styles = useStyles();
   const language = useLanguage();
-  const size = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT ? 'compact' : 'regular';
+  const size = useIsShortWindow() ? 'compact' : 'regular';
   return (
     <FlipView
       flipped={flipped}

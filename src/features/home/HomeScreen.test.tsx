@@ -63,7 +63,7 @@ it('resumes a paused short session from the main button', async () => {
   const session = buildSession({ answers: [buildAnswer()], updatedAt: NOW + 1 });
   await renderApp({ records: { sessions: { [session.id]: session } } });
 
-  await pressButton('Resume · question 2 of 3');
+  await pressButton('Resume · 2 of 3');
 
   expect(getStem()).toHaveTextContent('Stem q1-002');
 });
@@ -116,8 +116,8 @@ it('lists a running mock exam before a session with a later answer', async () =>
     records: { sessions: { [session.id]: session, ...buildMockRecords().sessions } },
   });
 
-  const [firstTitle, secondTitle] = screen.getAllByText(/^(Resume:|Mock exam in progress)/);
-  expect(firstTitle).toHaveTextContent('Mock exam in progress');
+  const [firstTitle, secondTitle] = screen.getAllByText(/^(Resume:|Exam in progress)/);
+  expect(firstTitle).toHaveTextContent('Exam in progress');
   expect(secondTitle).toHaveTextContent(/^Resume:/);
 });
 

@@ -123,5 +123,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: TILE_PADDING,
     paddingVertical: spacing.sm,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, alignSelf: 'flex-start', marginRight: -TILE_PADDING / 2 },
 });

@@ -25,7 +25,7 @@ const SCORE_LABEL = '30 of 60 correct, 50%';
 
 async function resumeExam(options: Parameters<typeof renderApp>[0] = {}) {
   const app = await renderApp({ records: ANSWERED_RECORDS, ...options });
-  await pressButton(/Mock exam in progress/);
+  await pressButton(/Exam in progress/);
   return app;
 }
 
@@ -83,7 +83,7 @@ describe('a running exam', () => {
     await pressControl('checkbox', 'Flag for later');
 
     await app.relaunch();
-    await pressButton(/Mock exam in progress/);
+    await pressButton(/Exam in progress/);
 
     expect(getStem()).toHaveTextContent('Stem q1-004');
     expect(screen.getByRole('button', { name: 'D, Distractor 3' })).toBeSelected();
@@ -141,7 +141,7 @@ describe('a running exam', () => {
     await pressButton('Close');
     await pressButton('Leave for now');
 
-    expect(screen.getByText('40 of 60 answered · ends at 14:00')).toBeOnTheScreen();
+    expect(screen.getByText('40 of 60 · ends at 14:00')).toBeOnTheScreen();
   });
 });
 

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { useAppSelector } from '../../application/hooks';
@@ -12,6 +12,7 @@ import { CloseHeader } from '../../components/headers';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useIsShortWindow } from '../../components/useIsShortWindow';
 import { useTranslation } from '../../locales/hooks';
 import type { StackScreenProps } from '../../navigation/routes';
 import { spacing, typography } from '../../theme/tokens';
@@ -19,11 +20,12 @@ import { BenefitList } from './BenefitList';
 import { PurchaseFooter } from './PurchaseFooter';
 import { usePrice } from './usePrice';
 
-const SHORT_WINDOW_HEIGHT = 700;
-
 export function ProScreen({ navigation }: StackScreenProps<'Pro'>): ReactNode {
   const { t } = useTranslation();
-  const wheelSize = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 84 : 156;
+  const shortWindow = useIsShortWindow();
+  const wheelSize = shortWindow ? 64 : 156;
+  // On a short window the terms below the price are out of view.
+  const offerTagline = t(shortWindow ? 'pro.terms' : 'pro.tagline');
   const isPro = useAppSelector(selectIsPro);
   const [openedAsPro] = useState(isPro);
   const { price, reloadPrice } = usePrice();
@@ -53,7 +55,7 @@ export function ProScreen({ navigation }: StackScreenProps<'Pro'>): ReactNode {
             {title}
           </Text>
           <Text color="secondaryText" centered>
-            {t(isPro ? 'pro.purchased.tagline' : 'pro.tagline')}
+            {isPro ? t('pro.purchased.tagline') : offerTagline}
           </Text>
         </View>
         <BenefitList purchased={isPro} />

@@ -30,7 +30,7 @@ async function buyWithOutcome(outcome: string) {
 
 describe('the Pro screen', () => {
   it.each([
-    ['succeed', 'You have Kasane Pro'],
+    ['succeed', 'You have Pro'],
     ['refuse', 'Your payment method was declined.'],
     ['timeout', 'The store didn’t respond'],
     ['pending', 'Waiting for approval'],

@@ -167,7 +167,7 @@ describe('resuming', () => {
     act(() => void handleBackPress());
 
     expect(Object.values(app.readRecords().sessions)).toMatchObject([{ state: 'paused' }]);
-    expect(screen.getByRole('button', { name: 'Resume · question 5 of 10' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Resume · 5 of 10' })).toBeOnTheScreen();
   });
 
   it('restores the order of the choices', async () => {

@@ -1,7 +1,7 @@
 export const flashcards = {
   title: 'Flashcards',
-  remaining_one: '{{count}} new card left',
-  remaining_other: '{{count}} new cards left',
+  remaining_one: '{{count}} new left',
+  remaining_other: '{{count}} new left',
   reviewDue_one: 'Review {{count}} due card',
   reviewDue_other: 'Review {{count}} due cards',
   flipHint: 'Flips the card',

@@ -16,15 +16,15 @@ export const home = {
   dailyGoal: 'Daily goal',
   study_one: 'Study {{count}} question',
   study_other: 'Study {{count}} questions',
-  resumeShort: 'Resume · question {{position}} of {{total}}',
+  resumeShort: 'Resume · {{position}} of {{total}}',
   openFlashcards: 'Flip some flashcards',
   openPro: 'Keep going with Pro',
   resume: {
     title: 'Resume: {{name}}',
     questionPosition: 'question {{position}} of {{total}}',
     cardPosition: 'card {{position}} of {{total}}',
-    mockTitle: 'Mock exam in progress',
-    mockStatus: '{{answered}} of {{total}} answered · ends at {{time}}',
+    mockTitle: 'Exam in progress',
+    mockStatus: '{{answered}} of {{total}} · ends at {{time}}',
   },
   allowance: {
     question: 'New questions',

@@ -18,9 +18,9 @@ export const mockExam = {
   },
   restart: {
     label: 'Start a new exam',
-    title: 'Discard the exam in progress?',
+    title: 'End the current exam?',
     message: 'It ends now and is scored as it stands. A new exam starts right away.',
-    confirm: 'Discard and start new',
+    confirm: 'End and start new',
   },
   ready: {
     title: 'Your free sitting is ready',

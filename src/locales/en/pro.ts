@@ -2,13 +2,13 @@ export const pro = {
   title: 'Kasane Pro',
   tagline: 'Study as much as you like.',
   purchased: {
-    title: 'You have Kasane Pro',
+    title: 'You have Pro',
     tagline: 'Thank you. Everything is open.',
     action: 'Keep studying',
   },
   benefits: {
     content: {
-      title: 'Every question and card, now',
+      title: 'All questions and cards',
       detail: 'Free: {{question}} questions and {{card}} cards a day',
     },
     mockExams: { title: 'Unlimited mock exams', detail: 'Free: one every {{days}} days' },

@@ -18,7 +18,7 @@ export const report = {
   send: 'Send',
   outcomes: {
     sent: 'Report sent. Thank you!',
-    queued: 'Report queued. It will be sent when you’re back online.',
+    queued: 'Report queued until you’re online',
   },
   discard: {
     title: 'Discard this report?',

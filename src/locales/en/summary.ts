@@ -1,9 +1,9 @@
 export const summary = {
   headline: {
     goalReached: 'Daily goal reached',
-    allCorrect: 'Every one correct',
-    noneCorrect: 'The first layer is down',
-    someCorrect: 'One more layer done',
+    allCorrect: 'All correct',
+    noneCorrect: 'It starts here',
+    someCorrect: 'One more layer',
   },
   score: '{{correct}} of {{total}} {{caption}}',
   correct: 'correct',

@@ -3,7 +3,7 @@ export const sync = {
   status: {
     syncing: 'Syncing…',
     offline: 'Offline · syncs when you reconnect',
-    failed: 'Sync off · can’t reach the server, retrying',
+    failed: 'Sync off · reconnecting',
     switchedOff: 'Sync off · saving on this device only',
     noAccount: 'Sync off · not signed in to iCloud',
     notConfigured: 'Sync off · not available in this version',

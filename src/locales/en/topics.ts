@@ -4,7 +4,7 @@ export const topics = {
   rowLabel: '{{name}}, {{mastered}} of {{total}} mastered',
   subtopicsOf: 'Subtopics of {{name}}',
   picker: {
-    counts: '{{total}} questions · {{unanswered}} unanswered · {{mastered}} mastered',
+    counts: '{{total}} questions · {{unanswered}}\u00A0unanswered · {{mastered}}\u00A0mastered',
     modeHints: { recall: 'Think, then check', choice: 'Pick one of four' },
     size: 'Questions',
     allRemaining: 'All remaining',

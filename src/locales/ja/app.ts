@@ -1,7 +1,7 @@
 export const app = {
   crash: {
     title: 'エラーが発生しました',
-    message: 'ここまでの解答は保存されています。再起動すると続きから学習できます。',
+    message: '解答は保存されています。\n再起動して続けましょう。',
     restart: '再起動する',
   },
   newerVersion: {

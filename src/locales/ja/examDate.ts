@@ -30,8 +30,8 @@ export const examDate = {
   },
   today: {
     title: 'いよいよ試験当日',
-    message: '間違えた問題を最後に見直して、落ち着いて臨みましょう。',
-    review: '間違えた問題を見直す',
+    message: 'まちがえた問題を見直して、\n落ち着いて臨みましょう。',
+    review: 'まちがえた問題を見直す',
   },
   past: {
     title: '試験日を過ぎました',

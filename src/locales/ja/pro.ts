@@ -15,7 +15,7 @@ export const pro = {
     noAds: { title: '広告なし', detail: 'お使いのすべての端末で' },
   },
   priceLoading: '価格を読み込み中',
-  terms: '買い切りです。月額料金はありません。',
+  terms: '買い切り。月額料金はありません。',
   buy: '{{price}}で購入する',
   buyWithoutPrice: '購入する',
   retry: 'もう一度試す',

@@ -17,8 +17,8 @@ export const report = {
   },
   send: '送信',
   outcomes: {
-    sent: '報告を送信しました。ありがとうございます。',
-    queued: '報告を保存しました。接続後に送信します。',
+    sent: '報告を送信しました',
+    queued: '接続後に報告を送信します',
   },
   discard: {
     title: '報告を破棄しますか？',

@@ -19,7 +19,7 @@ export const review = {
     },
     wrong: {
       title: 'まちがいはありません',
-      message: 'まちがえた問題は、次に正解するまでここに残ります。',
+      message: 'まちがえた問題は、\n正解するまでここに残ります。',
     },
     bookmarked: {
       title: 'ブックマークはありません',

@@ -14,7 +14,10 @@ export const session = {
     wrong: 'まちがえた問題',
     bookmarked: 'ブックマーク',
   },
-  blocked: { title: '学習を中断しました', message: '解答は保存済みです。ホームから再開できます。' },
+  blocked: {
+    title: '学習を中断しました',
+    message: '解答は保存済みです。\nホームから再開できます。',
+  },
   discard: {
     title: '中断中の学習を破棄しますか？',
     message: '「{{name}}」が途中です。どちらを選んでも、解答済みの記録は残ります。',

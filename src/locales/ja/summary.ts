@@ -13,7 +13,7 @@ export const summary = {
   studiedOn: '{{weekday}}、学習済み',
   newlyMastered: '新しく習得・{{count}}問',
   wrongAnswers_other: 'まちがえた問題 {{count}}問',
-  wrongAnswersHint: '明日また出題します。解説を読みましょう',
+  wrongAnswersHint: '明日もう一度出題します',
   wrongAnswersTitle: 'まちがえた問題',
   more: 'もう{{count}}問',
   empty: {
