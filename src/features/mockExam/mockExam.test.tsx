@@ -56,13 +56,13 @@ describe('the start screen', () => {
     expect(screen.queryByText('Start mock exam')).toBeNull();
   });
 
-  it('asks before a new exam discards the running one', async () => {
+  it('asks before a new exam ends the running one', async () => {
     await renderApp({ records: { ...ANSWERED_RECORDS, ...PRO_RECORDS } });
     await openTab('Exam');
 
     await pressButton('Start a new exam');
 
-    expect(screen.getByText('Discard the exam in progress?')).toBeOnTheScreen();
+    expect(screen.getByText('End the current exam?')).toBeOnTheScreen();
   });
 });
 
