@@ -21,8 +21,8 @@ export const home = {
   openPro: 'Keep going with Pro',
   resume: {
     title: 'Resume: {{name}}',
-    questionPosition: 'question {{position}} of {{total}}',
-    cardPosition: 'card {{position}} of {{total}}',
+    questionPosition: 'question {{position}}\u00A0of\u00A0{{total}}',
+    cardPosition: 'card {{position}}\u00A0of\u00A0{{total}}',
     mockTitle: 'Exam in progress',
     mockStatus: '{{answered}} of {{total}} · ends at {{time}}',
   },
