@@ -117,7 +117,7 @@ export function withPro(): Scenario {
 }
 
 /** Returns a session that was started an hour ago and paused after `answerCount` correct answers. */
-export function buildPausedSession(
+function buildPausedSession(
   { catalog, now, random }: ScenarioContext,
   plan: SessionPlan,
   answerCount: number,
