@@ -8,7 +8,6 @@ import type { Services } from './services';
 import type { Unsubscribe } from './services/device';
 import { recoverSessions } from './sessionThunks';
 import { createAppStore, type AppStore, type AppThunk } from './store';
-import { clearCursors } from './sync/syncState';
 import { watchSync } from './sync/watchSync';
 
 /** Creates the store and fills it from storage. */
@@ -20,8 +19,6 @@ export function loadAppStore(services: Services): AppStore {
     return store;
   }
   store.dispatch(recordsChanged({ changes: result.records, now: services.clock.now() }));
-  // The server's copy of a quarantined record precedes the cursor of its collection.
-  if (result.hasInvalidValues) store.dispatch(clearCursors());
   store.dispatch(recoverSessions());
   return store;
 }

@@ -22,6 +22,8 @@ export const RECORD_SCHEMAS = {
   syncState: syncStateSchema,
   /** The upload queue. Each id is the record key of a record that the server does not have yet. */
   unpushed: v.literal(true),
+  /** Each id is the key of a value that was quarantined since the last pull of `progress`. */
+  unrestored: v.literal(true),
 };
 
 export type CollectionName = keyof typeof RECORD_SCHEMAS;

@@ -13,8 +13,7 @@ const QUARANTINE_PREFIX = 'quarantine/';
 type ErrorHandler = (error: unknown) => void;
 
 export type LoadResult =
-  | Readonly<{ status: 'loaded'; records: RecordChanges; hasInvalidValues: boolean }>
-  | Readonly<{ status: 'newerVersion' }>;
+  Readonly<{ status: 'loaded'; records: RecordChanges }> | Readonly<{ status: 'newerVersion' }>;
 
 /**
  * Saves all of `changes`, or throws and saves none. A failure after the commit goes to `onError`:
@@ -51,7 +50,9 @@ function quarantineValue(
   // The message omits the value and the parser's error, which can quote the learner's text.
   onError(new Error(`Stored value of key ${key} does not match its schema`));
   try {
+    store.set(getRecordKey('unrestored', key), JSON.stringify(true));
     store.set(QUARANTINE_PREFIX + key, json);
+    // Comes last, so that the next launch repeats an interrupted quarantine.
     store.remove(key);
   } catch (error) {
     onError(error);
@@ -67,7 +68,7 @@ export function loadRecords(store: KeyValueStore, onError: ErrorHandler): LoadRe
     return { status: 'newerVersion' };
   }
 
-  let hasInvalidValues = false;
+  const unrestored: Record<string, true> = {};
 
   function parseValue<Value>(
     key: string,
@@ -78,7 +79,7 @@ export function loadRecords(store: KeyValueStore, onError: ErrorHandler): LoadRe
     try {
       return v.parse(schema, JSON.parse(json));
     } catch {
-      hasInvalidValues = true;
+      unrestored[key] = true;
       quarantineValue(store, key, json, onError);
       return null;
     }
@@ -97,5 +98,9 @@ export function loadRecords(store: KeyValueStore, onError: ErrorHandler): LoadRe
     }
     return [collection, recordById];
   });
-  return { status: 'loaded', records: Object.fromEntries(collections), hasInvalidValues };
+  const records: RecordChanges = Object.fromEntries(collections);
+  return {
+    status: 'loaded',
+    records: { ...records, unrestored: { ...records.unrestored, ...unrestored } },
+  };
 }

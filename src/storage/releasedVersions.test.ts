@@ -36,6 +36,7 @@ describe('the stored data of schema version 1', () => {
       pendingPurchase: 1,
       syncState: 1,
       unpushed: 13,
+      unrestored: 0,
     });
   });
 

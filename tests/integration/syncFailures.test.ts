@@ -1,5 +1,3 @@
-import { FieldValue } from 'firebase-admin/firestore';
-
 import { createFakeMonitor } from '../../dev/fakes/fakeMonitor';
 import { toggleBookmark } from '../../src/application/answerThunks';
 import { ServerUnreachableError } from '../../src/application/services/sync';
@@ -14,9 +12,10 @@ import {
   buildProgressRecords,
   buildSeenProgress,
 } from '../support/builders';
-import { listServerDocuments, serverFirestore } from '../support/emulatorServer';
+import { listServerDocuments, updateServerDocument } from '../support/emulatorServer';
 import { simulateFullStorage } from '../support/storage';
 import {
+  answerRecallQuestions,
   launchDevice,
   launchSyncedPair,
   reconnectDevice,
@@ -177,6 +176,20 @@ describe('a document that precedes the cursor', () => {
     await waitForMastery(await device.relaunch());
   });
 
+  it('gains an answer given offline after its local record is quarantined', async () => {
+    device.services.keyValueStore.set('progress/q1-001', '{"itemId":');
+    const relaunchedDevice = await device.relaunch({ networkMonitor: createFakeMonitor(false) });
+    // The launch reports the quarantine, and `reconnectDevice` expects no reported error.
+    relaunchedDevice.services.crashReporter.recordError.mockClear();
+    answerRecallQuestions(relaunchedDevice, ['q1-001']);
+
+    await reconnectDevice(relaunchedDevice);
+
+    expect(await listServerDocuments(relaunchedDevice.getUid(), 'progress')).toMatchObject([
+      { totalAttempts: 4, srStage: 4, mastered: true },
+    ]);
+  });
+
   it('is pulled again by another app version', async () => {
     device.services.keyValueStore.remove('progress/q1-001');
 
@@ -188,9 +201,7 @@ it('reports a malformed document, and keeps the local record', async () => {
   const device = launchDevice({ records: buildProgressRecords(buildSeenProgress()) });
   await waitUntilSynced(device);
 
-  await serverFirestore
-    .doc(`users/${device.getUid()}/progress/q1-001`)
-    .update({ srStage: 'high', syncedAt: FieldValue.serverTimestamp() });
+  await updateServerDocument(device.getUid(), 'progress/q1-001', { srStage: 'high' });
 
   await waitUntil(() =>
     expect(device.services.crashReporter.recordError).toHaveBeenCalledWith(

@@ -1,5 +1,5 @@
 import { initializeApp } from 'firebase-admin/app';
-import { getFirestore } from 'firebase-admin/firestore';
+import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 
 import { EMULATOR_APP_OPTIONS } from '../../dev/firebase/emulators';
 import { emulators } from '../../firebase.dev.json';
@@ -16,6 +16,13 @@ export const serverFirestore = getFirestore(initializeApp({ projectId }, 'emulat
 export async function listServerDocuments(uid: string, collection: string) {
   const { docs } = await serverFirestore.collection(`users/${uid}/${collection}`).get();
   return docs.map((snapshot) => snapshot.data());
+}
+
+/** Writes `fields` as another device would, but without the rules. `path` is relative to the user. */
+export async function updateServerDocument(uid: string, path: string, fields: object) {
+  await serverFirestore
+    .doc(`users/${uid}/${path}`)
+    .update({ ...fields, syncedAt: FieldValue.serverTimestamp() });
 }
 
 async function callAuthEmulator(method: string, path: string, body: object) {

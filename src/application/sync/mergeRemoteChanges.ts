@@ -27,6 +27,7 @@ import { selectSession, selectSessions } from '../selectors/sessions';
 import type { RemoteChanges } from '../services/sync';
 import type { AppThunk } from '../store';
 import { getResetChanges } from './resetProgress';
+import { restoreQuarantinedProgress } from './restoreQuarantinedProgress';
 import { getSyncStateChanges, selectCursor, selectSyncState } from './syncState';
 
 type RecordById<Name extends SyncedCollection> = Record<string, RecordOf<Name>>;
@@ -134,6 +135,14 @@ function mergeRemoteSessions(changes: RemoteChanges): AppThunk {
   };
 }
 
+function mergeRemoteProgress(changes: RemoteChanges): AppThunk {
+  return (dispatch) => {
+    const remoteById = dispatch(parseDocuments('progress', changes));
+    dispatch(restoreQuarantinedProgress(remoteById));
+    dispatch(storeMergedRecords('progress', remoteById, changes.cursor));
+  };
+}
+
 function mergeRemoteStats(changes: RemoteChanges): AppThunk {
   return (dispatch, getState) => {
     const remoteById = dispatch(parseDocuments('stats', changes));
@@ -152,6 +161,7 @@ function mergeRemoteStats(changes: RemoteChanges): AppThunk {
  */
 export function mergeRemoteChanges(collection: SyncedCollection, changes: RemoteChanges): AppThunk {
   if (collection === 'stats') return mergeRemoteStats(changes);
+  if (collection === 'progress') return mergeRemoteProgress(changes);
   if (collection === 'sessions') return mergeRemoteSessions(changes);
   return (dispatch) => {
     const remoteById = dispatch(parseDocuments(collection, changes));

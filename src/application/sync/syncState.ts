@@ -44,17 +44,14 @@ export function updateSyncState(fields: Partial<SyncState>): AppThunk {
     dispatch(saveRecordsLocallyOrThrow(getSyncStateChanges(getState(), fields)));
 }
 
-/** Makes the next pull read every document. */
-export function clearCursors(): AppThunk {
-  return (dispatch, getState) => {
-    dispatch(saveRecordsLocally(getSyncStateChanges(getState(), { cursors: {} })));
-  };
-}
-
-/** Another app version may be able to read a document that the previous one skipped as malformed. */
-export function clearCursorsOnVersionChange(): AppThunk {
+/**
+ * Makes the next pull read every document, if the device may lack one that precedes the cursors: its
+ * record was quarantined, or another app version skipped it as malformed.
+ */
+export function clearStaleCursors(): AppThunk {
   return (dispatch, getState, { appVersion }) => {
-    if (selectSyncState(getState()).syncedAppVersion === appVersion) return;
+    const isSameVersion = selectSyncState(getState()).syncedAppVersion === appVersion;
+    if (isSameVersion && getState().records.unrestored.isEmpty()) return;
     dispatch(updateSyncState({ syncedAppVersion: appVersion, cursors: {} }));
   };
 }

@@ -21,12 +21,7 @@ import {
   syncRestarted,
   syncSucceeded,
 } from './syncSlice';
-import {
-  clearCursorsOnVersionChange,
-  selectCursor,
-  selectSyncEnabled,
-  updateSyncState,
-} from './syncState';
+import { clearStaleCursors, selectCursor, selectSyncEnabled, updateSyncState } from './syncState';
 
 const PUSH_DELAY_MS = 1000;
 const LOW_PRIORITY_PUSH_DELAY_MS = 30_000;
@@ -122,7 +117,7 @@ async function pushEdits(
 async function syncAsUser(api: AppListenerApi, client: FirebaseClient): Promise<void> {
   const rejectedUploads: RejectedUploads = new Map();
   api.dispatch(prepareSyncForUser(client.uid));
-  api.dispatch(clearCursorsOnVersionChange());
+  api.dispatch(clearStaleCursors());
   await api.pause(client.reconnect());
   await pullAllCollections(api, client);
   await pushEdits(api, client, rejectedUploads);
