@@ -32,10 +32,7 @@ function getJisCharacters(): string {
 
 /** Returns the files that hold the text of the interface. */
 export function listLocaleFiles(root: string): string[] {
-  return [
-    ...listFiles(root, 'src/locales', /(?<!\.test)\.(ts|json)$/),
-    ...listFiles(root, 'src/components/figures', /figureText\.ts$/),
-  ];
+  return listFiles(root, 'src/locales', /(?<!\.test)\.ts$/);
 }
 
 /** Returns the characters to keep in the shipped font, each once. */

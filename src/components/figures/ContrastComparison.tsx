@@ -3,13 +3,13 @@ import { Path } from 'react-native-svg';
 
 import { getPatternBoxes } from './contrastPatterns';
 import { FigureCanvas, type FigureProps } from './FigureCanvas';
-import { LEGIBILITY_SAMPLE } from './figureText';
 import { createBoxesPath, getBoxCenter } from './geometry';
 import { layOutRow } from './rowLayout';
 import { SvgLabel } from './SvgLabel';
 import { SwatchLegend } from './SwatchLegend';
 import { SwatchRect } from './SwatchRect';
 import type { ContrastComparisonFigure } from '../../content/figureTypes';
+import { translators } from '../../locales/translators';
 
 const PANEL_HEIGHTS = { patch: 112, stripes: 112, text: 76, grid: 138 } as const;
 const SAMPLE_FONT_SIZE = 20;
@@ -19,6 +19,7 @@ export function ContrastComparison({
   language,
   maxHeight,
 }: FigureProps<ContrastComparisonFigure>): ReactElement {
+  const { t } = translators[language];
   const { size, cells, labelLines, needsLegend } = layOutRow(panels, {
     language,
     gap: 12,
@@ -34,7 +35,7 @@ export function ContrastComparison({
             {pattern === 'text' ? (
               <SvgLabel
                 {...getBoxCenter(box)}
-                text={LEGIBILITY_SAMPLE[language]}
+                text={t('question.figureText.legibilitySample')}
                 color={item.figure}
                 fontSize={SAMPLE_FONT_SIZE}
               />

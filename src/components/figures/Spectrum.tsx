@@ -3,12 +3,13 @@ import { Path } from 'react-native-svg';
 
 import { FigureCanvas, type FigureProps } from './FigureCanvas';
 import { FigureLegend } from './FigureLegend';
-import { AXIS_NAMES, SCHEMATIC_NOTE } from './figureText';
 import { SeriesLine, SeriesSample } from './SeriesLine';
 import { createCurvePath, layOutSpectrum, PLOT_BOX } from './spectrumLayout';
+import { isSchematic } from './spectrumSeries';
 import { SvgLabel } from './SvgLabel';
 import { WavelengthAxis } from './WavelengthAxis';
 import type { SpectrumFigure } from '../../content/figureTypes';
+import { translators } from '../../locales/translators';
 import { figureColors } from '../../theme/tokens';
 
 const CANVAS_SIZE = { width: 320, height: 198 };
@@ -20,9 +21,9 @@ export function Spectrum({
   language,
   maxHeight,
 }: FigureProps<SpectrumFigure>): ReactElement {
+  const { t } = translators[language];
   const { series, yTicks } = layOutSpectrum(figure);
   const gridPath = yTicks.map(({ y }) => `M${PLOT_BOX.x},${y}h${PLOT_BOX.width}`).join('');
-  const isSchematic = figure.curves.some((curve) => 'points' in curve);
   return (
     <>
       <FigureCanvas size={CANVAS_SIZE} maxHeight={maxHeight}>
@@ -31,22 +32,22 @@ export function Spectrum({
           y={HEADER_Y}
           anchor="start"
           variant="tick"
-          text={AXIS_NAMES[figure.yAxis][language]}
+          text={t(`question.figureText.${figure.yAxis}`)}
         />
-        {isSchematic && (
+        {isSchematic(figure) && (
           <SvgLabel
             x={PLOT_BOX.x + PLOT_BOX.width}
             y={HEADER_Y}
             anchor="end"
             variant="tick"
-            text={SCHEMATIC_NOTE[language]}
+            text={t('question.figureText.schematic')}
           />
         )}
         <Path d={gridPath} stroke={figureColors.grid} strokeWidth={0.5} />
         {yTicks.map(({ y, text }) => (
           <SvgLabel key={text} x={PLOT_BOX.x - 5} y={y} anchor="end" variant="tick" text={text} />
         ))}
-        <WavelengthAxis language={language} />
+        <WavelengthAxis title={t('question.figureText.wavelength')} />
         <Path d={AXES_PATH} fill="none" stroke={figureColors.hairline} />
         {series.map(({ points, color }, index) => (
           <SeriesLine

@@ -2,7 +2,6 @@ import { Fragment, type ReactElement } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
 
 import { FigureCanvas, type FigureProps } from './FigureCanvas';
-import { AXIS_NAMES } from './figureText';
 import { getBoxCenter } from './geometry';
 import { isLabelVisible } from './labelMode';
 import { SvgLabel } from './SvgLabel';
@@ -11,6 +10,7 @@ import { SwatchRect } from './SwatchRect';
 import { FONT_SIZES } from './textLayout';
 import { getToneShape } from './toneMapLayout';
 import type { ToneMapFigure } from '../../content/figureTypes';
+import { translators } from '../../locales/translators';
 import { figureColors } from '../../theme/tokens';
 
 const CANVAS_SIZE = { width: 292, height: 230 };
@@ -19,6 +19,7 @@ const LIGHTNESS_ARROW_PATH = 'M28,207V14m-3,6l3,-6l3,6';
 const SATURATION_ARROW_PATH = 'M28,207H280m-6,-3l6,3l-6,3';
 
 export function ToneMap({ figure, language, maxHeight }: FigureProps<ToneMapFigure>): ReactElement {
+  const { t } = translators[language];
   return (
     <FigureCanvas size={CANVAS_SIZE} maxHeight={maxHeight}>
       <Path
@@ -27,9 +28,9 @@ export function ToneMap({ figure, language, maxHeight }: FigureProps<ToneMapFigu
         stroke={figureColors.hairline}
       />
       <G transform="translate(16 106) rotate(-90)">
-        <SvgLabel x={0} y={0} variant="tick" text={AXIS_NAMES.lightness[language]} />
+        <SvgLabel x={0} y={0} variant="tick" text={t('question.figureText.lightness')} />
       </G>
-      <SvgLabel x={158} y={218} variant="tick" text={AXIS_NAMES.saturation[language]} />
+      <SvgLabel x={158} y={218} variant="tick" text={t('question.figureText.saturation')} />
       {figure.tones.map(({ symbol, color }) => {
         const shape = getToneShape(symbol);
         const isMarked = figure.marked.includes(symbol);

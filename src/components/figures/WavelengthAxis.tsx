@@ -1,11 +1,9 @@
 import { type ReactElement, useId } from 'react';
 import { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
-import { AXIS_NAMES } from './figureText';
 import { getBoxCenter } from './geometry';
 import { getWavelengthX, PLOT_BOX } from './spectrumLayout';
 import { SvgLabel } from './SvgLabel';
-import type { Language } from '../../domain/language';
 import { figureColors } from '../../theme/tokens';
 
 const BAND_BOX = { ...PLOT_BOX, y: PLOT_BOX.y + PLOT_BOX.height + 4, height: 8 };
@@ -29,9 +27,9 @@ const BAND_STOPS = [
   [780, '#521012'],
 ] as const;
 
-type WavelengthAxisProps = Readonly<{ language: Language }>;
+type WavelengthAxisProps = Readonly<{ title: string }>;
 
-export function WavelengthAxis({ language }: WavelengthAxisProps): ReactElement {
+export function WavelengthAxis({ title }: WavelengthAxisProps): ReactElement {
   const gradientId = useId();
   return (
     <>
@@ -57,12 +55,7 @@ export function WavelengthAxis({ language }: WavelengthAxisProps): ReactElement 
           text={String(wavelength)}
         />
       ))}
-      <SvgLabel
-        x={getBoxCenter(BAND_BOX).x}
-        y={BAND_BOX.y + 33}
-        variant="tick"
-        text={AXIS_NAMES.wavelength[language]}
-      />
+      <SvgLabel x={getBoxCenter(BAND_BOX).x} y={BAND_BOX.y + 33} variant="tick" text={title} />
     </>
   );
 }

@@ -1,15 +1,15 @@
-import { at, once, range } from 'es-toolkit';
+import { at } from 'es-toolkit';
 
 import {
-  type Chromaticity,
-  getBlackbodyChromaticity,
-  getSpectralChromaticity,
-  WAVELENGTHS,
-} from './colorimetry';
+  GAMUT_PRIMARIES,
+  getBlackbodyChromaticities,
+  SPECTRAL_CHROMATICITIES,
+} from './chromaticityData';
+import { type Chromaticity, getSpectralChromaticity } from './colorimetry';
 import { type Box, createOuterBox, getPolarPoint, type Point } from './geometry';
 import { getTotalOverlapArea, layOutPointLabels, type PointLabel } from './pointLabels';
 import { estimateTextSize, FONT_SIZES } from './textLayout';
-import type { ChromaticityFigure, GamutName } from '../../content/figureTypes';
+import type { ChromaticityFigure } from '../../content/figureTypes';
 import type { Language } from '../../domain/language';
 
 export const CANVAS_SIZE = { width: 272, height: 236 };
@@ -25,16 +25,7 @@ const LABEL_BOUNDS: Box = {
   width: CANVAS_SIZE.width - Y_AXIS_X,
   height: ORIGIN.y - 4,
 };
-/** The chromaticity of spectral light is constant from this wavelength on. */
-const LOCUS_END_WAVELENGTH = 700;
 const TICK_LENGTH = 3;
-
-// prettier-ignore
-const GAMUT_PRIMARIES: Readonly<Record<GamutName, readonly Chromaticity[]>> = {
-  srgb: [{ x: 0.64, y: 0.33 }, { x: 0.3, y: 0.6 }, { x: 0.15, y: 0.06 }],
-  adobeRgb: [{ x: 0.64, y: 0.33 }, { x: 0.21, y: 0.71 }, { x: 0.15, y: 0.06 }],
-  displayP3: [{ x: 0.68, y: 0.32 }, { x: 0.265, y: 0.69 }, { x: 0.15, y: 0.06 }],
-};
 
 export function projectChromaticity({ x, y }: Chromaticity): Point {
   return { x: ORIGIN.x + x * UNITS_PER_COORDINATE, y: ORIGIN.y - y * UNITS_PER_COORDINATE };
@@ -48,14 +39,7 @@ function projectWavelength(wavelength: number): Point {
   return projectChromaticity(getSpectralChromaticity(wavelength));
 }
 
-export const SPECTRAL_LOCUS = WAVELENGTHS.filter(
-  (wavelength) => wavelength <= LOCUS_END_WAVELENGTH,
-).map(projectWavelength);
-
-/** Sampled in equal steps of mired, from 40,000 K to 1,000 K. */
-const getBlackbodyLocus = once((): Point[] =>
-  range(25, 1001, 25).map((mired) => projectChromaticity(getBlackbodyChromaticity(1e6 / mired))),
-);
+export const SPECTRAL_LOCUS = SPECTRAL_CHROMATICITIES.map(projectChromaticity);
 
 export const WAVELENGTH_TICKS = [470, 480, 490, 500, 520, 540, 560, 580, 600, 620, 700].map(
   (wavelength) => {
@@ -107,7 +91,9 @@ export function layOutChromaticity(
   const gamuts = figure.gamuts.map(({ name }) =>
     closePolyline(GAMUT_PRIMARIES[name].map(projectChromaticity)),
   );
-  const blackbodyLocus = figure.blackbodyLocus ? getBlackbodyLocus() : [];
+  const blackbodyLocus = figure.blackbodyLocus
+    ? getBlackbodyChromaticities().map(projectChromaticity)
+    : [];
   const pointLabels = layOutPointLabels(
     points,
     [closePolyline(SPECTRAL_LOCUS), blackbodyLocus, ...lines, ...gamuts],

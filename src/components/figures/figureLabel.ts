@@ -1,33 +1,41 @@
 import { compact } from 'es-toolkit';
 
-import { FIGURE_NAMES } from './figureText';
+import { describeChromaticity } from './label/chromaticity';
+import { describeHueCircle } from './label/hueCircle';
+import type { LabelContext, Sentences } from './label/sentences';
+import { describeSpectrum } from './label/spectrum';
+import { describeContrastComparison, describeSwatches } from './label/swatches';
+import { describeToneMap } from './label/toneMap';
 import type { Figure } from '../../content/figureTypes';
-import type { Language, LocalizedText } from '../../domain/language';
+import type { Language } from '../../domain/language';
+import { question as en } from '../../locales/en/question';
+import { question as ja } from '../../locales/ja/question';
 
-function getVisibleLabels(figure: Figure, language: Language): readonly string[] {
-  const getLabels = (parts: readonly { label?: LocalizedText }[]): string[] =>
-    compact(parts.map(({ label }) => label?.[language]));
+const LOCALES = { en, ja };
 
+function describeDrawing(figure: Figure, context: LabelContext): Sentences {
   switch (figure.kind) {
     case 'swatches':
-      return getLabels(figure.colors);
+      return describeSwatches(figure, context);
     case 'contrastComparison':
-      return getLabels(figure.panels);
-    case 'spectrum':
-      return getLabels(figure.curves);
-    case 'chromaticity':
-      return getLabels([...figure.points, ...figure.gamuts]);
+      return describeContrastComparison(figure, context);
     case 'hueCircle':
+      return describeHueCircle(figure, context);
     case 'toneMap':
-      return figure.labels === 'none' ? [] : figure.marked;
+      return describeToneMap(figure, context);
+    case 'spectrum':
+      return describeSpectrum(figure, context);
+    case 'chromaticity':
+      return describeChromaticity(figure, context);
   }
 }
 
-/** Uses only a generic description and the visible text, so that it cannot reveal an answer. */
+/**
+ * Describes what `figure` shows, for a screen reader. A name that is in the data but not in the
+ * drawing (a hue, tone, illuminant, temperature or gamut) is often the answer, and is omitted.
+ */
 export function getAccessibilityLabel(figure: Figure, language: Language): string {
-  return compact([
-    FIGURE_NAMES[figure.kind][language],
-    ...getVisibleLabels(figure, language),
-    figure.caption?.[language],
-  ]).join(', ');
+  const { figureLabel: texts, color: colorTexts, figureText: drawnTexts } = LOCALES[language];
+  const sentences = describeDrawing(figure, { language, texts, colorTexts, drawnTexts });
+  return compact([...sentences, figure.caption?.[language]]).join(texts.sentenceSeparator);
 }

@@ -14,12 +14,17 @@ const PAD_ANGLE = 0.014;
 /** By convention 8:Y is at the top of the PCCS circle, and 5R at the top of the Munsell circle. */
 const TOP_HUE_NAMES = { pccs: '8', munsell: '5R' } as const;
 
-export type HueSector = Hue &
+type HueSector = Hue &
   Readonly<{ isMarked: boolean; path: string; markerCenter: Point; labelBox: Box }>;
 
+export function getTopHueIndex({ system, hues }: HueCircleFigure): number {
+  return hues.findIndex(({ name }) => name === TOP_HUE_NAMES[system]);
+}
+
 /** Returns one sector per hue, clockwise, in coordinates relative to the center of the circle. */
-export function layOutHueCircle({ system, hues, marked }: HueCircleFigure): HueSector[] {
-  const topIndex = hues.findIndex(({ name }) => name === TOP_HUE_NAMES[system]);
+export function layOutHueCircle(figure: HueCircleFigure): HueSector[] {
+  const { hues, marked } = figure;
+  const topIndex = getTopHueIndex(figure);
   const sectorAngle = (2 * Math.PI) / hues.length;
 
   return hues.map((hue, index) => {

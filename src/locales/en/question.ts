@@ -7,9 +7,18 @@ export const question = {
   consecutiveCorrect: '{{value}} of {{total}} correct in a row',
   choiceOutcome: { correct: 'correct answer', wrong: 'your answer, wrong' },
   color: {
-    gray: 'gray, lightness {{lightness}} of 10',
-    chromatic: '{{hue}}, lightness {{lightness}} and saturation {{saturation}} of 10',
-    hues: {
+    withScale: {
+      neutral: '{{name}}, lightness {{lightness}} of 10',
+      chromatic: '{{name}}, lightness {{lightness}} and saturation {{saturation}} of 10',
+    },
+    withoutScale: {
+      neutral: '{{name}}, lightness {{lightness}}',
+      chromatic: '{{name}}, lightness {{lightness}}, saturation {{saturation}}',
+    },
+    terms: {
+      white: 'white',
+      gray: 'gray',
+      black: 'black',
       red: 'red',
       orange: 'orange',
       yellow: 'yellow',
@@ -27,4 +36,65 @@ export const question = {
   figure: 'Figure',
   enlargeFigure: 'Enlarges the figure',
   zoom: 'Zoom',
+  figureText: {
+    reflectance: 'Reflectance (%)',
+    transmittance: 'Transmittance (%)',
+    relativePower: 'Relative power',
+    sensitivity: 'Relative sensitivity',
+    wavelength: 'Wavelength (nm)',
+    lightness: 'Lightness',
+    saturation: 'Saturation',
+    schematic: 'Schematic',
+    legibilitySample: 'Info Aa',
+  },
+  figureLabel: {
+    sentenceSeparator: '. ',
+    listSeparator: '; ',
+    labelSeparator: ': ',
+    swatches: {
+      single: 'Color swatch',
+      joined: '{{colorCount}} adjoining colors, from the left',
+      separate: '{{colorCount}} color swatches, from the left',
+      area: '{{color}}, {{percent}}% of the area',
+    },
+    contrast: {
+      summary: 'Colors on backgrounds',
+      patch: 'center square {{figure}}; background {{ground}}',
+      stripes: 'thin stripes {{figure}}; background {{ground}}',
+      text: 'letters {{figure}}; background {{ground}}',
+      grid: 'crossing bands {{figure}}; background {{ground}}',
+    },
+    hueCircle: {
+      summary: 'Ring of {{hueCount}} colors with {{topColor}} at the top',
+      hour: '{{hour}} o’clock',
+      halfHour: 'the {{hour}}:30 position',
+      labeledMark: '{{name}}, {{color}}, at {{position}}',
+      connected: 'The marks are joined by straight lines',
+    },
+    toneMap: {
+      summary:
+        'Chart of lightness by saturation. From the left, a column of 5 grays, then columns of 4, 4, 3 and 1. Row 1 is the top',
+      position: 'column {{column}}, row {{row}}',
+      labeledMark: '{{name}} in {{position}}',
+    },
+    marks: 'Marked: {{marks}}',
+    spectrum: {
+      summary: '{{axis}} by wavelength, from 380 to 780 nm',
+      constant: 'level at {{value}} throughout',
+      start: 'starts at {{value}}',
+      level: 'level to {{wavelength}} nm',
+      rise: 'rises to {{value}} at {{wavelength}} nm',
+      fall: 'falls to {{value}} at {{wavelength}} nm',
+    },
+    chromaticity: {
+      summary:
+        'Horseshoe on x and y axes, curving from 470 nm at the lower left through 520 at the top to 700 at the right',
+      innerCurve: 'An inner curve arcs from the lower left through the middle to the right edge',
+      coordinates: 'x {{x}}, y {{y}}',
+      onEdge: '{{coordinates}}, on the curved edge near {{wavelength}} nm',
+      onInnerCurve: '{{coordinates}}, on the inner curve',
+      line: 'A straight line runs from {{start}} to {{end}}',
+      triangle: 'triangle with corners at {{corners}}',
+    },
+  },
 };

@@ -7,9 +7,18 @@ export const question = {
   consecutiveCorrect: '連続正解{{total}}回中{{value}}回',
   choiceOutcome: { correct: '正解', wrong: 'あなたの解答、不正解' },
   color: {
-    gray: '無彩色、10段階で明るさ{{lightness}}',
-    chromatic: '{{hue}}、10段階で明るさ{{lightness}}、鮮やかさ{{saturation}}',
-    hues: {
+    withScale: {
+      neutral: '{{name}}、10段階で明るさ{{lightness}}',
+      chromatic: '{{name}}、10段階で明るさ{{lightness}}、鮮やかさ{{saturation}}',
+    },
+    withoutScale: {
+      neutral: '{{name}}、明るさ{{lightness}}',
+      chromatic: '{{name}}、明るさ{{lightness}}、鮮やかさ{{saturation}}',
+    },
+    terms: {
+      white: '白',
+      gray: 'グレー',
+      black: '黒',
       red: '赤',
       orange: 'だいだい',
       yellow: '黄',
@@ -27,4 +36,64 @@ export const question = {
   figure: '図',
   enlargeFigure: '図を拡大します',
   zoom: '拡大率',
+  figureText: {
+    reflectance: '反射率（%）',
+    transmittance: '透過率（%）',
+    relativePower: '相対エネルギー',
+    sensitivity: '相対感度',
+    wavelength: '波長（nm）',
+    lightness: '明度',
+    saturation: '彩度',
+    schematic: '模式図',
+    legibilitySample: '案内 Aa',
+  },
+  figureLabel: {
+    sentenceSeparator: '。',
+    listSeparator: '、',
+    labelSeparator: '：',
+    swatches: {
+      single: '色見本',
+      joined: '隣り合う{{colorCount}}色を左から順に',
+      separate: '{{colorCount}}枚の色見本を左から順に',
+      area: '{{color}}、面積{{percent}}%',
+    },
+    contrast: {
+      summary: '背景色と図の色の見本',
+      patch: '中央の四角は{{figure}}で、背景は{{ground}}',
+      stripes: '細いストライプは{{figure}}で、背景は{{ground}}',
+      text: '文字は{{figure}}で、背景は{{ground}}',
+      grid: '縦横の帯は{{figure}}で、背景は{{ground}}',
+    },
+    hueCircle: {
+      summary: '{{topColor}}を真上にして{{hueCount}}色を環状に並べた図',
+      hour: '{{hour}}時の位置',
+      halfHour: '{{hour}}時半の位置',
+      labeledMark: '{{position}}の{{name}}（{{color}}）',
+      connected: '印は直線で結ばれている',
+    },
+    toneMap: {
+      summary:
+        '縦軸が明度、横軸が彩度の図。左の列から順に、無彩色5色、有彩色が4色、4色、3色、1色と並ぶ',
+      position: '{{column}}列目の上から{{row}}番目',
+      labeledMark: '{{name}}（{{position}}）',
+    },
+    marks: '印があるのは、{{marks}}',
+    spectrum: {
+      summary: '波長380nmから780nmの{{axis}}のグラフ',
+      constant: '全域で{{value}}のまま横ばい',
+      start: '{{value}}から始まり',
+      level: '{{wavelength}}nmまで横ばい',
+      rise: '{{wavelength}}nmで{{value}}まで上昇',
+      fall: '{{wavelength}}nmで{{value}}まで低下',
+    },
+    chromaticity: {
+      summary: 'xとyを軸にした馬蹄形の図。外周は左下の470nmから、上の520nmを経て、右の700nmへ続く',
+      innerCurve: '内側の曲線が、左下から中央を通って右のふちへ弧を描く',
+      coordinates: 'xが{{x}}でyが{{y}}',
+      onEdge: '{{coordinates}}、外周の{{wavelength}}nm付近',
+      onInnerCurve: '{{coordinates}}、内側の曲線上',
+      line: '{{start}}と{{end}}を結ぶ直線',
+      triangle: '三角形の頂点は、{{corners}}',
+    },
+  },
 };
