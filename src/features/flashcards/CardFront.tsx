@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import type { Flashcard } from '../../content/types';
 import { useLanguage, useTranslation } from '../../locales/hooks';
 import { sizes, spacing } from '../../theme/tokens';
-import { getFrontFontSize } from './cardText';
+import { getFrontFontSize } from './frontFontSize';
 import { StatusPill, type DisplayStatus } from './StatusPill';
 
 /** On each side: the screen margin, the card padding, and 2 points for the border and rounding. */

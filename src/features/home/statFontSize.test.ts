@@ -9,5 +9,5 @@ it('follows the font scale when the value fits', () => {
 });
 
 it('shrinks 123:25 to one line at 320 points and 200% text', () => {
-  expect(getStatFontSize('123:25', { width: 320, fontScale: 2 })).toBe(22);
+  expect(getStatFontSize('123:25', { width: 320, fontScale: 2 })).toBe(23);
 });

@@ -1,4 +1,4 @@
-import { getFrontFontSize } from './cardText';
+import { getFrontFontSize } from './frontFontSize';
 
 describe('getFrontFontSize', () => {
   it('sets a short name at the maximum size', () => {
