@@ -29,7 +29,7 @@ it('keeps contentVersion when the sources are unchanged', () => {
   expect(project.buildBundle().contentVersion).toBe(1);
 });
 
-it('raises contentVersion and stamps only the question whose choice was corrected', () => {
+it('assigns the next contentVersion to the corrected question only', () => {
   project.buildBundle();
   project.writeItems(QUESTION_FILE, [
     buildQuestion('q1-001'),
@@ -45,7 +45,7 @@ it('raises contentVersion and stamps only the question whose choice was correcte
   });
 });
 
-it('raises contentVersion and stamps no question when a card changes', () => {
+it('increments only the contentVersion of the bundle when a card changes', () => {
   project.buildBundle();
   project.writeItems(COLOR_NAME_FILE, [COLOR_CARD]);
 
@@ -55,7 +55,7 @@ it('raises contentVersion and stamps no question when a card changes', () => {
   });
 });
 
-it('raises contentVersion when a question is removed', () => {
+it('increments contentVersion when a question is removed', () => {
   project.buildBundle();
   project.writeItems(QUESTION_FILE, [buildQuestion('q1-001')]);
 
@@ -78,13 +78,16 @@ it('makes an xy diagram monochrome only when it is shown with the stem', () => {
   expect(question).not.toHaveProperty('explanationFigure.isMonochrome');
 });
 
-it('converts the color of a card to hex and canonical notation', () => {
+it('converts the color of a card to hex', () => {
   project.writeItems(COLOR_NAME_FILE, [COLOR_CARD]);
 
-  expect(project.buildBundle().flashcards[0]).toMatchObject({
-    swatchHex: '#BC1933',
-    colorNotation: '5R 4/14',
-  });
+  expect(project.buildBundle().flashcards[0]?.swatchHex).toBe('#BC1933');
+});
+
+it('writes colorNotation in canonical form, with an ordinary space', () => {
+  project.writeItems(COLOR_NAME_FILE, [COLOR_CARD]);
+
+  expect(project.buildBundle().flashcards[0]?.colorNotation).toBe('5R 4/14');
 });
 
 it('gives a card without a color a null swatchHex', () => {
@@ -120,10 +123,4 @@ it('writes no-break spaces in stems, choices and figure labels', () => {
     choices: expect.arrayContaining([expectedText]),
     figure: { colors: [{ label: expectedText }] },
   });
-});
-
-it('keeps the ordinary space in colorNotation', () => {
-  project.writeItems(COLOR_NAME_FILE, [COLOR_CARD]);
-
-  expect(project.buildBundle().flashcards[0]).toMatchObject({ colorNotation: '5R 4/14' });
 });

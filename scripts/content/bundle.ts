@@ -1,26 +1,24 @@
 import { isEqual } from 'es-toolkit';
-import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { readTextFile } from './files';
+import { outputFile, readTextFile } from './files';
 import type { QuestionSource } from './itemSchemas';
 import type { Sources } from './sources';
 import type { ContentBundle, Question } from '../../src/content/types';
 
 export const BUNDLE_FILE = 'assets/content/bundle.json';
 
-export function readBundle(root: string): ContentBundle | undefined {
-  const bundlePath = path.join(root, BUNDLE_FILE);
+export function readBundle(rootDirectory: string): ContentBundle | undefined {
+  const bundlePath = path.join(rootDirectory, BUNDLE_FILE);
   return existsSync(bundlePath) ? JSON.parse(readTextFile(bundlePath)) : undefined;
 }
 
-export function writeBundle(root: string, bundle: ContentBundle): void {
-  const bundlePath = path.join(root, BUNDLE_FILE);
-  mkdirSync(path.dirname(bundlePath), { recursive: true });
-  writeFileSync(bundlePath, `${JSON.stringify(bundle, null, 2)}\n`);
+export function writeBundle(rootDirectory: string, bundle: ContentBundle): void {
+  outputFile(path.join(rootDirectory, BUNDLE_FILE), `${JSON.stringify(bundle, null, 2)}\n`);
 }
 
-function stampQuestion(
+function assignContentVersion(
   source: QuestionSource,
   previous: Question | undefined,
   contentVersion: number,
@@ -46,7 +44,7 @@ export function createBundle(sources: Sources, previous?: ContentBundle): Conten
       area.subtopics.map(({ id, name }) => ({ id, areaId: area.id, name })),
     ),
     questions: sources.questions.map(({ item }) =>
-      stampQuestion(item, previousQuestions.get(item.id), contentVersion),
+      assignContentVersion(item, previousQuestions.get(item.id), contentVersion),
     ),
     flashcards: sources.flashcards.map(({ item }) => item),
   };

@@ -1,7 +1,7 @@
 import { checkAllContent, checkMatchingFiles } from './checkContent';
 import { PROJECT_ROOT } from './files';
 import { reportProblems } from './problems';
-import { readFontCoverage } from '../fonts/fontFiles';
+import { readFontCoverage } from '../fonts/fontCoverage';
 
 const pathFragments = process.argv.slice(2);
 const coverage = readFontCoverage();

@@ -28,7 +28,7 @@ function checkQuestions(...overrides: object[]): Problem[] {
     QUESTION_FILE,
     overrides.map((fields, index) => buildQuestion(`q1-${101 + index}`, fields)),
   );
-  return checkMatchingFiles(project.root, COVERAGE, ['1-light']);
+  return checkMatchingFiles(project.rootDirectory, COVERAGE, ['1-light']);
 }
 
 describe('schema', () => {
@@ -69,7 +69,7 @@ describe('schema', () => {
 
 describe('files', () => {
   it('accepts valid sources with a current bundle', () => {
-    expect(checkAllContent(project.root, COVERAGE)).toEqual([]);
+    expect(checkAllContent(project.rootDirectory, COVERAGE)).toEqual([]);
   });
 
   it.each([
@@ -80,15 +80,15 @@ describe('files', () => {
   ])('reports a file with %s', (_, data, message) => {
     project.writeFile(TERM_FILE, data);
 
-    expect(checkAllContent(project.root, COVERAGE)).toEqual([
+    expect(checkAllContent(project.rootDirectory, COVERAGE)).toEqual([
       { file: TERM_FILE, message: expect.stringContaining(message) },
     ]);
   });
 
   it('reports a missing file', () => {
-    rmSync(path.join(project.root, TERM_FILE));
+    rmSync(path.join(project.rootDirectory, TERM_FILE));
 
-    expect(checkAllContent(project.root, COVERAGE)).toContainEqual({
+    expect(checkAllContent(project.rootDirectory, COVERAGE)).toContainEqual({
       file: TERM_FILE,
       message: 'file is missing',
     });
@@ -98,13 +98,13 @@ describe('files', () => {
     const file = 'content/questions/1-light/optic.yaml';
     project.writeItems(file, [buildQuestion('q1-003')]);
 
-    expect(checkAllContent(project.root, COVERAGE)).toMatchObject([{ file }]);
+    expect(checkAllContent(project.rootDirectory, COVERAGE)).toMatchObject([{ file }]);
   });
 
   it('reports a stale bundle', () => {
     project.writeItems(QUESTION_FILE, [buildQuestion('q1-001')]);
 
-    expect(checkAllContent(project.root, COVERAGE).map(formatProblem)).toEqual([
+    expect(checkAllContent(project.rootDirectory, COVERAGE).map(formatProblem)).toEqual([
       'assets/content/bundle.json: bundle is stale; run npm run content:build',
     ]);
   });
@@ -114,17 +114,17 @@ describe('path fragments', () => {
   it('omits the problems of other files', () => {
     project.writeFile(TERM_FILE, '');
 
-    expect(checkMatchingFiles(project.root, COVERAGE, ['optics'])).toEqual([]);
+    expect(checkMatchingFiles(project.rootDirectory, COVERAGE, ['optics'])).toEqual([]);
   });
 
   it('skips the missing-file and stale-bundle checks', () => {
-    rmSync(path.join(project.root, TERM_FILE));
+    rmSync(path.join(project.rootDirectory, TERM_FILE));
 
-    expect(checkMatchingFiles(project.root, COVERAGE, ['content'])).toEqual([]);
+    expect(checkMatchingFiles(project.rootDirectory, COVERAGE, ['content'])).toEqual([]);
   });
 
   it('reports a fragment that matches no file', () => {
-    expect(checkMatchingFiles(project.root, COVERAGE, ['optix'])).toMatchObject([
+    expect(checkMatchingFiles(project.rootDirectory, COVERAGE, ['optix'])).toMatchObject([
       { file: 'optix' },
     ]);
   });
@@ -159,13 +159,13 @@ describe('duplicates', () => {
 });
 
 describe('color options', () => {
-  it('reports an option within CIEDE2000 10 of the key', () => {
+  it('reports an option within CIEDE2000 10 of the answer', () => {
     const choiceSwatches = [['N5'], ['N5.5'], ['N7'], ['N9']];
 
     expect(checkQuestions({ choiceSwatches })).toMatchObject([{ field: 'choiceSwatches.1' }]);
   });
 
-  it('accepts schemes that share a color with the key', () => {
+  it('accepts schemes that share a color with the answer', () => {
     const choiceSwatches = [['v2', 'v8'], ['v2', 'v14'], ['v18', 'v8'], ['v2']];
 
     expect(checkQuestions({ choiceSwatches })).toEqual([]);
@@ -187,7 +187,7 @@ describe('option length', () => {
   it.each([
     ['longest', 0],
     ['shortest', 3],
-  ])('reports an area whose key is the %s option in 40%% of questions', (name, answerIndex) => {
+  ])('reports an area whose answer is the %s option in 40%% of questions', (name, answerIndex) => {
     expect(checkTwentyQuestions(answerIndex, 8)).toMatchObject([
       { field: 'choices.*.en', message: expect.stringContaining(`${name} option scores 40%`) },
     ]);
@@ -218,7 +218,7 @@ describe('glyphs', () => {
   it('reports a missing character in a locale file', () => {
     project.writeFile('src/locales/ja.ts', "\nexport const title = '躑';");
 
-    expect(checkAllContent(project.root, COVERAGE)).toMatchObject([
+    expect(checkAllContent(project.rootDirectory, COVERAGE)).toMatchObject([
       { file: 'src/locales/ja.ts', field: 'line 2' },
     ]);
   });

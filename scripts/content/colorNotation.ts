@@ -11,9 +11,12 @@ export type Color = Readonly<{ notation: string; hex: string }>;
 
 export class ColorNotationError extends Error {}
 
-const NUMBER = String.raw`(\d+(?:\.\d+)?)`;
-const NEUTRAL_PATTERN = new RegExp(`^N${NUMBER}$`);
-const CHROMATIC_PATTERN = new RegExp(`^${NUMBER}(R|YR|Y|GY|G|BG|B|PB|P|RP)${NUMBER}/${NUMBER}$`);
+export const HUE_FAMILY_PATTERN = 'R|YR|Y|GY|G|BG|B|PB|P|RP';
+const NUMBER_PATTERN = String.raw`(\d+(?:\.\d+)?)`;
+const NEUTRAL_PATTERN = new RegExp(`^N${NUMBER_PATTERN}$`);
+const CHROMATIC_PATTERN = new RegExp(
+  `^${NUMBER_PATTERN}(${HUE_FAMILY_PATTERN})${NUMBER_PATTERN}/${NUMBER_PATTERN}$`,
+);
 const MAX_HUE_STEP = 10;
 const MAX_VALUE = 10;
 
@@ -40,7 +43,7 @@ function convertMunsellToHex(notation: string): string {
   return munsellToHex(notation).toUpperCase();
 }
 
-function parseValue(text: string | undefined, input: string): number {
+function parseMunsellValue(text: string | undefined, input: string): number {
   const value = Number(text);
   if (value > MAX_VALUE) {
     throw new ColorNotationError(`Munsell value must be in 0..10, got ${value} in "${input}"`);
@@ -51,7 +54,7 @@ function parseValue(text: string | undefined, input: string): number {
 function parseMunsellNotation(input: string): string {
   const text = normalizeNotation(input);
   const neutralMatch = NEUTRAL_PATTERN.exec(text);
-  if (neutralMatch) return `N${parseValue(neutralMatch[1], input)}`;
+  if (neutralMatch) return `N${parseMunsellValue(neutralMatch[1], input)}`;
 
   const match = CHROMATIC_PATTERN.exec(text);
   if (!match) {
@@ -64,7 +67,7 @@ function parseMunsellNotation(input: string): string {
   if (hueStep > MAX_HUE_STEP) {
     throw new ColorNotationError(`Munsell hue must be in 0..10, got ${hueStep} in "${input}"`);
   }
-  const notation = `${hueStep}${hueFamily} ${parseValue(valueText, input)}/${Number(chromaText)}`;
+  const notation = `${hueStep}${hueFamily} ${parseMunsellValue(valueText, input)}/${Number(chromaText)}`;
   if (!isObjectColor(munsellToXyz(notation))) {
     throw new ColorNotationError(
       `Munsell chroma ${chromaText} exceeds the limit of object colors for the hue and value of "${input}"`,

@@ -2,9 +2,7 @@ import { flattenObject, uniq } from 'es-toolkit';
 
 import type { Problem } from './problems';
 import type { SourceEntry } from './sourceFile';
-
-/** The code points of the shipped subset, and of the complete Noto Sans JP. */
-export type FontCoverage = Readonly<{ subset: ReadonlySet<number>; complete: ReadonlySet<number> }>;
+import type { FontCoverage } from '../fonts/fontCoverage';
 
 function describeMissingGlyphs(text: string, coverage: FontCoverage): string[] {
   return uniq([...text.replace(/[\r\n]/g, '')]).flatMap((character) => {

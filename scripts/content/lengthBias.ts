@@ -15,7 +15,7 @@ const STRATEGIES = [
 
 type Strategy = (typeof STRATEGIES)[number];
 
-/** Returns the probability that `strategy` selects the key, breaking ties at random. */
+/** Returns the probability that `strategy` selects the answer, breaking ties at random. */
 function getExpectedScore(
   question: ChoiceQuestionSource,
   language: Language,
@@ -41,13 +41,13 @@ function findAreaBias(directory: string, questions: readonly ChoiceQuestionSourc
       return {
         file: `${directory}/`,
         field: `choices.*.${language}`,
-        message: `always selecting the ${strategy.name} option scores ${meanPercent}%, above ${MAX_SCORE_PERCENT}%; the key is ${strategy.name} in ${ids.join(', ')}`,
+        message: `always selecting the ${strategy.name} option scores ${meanPercent}%, above ${MAX_SCORE_PERCENT}%; the answer is ${strategy.name} in ${ids.join(', ')}`,
       };
     }),
   );
 }
 
-/** Reports each area in which option length predicts the key. */
+/** Reports each area in which option length predicts the answer. */
 export function findLengthBias(questions: readonly SourceEntry<QuestionSource>[]): Problem[] {
   const entriesByDirectory = groupBy(questions, ({ file }) => path.posix.dirname(file));
   return Object.entries(entriesByDirectory).flatMap(([directory, entries]) =>

@@ -11,7 +11,7 @@ export type SourceEntry<Item> = Readonly<{ file: string; item: Item }>;
 
 export type SourceFile<Item> = Readonly<{ entries: SourceEntry<Item>[]; problems: Problem[] }>;
 
-const identifiedItemSchema = z.object({ id: z.union([z.string(), z.number()]) });
+const itemIdSchema = z.object({ id: z.union([z.string(), z.number()]) });
 
 function describeIssue({ code, input, message }: z.core.$ZodIssue): string {
   if (code === 'custom') return message;
@@ -28,11 +28,11 @@ function rejectFile(file: string, messages: readonly string[]): SourceFile<never
 
 /** Parses each item of a YAML list separately, so that an invalid item hides no other problem. */
 export function readSourceFile<Item>(
-  root: string,
+  rootDirectory: string,
   file: string,
   schema: z.ZodType<Item>,
 ): SourceFile<Item> {
-  const bytes = readFileSync(path.join(root, file));
+  const bytes = readFileSync(path.join(rootDirectory, file));
   if (!isUtf8(bytes)) return rejectFile(file, ['encoding must be UTF-8']);
 
   const document = parseDocument(new TextDecoder().decode(bytes));
@@ -58,7 +58,7 @@ export function readSourceFile<Item>(
       entries.push({ file, item: result.data });
       continue;
     }
-    const id = String(identifiedItemSchema.safeParse(input).data?.id ?? `item ${index + 1}`);
+    const id = String(itemIdSchema.safeParse(input).data?.id ?? `item ${index + 1}`);
     for (const issue of result.error.issues) {
       problems.push({ file, id, field: issue.path.join('.'), message: describeIssue(issue) });
     }

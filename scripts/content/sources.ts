@@ -29,12 +29,16 @@ export type Sources = Readonly<{
   problems: Problem[];
 }>;
 
-/** Reads and validates the sources in the `content` directory of `root`. */
-export function loadSources(root: string): Sources {
+/** Reads and validates the sources in the `content` directory of `rootDirectory`. */
+export function loadSources(rootDirectory: string): Sources {
   const existingFiles = [QUESTIONS_DIRECTORY, FLASHCARDS_DIRECTORY].flatMap((directory) =>
-    listFiles(root, directory, /\.ya?ml$/),
+    listFiles(rootDirectory, directory, /\.ya?ml$/),
   );
-  const { entries: areas, problems: areaProblems } = readSourceFile(root, AREAS_FILE, areaSchema);
+  const { entries: areas, problems: areaProblems } = readSourceFile(
+    rootDirectory,
+    AREAS_FILE,
+    areaSchema,
+  );
   const subtopics = areas.flatMap(({ file, item: area }) =>
     area.subtopics.map((item) => ({ file, item, area })),
   );
@@ -54,7 +58,7 @@ export function loadSources(root: string): Sources {
   ): SourceFile<Item> {
     const results = files
       .filter(({ file }) => existingFiles.includes(file))
-      .map(({ file, schema }) => readSourceFile(root, file, schema));
+      .map(({ file, schema }) => readSourceFile(rootDirectory, file, schema));
     return {
       entries: results.flatMap(({ entries }) => entries),
       problems: results.flatMap(({ problems }) => problems),

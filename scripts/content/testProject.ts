@@ -1,9 +1,10 @@
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { stringify } from 'yaml';
 
 import { createBundle, readBundle, writeBundle } from './bundle';
+import { outputFile } from './files';
 import { loadSources } from './sources';
 import type { ContentBundle } from '../../src/content/types';
 import { DECK_IDS } from '../../src/domain/items';
@@ -12,7 +13,7 @@ import type { LocalizedText } from '../../src/domain/language';
 export const QUESTION_FILE = 'content/questions/1-light/optics.yaml';
 
 export type TestProject = Readonly<{
-  root: string;
+  rootDirectory: string;
   writeFile: (file: string, data: string | Uint8Array) => void;
   writeItems: (file: string, items: readonly object[]) => void;
   buildBundle: () => ContentBundle;
@@ -38,11 +39,10 @@ export function buildQuestion(id: string, overrides: object = {}): object {
 
 /** Creates a temporary project with valid sources: one subtopic, two questions, a card per deck. */
 export function createTestProject(): TestProject {
-  const root = mkdtempSync(path.join(tmpdir(), 'kasane-content-'));
+  const rootDirectory = mkdtempSync(path.join(tmpdir(), 'kasane-content-'));
 
   function writeFile(file: string, data: string | Uint8Array): void {
-    mkdirSync(path.dirname(path.join(root, file)), { recursive: true });
-    writeFileSync(path.join(root, file), data);
+    outputFile(path.join(rootDirectory, file), data);
   }
 
   function writeItems(file: string, items: readonly object[]): void {
@@ -50,8 +50,8 @@ export function createTestProject(): TestProject {
   }
 
   function buildBundle(): ContentBundle {
-    const bundle = createBundle(loadSources(root), readBundle(root));
-    writeBundle(root, bundle);
+    const bundle = createBundle(loadSources(rootDirectory), readBundle(rootDirectory));
+    writeBundle(rootDirectory, bundle);
     return bundle;
   }
 
@@ -66,10 +66,10 @@ export function createTestProject(): TestProject {
     ]);
   }
   return {
-    root,
+    rootDirectory,
     writeFile,
     writeItems,
     buildBundle,
-    removeDirectory: () => rmSync(root, { recursive: true }),
+    removeDirectory: () => rmSync(rootDirectory, { recursive: true }),
   };
 }

@@ -31,17 +31,22 @@ function getJisCharacters(): string {
 }
 
 /** Returns the files that hold the text of the interface. */
-export function listLocaleFiles(root: string): string[] {
-  return listFiles(root, 'src/locales', /(?<!\.test)\.ts$/);
+export function listLocaleFiles(rootDirectory: string): string[] {
+  return listFiles(rootDirectory, 'src/locales', /(?<!\.test)\.ts$/);
 }
 
 /** Returns the characters to keep in the shipped font, each once. */
-export function collectCharacters(root: string): string {
+export function collectCharacters(rootDirectory: string): string {
   const rangeTexts = Object.values(UNICODE_RANGES).map(([first, last]) =>
     String.fromCodePoint(...range(first, last + 1)),
   );
-  const files = [...listFiles(root, 'content', /\.yaml$/), ...listLocaleFiles(root)];
-  const fileTexts = files.map((file) => readTextFile(path.join(root, file)).normalize('NFC'));
+  const files = [
+    ...listFiles(rootDirectory, 'content', /\.yaml$/),
+    ...listLocaleFiles(rootDirectory),
+  ];
+  const fileTexts = files.map((file) =>
+    readTextFile(path.join(rootDirectory, file)).normalize('NFC'),
+  );
   const text = [...rangeTexts, getJisCharacters(), ...fileTexts].join('');
   return uniq([...text]).join('');
 }

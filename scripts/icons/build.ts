@@ -1,11 +1,13 @@
 import { writeFileSync } from 'node:fs';
+import path from 'node:path';
 
 import { Resvg } from '@resvg/resvg-js';
 
+import { PROJECT_ROOT } from '../content/files';
 import { MARK_GRID_SIZE, MARK_LAYERS } from '../../src/theme/brandMark';
 import { brandColors, palettes } from '../../src/theme/tokens';
 
-const OUTPUT_DIRECTORY = 'assets/icons';
+const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'assets/icons');
 
 type Icon = Readonly<{
   name: string;
@@ -34,12 +36,14 @@ function renderIcon({ pixelSize, markScale, background, tint }: Icon): Buffer {
   const viewSize = MARK_GRID_SIZE / markScale;
   const origin = (MARK_GRID_SIZE - viewSize) / 2;
   const viewBox = `${origin} ${origin} ${viewSize} ${viewSize}`;
-  const paths = MARK_LAYERS.map(({ color, path }) => `<path d="${path}" fill="${tint ?? color}"/>`);
+  const paths = MARK_LAYERS.map(
+    (layer) => `<path d="${layer.path}" fill="${tint ?? layer.color}"/>`,
+  );
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${paths.join('')}</svg>`;
   const renderer = new Resvg(svg, { background, fitTo: { mode: 'width', value: pixelSize } });
   return renderer.render().asPng();
 }
 
 for (const icon of ICONS) {
-  writeFileSync(`${OUTPUT_DIRECTORY}/${icon.name}.png`, renderIcon(icon));
+  writeFileSync(path.join(OUTPUT_DIRECTORY, `${icon.name}.png`), renderIcon(icon));
 }

@@ -11,17 +11,17 @@ import { formatReportsCsv, type ReportDocument } from './reportsCsv';
 const USAGE = 'Usage: npm run reports:export -- --project <project id> [--output <file>]';
 
 async function exportReports(): Promise<void> {
-  const { project, output } = parseArgs({
+  const { project: projectId, output: outputPath } = parseArgs({
     options: { project: { type: 'string' }, output: { type: 'string', default: 'reports.csv' } },
   }).values;
-  if (!project) throw new Error(`--project is required\n${USAGE}`);
+  if (!projectId) throw new Error(`--project is required\n${USAGE}`);
 
-  const firestore = getFirestore(initializeApp({ projectId: project }));
+  const firestore = getFirestore(initializeApp({ projectId }));
   const { docs } = await firestore.collectionGroup('reports').get();
   // firestore.rules validated each document when it was written.
   const reports = docs.map((snapshot) => snapshot.data() as ReportDocument);
-  await writeFile(output, formatReportsCsv(reports, createCatalog(bundledContent)));
-  console.log(`Exported ${reports.length} report documents to ${output}`);
+  await writeFile(outputPath, formatReportsCsv(reports, createCatalog(bundledContent)));
+  console.log(`Exported ${reports.length} report documents to ${outputPath}`);
 }
 
 exportReports().catch((error: Error) => {

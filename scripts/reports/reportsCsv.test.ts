@@ -53,7 +53,7 @@ it('uses the front of a card as its stem', () => {
   expect(formatCsv({ questionId: 'c1-001' })).toContain('"Front c1-001"');
 });
 
-it('keeps a report on an id that left the bundle', () => {
+it('keeps a report on an id that is not in the bundle', () => {
   expect(formatCsv({ questionId: 'q9-999' })).toContain('"q9-999",1,,,"typo"');
 });
 

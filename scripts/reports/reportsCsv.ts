@@ -19,7 +19,7 @@ const COLUMNS = [
   'createdAt',
 ];
 
-/** Returns a question's stem or a card's front, or `undefined` for an id that left the bundle. */
+/** Returns a question's stem or a card's front, or `undefined` for an id that is not in the bundle. */
 function findStem(catalog: Catalog, itemId: string): LocalizedText | undefined {
   if (!catalog.hasItem(itemId)) return undefined;
   return catalog.findQuestion(itemId)?.stem ?? catalog.getFlashcard(itemId).front;

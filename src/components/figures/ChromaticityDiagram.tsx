@@ -3,8 +3,9 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { ChromaticityAxes } from './ChromaticityAxes';
 import { CANVAS_SIZE, layOutChromaticity } from './chromaticityLayout';
-import { FigureCanvas, type FigureProps } from './FigureCanvas';
+import { FigureCanvas } from './FigureCanvas';
 import { FigureLegend } from './FigureLegend';
+import type { FigureProps } from './figureProps';
 import { createPolylinePath, getBoxCenter } from './geometry';
 import { SeriesLine, SeriesSample } from './SeriesLine';
 import { SpectralLocus } from './SpectralLocus';

@@ -2,7 +2,8 @@ import { Fragment, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import { getPatternBoxes } from './contrastPatterns';
-import { FigureCanvas, type FigureProps } from './FigureCanvas';
+import { FigureCanvas } from './FigureCanvas';
+import type { FigureProps } from './figureProps';
 import { createBoxesPath, getBoxCenter } from './geometry';
 import { layOutRow } from './rowLayout';
 import { SvgLabel } from './SvgLabel';

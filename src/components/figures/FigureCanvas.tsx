@@ -3,18 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import type { Size } from './geometry';
-import type { Figure } from '../../content/figureTypes';
-import type { Language } from '../../domain/language';
 
 const DEFAULT_MAX_HEIGHT = 232;
 const DEFAULT_MAX_SCALE = 1.1;
-
-export type FigureProps<Kind extends Figure = Figure> = Readonly<{
-  figure: Kind;
-  language: Language;
-  /** The maximum height of the drawing in points, without its legend and caption. */
-  maxHeight?: number;
-}>;
 
 type FigureCanvasProps = Readonly<{ size: Size; maxHeight?: number; children: ReactNode }>;
 

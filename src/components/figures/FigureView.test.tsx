@@ -10,27 +10,27 @@ import type {
 } from '../../content/figureTypes';
 import type { Language } from '../../domain/language';
 
-const label = { ja: '試料', en: 'Sample' };
-const color = '#CB2E46';
+const LABEL = { ja: '試料', en: 'Sample' };
+const COLOR = '#CB2E46';
 
 const HUE_CIRCLE: HueCircleFigure = {
   kind: 'hueCircle',
   system: 'pccs',
-  hues: ['2', '8', '14'].map((name) => ({ name, color })),
+  hues: ['2', '8', '14'].map((name) => ({ name, color: COLOR })),
   marked: ['2', '14'],
   connect: true,
   labels: 'marked',
 };
 const TONE_MAP: ToneMapFigure = {
   kind: 'toneMap',
-  tones: [{ symbol: 'dk', color }],
+  tones: [{ symbol: 'dk', color: COLOR }],
   marked: ['dk'],
   labels: 'none',
 };
 const SPECTRUM: SpectrumFigure = {
   kind: 'spectrum',
   yAxis: 'relativePower',
-  curves: [{ standard: 'd65', label }],
+  curves: [{ standard: 'd65', label: LABEL }],
 };
 
 function renderFigure(figure: Figure, language: Language = 'en'): void {
@@ -42,15 +42,15 @@ function getDrawnTexts(): string[] {
 }
 
 it.each<Figure>([
-  { kind: 'swatches', layout: 'joined', colors: [{ color, label }] },
+  { kind: 'swatches', layout: 'joined', colors: [{ color: COLOR, label: LABEL }] },
   {
     kind: 'contrastComparison',
     pattern: 'patch',
-    panels: [{ ground: color, figure: '#FFFFFF', label }],
+    panels: [{ ground: COLOR, figure: '#FFFFFF', label: LABEL }],
   },
   {
     kind: 'chromaticity',
-    points: [{ x: 0.3, y: 0.3, label }],
+    points: [{ x: 0.3, y: 0.3, label: LABEL }],
     lines: [],
     gamuts: [{ name: 'srgb' }],
     blackbodyLocus: true,
@@ -78,7 +78,7 @@ it('omits a hidden tone symbol from the drawing', () => {
 });
 
 it('describes the figure to a screen reader', () => {
-  renderFigure({ kind: 'swatches', layout: 'joined', colors: [{ color }] });
+  renderFigure({ kind: 'swatches', layout: 'joined', colors: [{ color: COLOR }] });
 
   expect(screen.getByRole('img')).toHaveAccessibleName(
     'Color swatch. red, lightness 5 and saturation 8 of 10',

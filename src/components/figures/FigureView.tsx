@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChromaticityDiagram } from './ChromaticityDiagram';
 import { ContrastComparison } from './ContrastComparison';
-import type { FigureProps } from './FigureCanvas';
+import type { FigureProps } from './figureProps';
 import { getAccessibilityLabel } from './figureLabel';
 import { FigureNote } from './FigureNote';
 import { HueCircle } from './HueCircle';

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 
-import { FigureCanvas, type FigureProps } from './FigureCanvas';
+import { FigureCanvas } from './FigureCanvas';
+import type { FigureProps } from './figureProps';
 import { createPolygonPath, getBoxCenter } from './geometry';
 import { layOutHueCircle } from './hueCircleLayout';
 import { isLabelVisible } from './labelMode';

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
-import { FigureCanvas, type FigureProps } from './FigureCanvas';
+import { FigureCanvas } from './FigureCanvas';
 import { FigureLegend } from './FigureLegend';
+import type { FigureProps } from './figureProps';
 import { SeriesLine, SeriesSample } from './SeriesLine';
 import { createCurvePath, layOutSpectrum, PLOT_BOX } from './spectrumLayout';
 import { isSchematic } from './spectrumSeries';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { FigureCanvas, type FigureProps } from './FigureCanvas';
+import { FigureCanvas } from './FigureCanvas';
+import type { FigureProps } from './figureProps';
 import { layOutRow } from './rowLayout';
 import { SvgLabel } from './SvgLabel';
 import { isNearBackground } from './swatchContrast';

@@ -1,7 +1,8 @@
 import { Fragment, type ReactElement } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
 
-import { FigureCanvas, type FigureProps } from './FigureCanvas';
+import { FigureCanvas } from './FigureCanvas';
+import type { FigureProps } from './figureProps';
 import { getBoxCenter } from './geometry';
 import { isLabelVisible } from './labelMode';
 import { SvgLabel } from './SvgLabel';

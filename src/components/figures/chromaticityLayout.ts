@@ -6,8 +6,15 @@ import {
   SPECTRAL_CHROMATICITIES,
 } from './chromaticityData';
 import { type Chromaticity, getSpectralChromaticity } from './colorimetry';
-import { type Box, createOuterBox, getPolarPoint, type Point } from './geometry';
-import { getTotalOverlapArea, layOutPointLabels, type PointLabel } from './pointLabels';
+import {
+  type Box,
+  createOuterBox,
+  getPolarPoint,
+  getTotalOverlapArea,
+  type Point,
+  type Polyline,
+} from './geometry';
+import { layOutPointLabels, type PointLabel } from './pointLabels';
 import { estimateTextSize, FONT_SIZES } from './textLayout';
 import type { ChromaticityFigure } from '../../content/figureTypes';
 import type { Language } from '../../domain/language';
@@ -25,6 +32,7 @@ const LABEL_BOUNDS: Box = {
   width: CANVAS_SIZE.width - Y_AXIS_X,
   height: ORIGIN.y - 4,
 };
+const TICK_WAVELENGTHS = [470, 480, 490, 500, 520, 540, 560, 580, 600, 620, 700];
 const TICK_LENGTH = 3;
 
 export function projectChromaticity({ x, y }: Chromaticity): Point {
@@ -41,31 +49,27 @@ function projectWavelength(wavelength: number): Point {
 
 export const SPECTRAL_LOCUS = SPECTRAL_CHROMATICITIES.map(projectChromaticity);
 
-export const WAVELENGTH_TICKS = [470, 480, 490, 500, 520, 540, 560, 580, 600, 620, 700].map(
-  (wavelength) => {
-    const point = projectWavelength(wavelength);
-    const previous = projectWavelength(wavelength - 10);
-    const next = projectWavelength(wavelength + 10);
-    // The locus runs clockwise, so the angle of its tangent from the x axis is also the angle of its
-    // outward normal from the top.
-    const angle = Math.atan2(next.y - previous.y, next.x - previous.x);
-    const text = String(wavelength);
-    return {
-      text,
-      line: [point, getPolarPoint(point, TICK_LENGTH, angle)],
-      box: createOuterBox(
-        point,
-        TICK_LENGTH + 3,
-        angle,
-        estimateTextSize(text, FONT_SIZES.wavelength),
-      ),
-    };
-  },
-);
+export const WAVELENGTH_TICKS = TICK_WAVELENGTHS.map((wavelength) => {
+  const point = projectWavelength(wavelength);
+  const previous = projectWavelength(wavelength - 10);
+  const next = projectWavelength(wavelength + 10);
+  // The locus runs clockwise, so the angle of its tangent from the x axis is also the angle of its
+  // outward normal from the top.
+  const angle = Math.atan2(next.y - previous.y, next.x - previous.x);
+  const text = String(wavelength);
+  return {
+    text,
+    line: [point, getPolarPoint(point, TICK_LENGTH, angle)],
+    box: createOuterBox(
+      point,
+      TICK_LENGTH + 3,
+      angle,
+      estimateTextSize(text, FONT_SIZES.wavelength),
+    ),
+  };
+});
 
-type Polyline = readonly Point[];
-
-export type ChromaticityLayout = Readonly<{
+type ChromaticityLayout = Readonly<{
   points: readonly Point[];
   lines: readonly Polyline[];
   gamuts: readonly Polyline[];

@@ -7,7 +7,7 @@ const PATCH_RATIO = 0.34;
 // Assimilation replaces contrast only when the lines are thin and close together.
 const STRIPE_WIDTH = 2;
 const STRIPE_PITCH = 6;
-const STREET_WIDTH = 5;
+const GRID_LINE_WIDTH = 5;
 const GRID_PITCH = 27;
 
 /** Returns the offsets of bars of `barWidth` that divide `length` into equal parts. */
@@ -44,8 +44,8 @@ export function getPatternBoxes(pattern: Exclude<ContrastPattern, 'text'>, panel
       return getVerticalBars(panel, STRIPE_PITCH, STRIPE_WIDTH);
     case 'grid':
       return [
-        ...getVerticalBars(panel, GRID_PITCH, STREET_WIDTH),
-        ...getHorizontalBars(panel, GRID_PITCH, STREET_WIDTH),
+        ...getVerticalBars(panel, GRID_PITCH, GRID_LINE_WIDTH),
+        ...getHorizontalBars(panel, GRID_PITCH, GRID_LINE_WIDTH),
       ];
   }
 }

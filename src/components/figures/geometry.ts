@@ -1,9 +1,10 @@
-import { clamp } from 'es-toolkit';
+import { clamp, sumBy } from 'es-toolkit';
 
 export type Point = Readonly<{ x: number; y: number }>;
 export type Size = Readonly<{ width: number; height: number }>;
 /** `x` and `y` are the top left corner. */
 export type Box = Point & Size;
+export type Polyline = readonly Point[];
 
 export function getDistance(a: Point, b: Point): number {
   return Math.hypot(a.x - b.x, a.y - b.y);
@@ -40,7 +41,11 @@ export function getOverlapArea(a: Box, b: Box): number {
   return Math.max(0, width) * Math.max(0, height);
 }
 
-export function createPolylinePath(points: readonly Point[]): string {
+export function getTotalOverlapArea(box: Box, obstacles: readonly Box[]): number {
+  return sumBy(obstacles, (obstacle) => getOverlapArea(box, obstacle));
+}
+
+export function createPolylinePath(points: Polyline): string {
   return `M${points.map(({ x, y }) => `${x.toFixed(2)},${y.toFixed(2)}`).join('L')}`;
 }
 

@@ -16,7 +16,7 @@ it.each([
   ['14', 'right', 48, 0],
   ['20', 'bottom', 0, 48],
   ['2', 'left', -48, 0],
-])('puts PCCS hue %s at the %s', (hueName, _, x, y) => {
+])('positions PCCS hue %s at the %s', (hueName, _, x, y) => {
   expect(sectors.find(({ name }) => name === hueName)?.markerCenter).toEqual({
     x: expect.closeTo(x),
     y: expect.closeTo(y),

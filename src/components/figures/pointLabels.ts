@@ -1,4 +1,4 @@
-import { range, sumBy, windowed } from 'es-toolkit';
+import { range, windowed } from 'es-toolkit';
 
 import {
   type Box,
@@ -8,7 +8,9 @@ import {
   getDistanceToBox,
   getOverlapArea,
   getPolarPoint,
+  getTotalOverlapArea,
   type Point,
+  type Polyline,
 } from './geometry';
 import { estimateTextSize } from './textLayout';
 
@@ -28,23 +30,19 @@ const DISTANCE_WEIGHT = 4;
 const AMBIGUITY_RATIO = 2;
 const AMBIGUITY_COST = 60;
 
-export type LabeledPoint = Point & Readonly<{ text: string | undefined }>;
+type LabeledPoint = Point & Readonly<{ text: string | undefined }>;
 
 export type PointLabel = Readonly<{
   text: string;
   box: Box;
   /** The line from the point to a label that is not adjacent to it. */
-  leader?: readonly Point[];
+  leader?: Polyline;
 }>;
 
 type Candidate = Readonly<{ label: PointLabel; distance: number }>;
 
-function getMarkerBox(point: Point): Box {
-  return createCenteredBox(point, MARKER_SIZE);
-}
-
 /** Approximates a polyline by a chain of small boxes. */
-function samplePolyline(polyline: readonly Point[]): Box[] {
+function samplePolyline(polyline: Polyline): Box[] {
   return windowed(polyline, 2).flatMap(([start, end]) => {
     if (!start || !end) return [];
     const sampleCount = Math.ceil(getDistance(start, end) / LINE_SAMPLE_SIZE.width);
@@ -71,18 +69,14 @@ function getCandidates(point: Point, text: string): Candidate[] {
   );
 }
 
-export function getTotalOverlapArea(box: Box, obstacles: readonly Box[]): number {
-  return sumBy(obstacles, (obstacle) => getOverlapArea(box, obstacle));
-}
-
 /** Greedily positions each label in `bounds`, avoiding markers, earlier labels and `polylines`. */
 export function layOutPointLabels(
   points: readonly LabeledPoint[],
-  polylines: readonly (readonly Point[])[],
+  polylines: readonly Polyline[],
   bounds: Box,
 ): PointLabel[] {
   const lineBoxes = polylines.flatMap(samplePolyline);
-  const occupiedBoxes = points.map(getMarkerBox);
+  const occupiedBoxes = points.map((point) => createCenteredBox(point, MARKER_SIZE));
   const labels: PointLabel[] = [];
 
   function getCost(point: Point, { label: { box }, distance }: Candidate): number {

@@ -19,7 +19,7 @@ type RowOptions = Readonly<{
   maxCellWidth: number;
 }>;
 
-export type RowLayout<Item> = Readonly<{
+type RowLayout<Item> = Readonly<{
   size: Size;
   rowBox: Box;
   cells: readonly Readonly<{ item: Item; box: Box }>[];

@@ -29,13 +29,13 @@ it.each<[SpectrumAxis, string, SpectrumCurve]>([
   ).toBe(expectedTicks);
 });
 
-it('peaks the photopic curve at 555 nm at full height, even beside an illuminant', () => {
+it('draws the photopic peak at full height beside an illuminant', () => {
   const { series } = layOutCurves('sensitivity', { standard: 'photopic' }, { standard: 'd65' });
 
   expect(minBy(series[0]!.points, ({ y }) => y)).toEqual({ x: getWavelengthX(555), y: PLOT_BOX.y });
 });
 
-it('crosses illuminants and blackbodies at 560 nm', () => {
+it('gives an illuminant and a blackbody the same height at 560 nm', () => {
   const { series } = layOutCurves('relativePower', { standard: 'd65' }, { kelvin: 3000 });
 
   const [daylightY, blackbodyY] = series.map(

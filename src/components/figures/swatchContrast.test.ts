@@ -19,6 +19,6 @@ it.each([
 it.each([
   ['#EBC600', 'black'],
   ['#0058A0', 'white'],
-])('writes on %s in %s', (color, expected) => {
+])('selects the text color for %s: %s', (color, expected) => {
   expect(getContrastingTextColor(color)).toBe(expected);
 });
