@@ -1,83 +1,53 @@
-import { chunk, difference, isEqual } from 'es-toolkit';
+import { chunk, compact, difference, isEqual } from 'es-toolkit';
 
-import { getSharedSession } from '../../domain/reconcile';
-import { isDraft } from '../../domain/session';
-import { getRecordKey, SYNCED_COLLECTIONS, type SyncedCollection } from '../../storage/collections';
-import { saveRecordsLocallyOrThrow } from '../recordThunks';
-import { selectSession } from '../selectors/sessions';
+import { getRecordKey } from '../../storage/collections';
 import type { FirebaseClient } from '../services/sync';
-import type { AppListenerApi, AppThunk, RootState } from '../store';
+import type { AppListenerApi, AppThunk } from '../store';
 import { mergeRemoteChanges } from './mergeRemoteChanges';
-import { rejectionsReported, selectReportedRecordKeys } from './syncSlice';
-import { getSyncStateChanges, selectSyncState } from './syncState';
+import {
+  pushAccepted,
+  rejectionsReported,
+  selectReportedRecordKeys,
+  selectSyncFailureCount,
+} from './syncSlice';
+import { listUnpushedPaths, selectUpload, type RecordPath } from './uploadQueue';
 
 /** Small enough for the last write of a group to finish within its timeout on a slow network. */
 const CONCURRENT_PUSH_COUNT = 16;
 
-type RecordPath = Readonly<{ collection: SyncedCollection; id: string }>;
-
-/** The values that the rules rejected during one sync run, by record key. */
-export type RejectedUploads = Map<string, object>;
-
-/** Returns the value to upload, or `undefined` for a draft or a record that is not queued. */
-function selectUpload(state: RootState, { collection, id }: RecordPath): object | undefined {
-  if (!state.records.unpushed.has(getRecordKey(collection, id))) return undefined;
-  if (collection !== 'sessions') return state.records[collection].get(id);
-  const session = selectSession(state, id);
-  return session && !isDraft(session) ? getSharedSession(session) : undefined;
-}
-
-/** Lists the queued records that can be uploaded. `stats` leads, because it carries a reset. */
-export function listUnpushedPaths(state: RootState): RecordPath[] {
-  const recordKeys = [...state.records.unpushed.keys()];
-  return SYNCED_COLLECTIONS.flatMap((collection) => {
-    const prefix = getRecordKey(collection, '');
-    return recordKeys
-      .filter((recordKey) => recordKey.startsWith(prefix))
-      .map((recordKey) => ({ collection, id: recordKey.slice(prefix.length) }))
-      .filter((path) => selectUpload(state, path) !== undefined);
-  });
-}
-
-/** For a user other than the one last synced, clears the cursors and queues every record. */
-export function prepareSyncForUser(uid: string): AppThunk {
-  return (dispatch, getState) => {
-    const state = getState();
-    if (selectSyncState(state).syncedUid === uid) return;
-    const unpushed: Record<string, true> = {};
-    for (const collection of SYNCED_COLLECTIONS) {
-      for (const id of state.records[collection].keys())
-        unpushed[getRecordKey(collection, id)] = true;
-    }
-    dispatch(
-      saveRecordsLocallyOrThrow({
-        unpushed,
-        ...getSyncStateChanges(state, { syncedUid: uid, cursors: {} }),
-      }),
-    );
-  };
-}
+/**
+ * The values that one sync run has pushed, by record key. Such a value is not pushed again until a
+ * document of that key arrives and removes the entry.
+ */
+export type SentUploads = Map<string, object>;
 
 /**
- * Pushes one record. A stale one is merged with the server's copy, which queues the result. A refusal
- * that the merge does not explain is added to `rejectedUploads`, and that value is not pushed again.
+ * Pushes one record. A stale one is merged with the server's copy, which queues the result. Resolves
+ * to the record key after a rejection, which is a refusal that the merge does not explain.
  */
 async function pushOrMergeRecord(
   api: AppListenerApi,
   client: FirebaseClient,
   path: RecordPath,
-  rejectedUploads: RejectedUploads,
-): Promise<void> {
+  sentUploads: SentUploads,
+): Promise<string | null> {
   const { collection, id } = path;
   const recordKey = getRecordKey(collection, id);
   const record = selectUpload(api.getState(), path);
-  if (!record || isEqual(record, rejectedUploads.get(recordKey))) return;
-  if ((await client.pushRecord(collection, id, record)) === 'accepted') return;
+  if (!record || isEqual(record, sentUploads.get(recordKey))) return null;
+
+  sentUploads.set(recordKey, record);
+  const result = await client.pushRecord(collection, id, record);
+  api.throwIfCancelled();
+  if (result === 'accepted') {
+    if (selectSyncFailureCount(api.getState()) > 0) api.dispatch(pushAccepted());
+    return null;
+  }
 
   const changes = await client.pullDocument(collection, id);
   api.throwIfCancelled();
   api.dispatch(mergeRemoteChanges(collection, changes));
-  if (isEqual(selectUpload(api.getState(), path), record)) rejectedUploads.set(recordKey, record);
+  return isEqual(selectUpload(api.getState(), path), record) ? recordKey : null;
 }
 
 /** Reports each of `recordKeys` at most once per launch. */
@@ -96,11 +66,13 @@ function reportRejectedRecords(recordKeys: readonly string[]): AppThunk {
 export async function pushQueuedRecords(
   api: AppListenerApi,
   client: FirebaseClient,
-  rejectedUploads: RejectedUploads,
+  sentUploads: SentUploads,
 ): Promise<void> {
+  const rejectedKeys: string[] = [];
   for (const paths of chunk(listUnpushedPaths(api.getState()), CONCURRENT_PUSH_COUNT)) {
     api.throwIfCancelled();
-    await Promise.all(paths.map((path) => pushOrMergeRecord(api, client, path, rejectedUploads)));
+    const pushes = paths.map((path) => pushOrMergeRecord(api, client, path, sentUploads));
+    rejectedKeys.push(...compact(await Promise.all(pushes)));
   }
-  api.dispatch(reportRejectedRecords([...rejectedUploads.keys()]));
+  api.dispatch(reportRejectedRecords(rejectedKeys));
 }

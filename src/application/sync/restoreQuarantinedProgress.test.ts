@@ -11,8 +11,8 @@ import { loadAppStore } from '../launch';
 import { startSession } from '../sessionThunks';
 import { discardSyncKey } from './identity';
 import { mergeRemoteChanges } from './mergeRemoteChanges';
-import { prepareSyncForUser } from './push';
 import { resetProgress } from './resetProgress';
+import { prepareSyncForUser } from './uploadQueue';
 
 const ITEM_ID = 'q1-001';
 const SERVER_COPY = buildMasteredProgress({ itemId: ITEM_ID });

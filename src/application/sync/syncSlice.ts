@@ -49,6 +49,10 @@ export const syncSlice = createSlice({
       state.phase = 'syncing';
       state.pushPriority = 'none';
     },
+    /** Restarts the backoff, so that occasional timeouts of a long upload do not accumulate. */
+    pushAccepted(state) {
+      state.consecutiveFailureCount = 0;
+    },
     rejectionsReported(state, action: PayloadAction<string[]>) {
       state.reportedRecordKeys = state.reportedRecordKeys.concat(action.payload);
     },
@@ -82,6 +86,7 @@ export const {
   syncPhaseChanged,
   syncRestarted,
   pushStarted,
+  pushAccepted,
   rejectionsReported,
   syncSucceeded,
   syncFailed,
