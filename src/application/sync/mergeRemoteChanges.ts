@@ -1,6 +1,4 @@
 import { isEqual } from 'es-toolkit';
-import { shallowEqual } from 'react-redux';
-import * as v from 'valibot';
 
 import { mergeSettings, mergeStats, mergeUsage } from '../../domain/merge';
 import {
@@ -16,7 +14,6 @@ import type { EditTime } from '../../domain/time';
 import {
   getRecordKey,
   MAIN_ID,
-  RECORD_SCHEMAS,
   type RecordOf,
   type SyncedCollection,
 } from '../../storage/collections';
@@ -26,19 +23,16 @@ import { selectStats } from '../selectors/records';
 import { selectSession, selectSessions } from '../selectors/sessions';
 import type { RemoteChanges } from '../services/sync';
 import type { AppThunk } from '../store';
+import { parseRemoteChanges, type ParsedChanges } from './parseRemoteChanges';
 import { getResetChanges } from './resetProgress';
 import { restoreQuarantinedProgress } from './restoreQuarantinedProgress';
 import { getSyncStateChanges, selectCursor, selectSyncState } from './syncState';
-
-type RecordById<Name extends SyncedCollection> = Record<string, RecordOf<Name>>;
 
 type Reconciler<Value> = (
   local: Value | undefined,
   remote: Value,
   time: EditTime,
 ) => Reconciliation<Value | null>;
-
-const SCHEMAS: { [Name in SyncedCollection]: v.GenericSchema<RecordOf<Name>> } = RECORD_SCHEMAS;
 
 const RECONCILERS: { [Name in SyncedCollection]: Reconciler<RecordOf<Name>> } = {
   stats: (local, remote) => reconcileRecord(local, remote, mergeStats),
@@ -48,52 +42,30 @@ const RECONCILERS: { [Name in SyncedCollection]: Reconciler<RecordOf<Name>> } = 
   sessions: reconcileSession,
 };
 
-/** Reports and skips a document that does not match its schema. */
-function parseDocuments<Name extends SyncedCollection>(
-  collection: Name,
-  { documentById }: RemoteChanges,
-): AppThunk<RecordById<Name>> {
-  return (_dispatch, _getState, { crashReporter }) => {
-    const recordById: RecordById<Name> = {};
-    for (const [id, document] of Object.entries(documentById)) {
-      const result = v.safeParse(SCHEMAS[collection], document);
-      if (result.success) recordById[id] = result.output;
-      else
-        crashReporter.recordError(
-          new Error(`Document ${collection}/${id} does not match its schema`),
-        );
-    }
-    return recordById;
-  };
-}
-
 /** Stores the merged records, their upload queue entries and the cursor in one write. */
 function storeMergedRecords<Name extends SyncedCollection>(
   collection: Name,
-  remoteById: RecordById<Name>,
-  cursor: number,
+  { remoteById, unchangedIds, cursor }: ParsedChanges<Name>,
 ): AppThunk {
   return (dispatch, getState, { clock }) => {
     const state = getState();
     const storedCursor = selectCursor(state, collection);
-    if (Object.keys(remoteById).length === 0 && cursor <= storedCursor) return;
+    const receivedIds = unchangedIds.concat(Object.keys(remoteById));
+    if (receivedIds.length === 0 && cursor <= storedCursor) return;
 
     const time = getEditTime(state, clock);
     const changedById: Record<string, RecordOf<Name> | null> = {};
     const unpushed: Record<string, true | null> = {};
 
+    for (const id of receivedIds) {
+      const recordKey = getRecordKey(collection, id);
+      if (state.records.unpushed.has(recordKey)) unpushed[recordKey] = null;
+    }
     for (const [id, remote] of Object.entries(remoteById)) {
       const local = state.records[collection].get(id);
-      // Most of a full pull is flat Progress records that the device already holds.
-      const { record, needsPush } =
-        local && shallowEqual(local, remote)
-          ? { record: local, needsPush: false }
-          : RECONCILERS[collection](local, remote, time);
+      const { record, needsPush } = RECONCILERS[collection](local, remote, time);
       if (!isEqual(record, local ?? null)) changedById[id] = record;
-
-      const recordKey = getRecordKey(collection, id);
-      if (needsPush) unpushed[recordKey] = true;
-      else if (state.records.unpushed.has(recordKey)) unpushed[recordKey] = null;
+      if (needsPush) unpushed[getRecordKey(collection, id)] = true;
     }
 
     const cursors = {
@@ -123,12 +95,12 @@ function finishSession(session: Session): AppThunk {
 
 function mergeRemoteSessions(changes: RemoteChanges): AppThunk {
   return (dispatch, getState) => {
-    const remoteById = dispatch(parseDocuments('sessions', changes));
-    for (const remote of Object.values(remoteById)) {
+    const parsedChanges = dispatch(parseRemoteChanges('sessions', changes));
+    for (const remote of Object.values(parsedChanges.remoteById)) {
       const local = selectSession(getState(), remote.id);
       if (local && wouldDropAnswers(local, remote)) dispatch(finishSession(local));
     }
-    dispatch(storeMergedRecords('sessions', remoteById, changes.cursor));
+    dispatch(storeMergedRecords('sessions', parsedChanges));
     for (const session of listSupersededSessions(selectSessions(getState()))) {
       dispatch(finishSession(session));
     }
@@ -137,20 +109,20 @@ function mergeRemoteSessions(changes: RemoteChanges): AppThunk {
 
 function mergeRemoteProgress(changes: RemoteChanges): AppThunk {
   return (dispatch) => {
-    const remoteById = dispatch(parseDocuments('progress', changes));
-    dispatch(restoreQuarantinedProgress(remoteById));
-    dispatch(storeMergedRecords('progress', remoteById, changes.cursor));
+    const parsedChanges = dispatch(parseRemoteChanges('progress', changes));
+    dispatch(restoreQuarantinedProgress(parsedChanges.remoteById));
+    dispatch(storeMergedRecords('progress', parsedChanges));
   };
 }
 
 function mergeRemoteStats(changes: RemoteChanges): AppThunk {
   return (dispatch, getState) => {
-    const remoteById = dispatch(parseDocuments('stats', changes));
-    const remoteStats = remoteById[MAIN_ID];
+    const parsedChanges = dispatch(parseRemoteChanges('stats', changes));
+    const remoteStats = parsedChanges.remoteById[MAIN_ID];
     if (remoteStats && remoteStats.resetAt > selectStats(getState()).resetAt) {
       dispatch(saveRecordsLocallyOrThrow(getResetChanges(getState(), remoteStats)));
     } else {
-      dispatch(storeMergedRecords('stats', remoteById, changes.cursor));
+      dispatch(storeMergedRecords('stats', parsedChanges));
     }
   };
 }
@@ -164,7 +136,7 @@ export function mergeRemoteChanges(collection: SyncedCollection, changes: Remote
   if (collection === 'progress') return mergeRemoteProgress(changes);
   if (collection === 'sessions') return mergeRemoteSessions(changes);
   return (dispatch) => {
-    const remoteById = dispatch(parseDocuments(collection, changes));
-    dispatch(storeMergedRecords(collection, remoteById, changes.cursor));
+    const parsedChanges = dispatch(parseRemoteChanges(collection, changes));
+    dispatch(storeMergedRecords(collection, parsedChanges));
   };
 }
