@@ -73,7 +73,7 @@ describe('verifyReceipt', () => {
   it('signs the API request with the API key', async () => {
     await verifier.verifyReceipt(signPayload(PAYLOAD));
 
-    const bearerToken = server.authorizationHeaders[0]!.replace('Bearer ', '');
+    const bearerToken = server.authorizationHeaders[0].replace('Bearer ', '');
     expect(verify(bearerToken, apiKey.publicKey)).toMatchObject({ bid: APPLICATION_ID });
   });
 

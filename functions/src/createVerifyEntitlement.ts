@@ -7,13 +7,8 @@ import {
 } from 'firebase-functions/https';
 import { z } from 'zod';
 
-import {
-  applyVerification,
-  ENTITLEMENT_SOURCES,
-  type Entitlement,
-  type EntitlementDocument,
-  type Verification,
-} from './entitlement';
+import { ENTITLEMENT_SOURCES, type Entitlement } from '../../src/domain/entitlement';
+import { applyVerification, type EntitlementDocument, type Verification } from './entitlement';
 import { queryStores, type ReceiptStatus } from './queryStores';
 import type { StoreVerifier } from './storeVerifier';
 

@@ -31,7 +31,7 @@ it('records nothing for a pending transaction', () => {
   expect(applyVerification(undefined, verification)).toBeNull();
 });
 
-it('changes nothing when no store answered', () => {
+it('changes nothing when no store responded', () => {
   expect(applyVerification(buildProDocument('1'), buildVerification())).toBeNull();
 });
 
@@ -48,7 +48,7 @@ it('revokes Pro when every transaction is revoked', () => {
   expect(applyVerification(buildProDocument('1'), verification)?.pro).toBe(false);
 });
 
-it('keeps Pro when one transaction is revoked and another has no answer', () => {
+it('keeps Pro when one transaction is revoked and another has no response', () => {
   const verification = buildVerification(buildTransaction('1', 'revoked'));
 
   expect(applyVerification(buildProDocument('1', '2'), verification)?.pro).toBe(true);

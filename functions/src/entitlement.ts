@@ -1,19 +1,11 @@
+import type { Entitlement } from '../../src/domain/entitlement';
 import type { StoreTransaction } from './storeVerifier';
-
-export const ENTITLEMENT_SOURCES = ['store', 'restore'] as const;
-
-export type Entitlement = Readonly<{
-  pro: boolean;
-  source: (typeof ENTITLEMENT_SOURCES)[number];
-  /** Epoch milliseconds of the last answer from a store. */
-  verifiedAt: number;
-}>;
 
 /** The content of `users/{uid}/entitlement/main`. */
 export type EntitlementDocument = Entitlement &
   Readonly<{ transactions: readonly StoreTransaction[] }>;
 
-/** The transactions for which a store answered during one call. */
+/** The transactions for which a store responded during one call. */
 export type Verification = Omit<EntitlementDocument, 'pro'>;
 
 export function isSameTransaction(first: StoreTransaction, second: StoreTransaction): boolean {
@@ -28,13 +20,16 @@ export function applyVerification(
   document: EntitlementDocument | undefined,
   verification: Verification,
 ): EntitlementDocument | null {
-  const settled = verification.transactions.filter(({ status }) => status !== 'pending');
-  if (settled.length === 0) return null;
-
-  const unchanged = (document?.transactions ?? []).filter(
-    (recorded) => !settled.some((transaction) => isSameTransaction(transaction, recorded)),
+  const settledTransactions = verification.transactions.filter(
+    ({ status }) => status !== 'pending',
   );
-  const transactions = [...unchanged, ...settled];
+  if (settledTransactions.length === 0) return null;
+
+  const unchangedTransactions = (document?.transactions ?? []).filter(
+    (recorded) =>
+      !settledTransactions.some((transaction) => isSameTransaction(transaction, recorded)),
+  );
+  const transactions = [...unchangedTransactions, ...settledTransactions];
   return {
     pro: transactions.some(({ status }) => status === 'valid'),
     source: document?.pro ? document.source : verification.source,

@@ -43,7 +43,7 @@ async function refreshTransaction(
 
 /**
  * Fetches the current status of `receipt` and of `recordedTransactions`. The result omits each
- * transaction whose store gave no answer.
+ * transaction whose store did not respond.
  */
 export async function queryStores(
   verifiers: readonly StoreVerifier[],
@@ -51,13 +51,16 @@ export async function queryStores(
   recordedTransactions: readonly StoreTransaction[],
 ): Promise<StoreResults> {
   const { receiptStatus, transactions } = await checkReceipt(verifiers, receipt);
-  const refreshed = await Promise.all(
+  const refreshedTransactions = await Promise.all(
     recordedTransactions
       .filter((recorded) => !transactions.some((checked) => isSameTransaction(checked, recorded)))
       .map((recorded) => refreshTransaction(verifiers, recorded)),
   );
   return {
     receiptStatus,
-    transactions: [...refreshed.filter((transaction) => transaction !== null), ...transactions],
+    transactions: [
+      ...refreshedTransactions.filter((transaction) => transaction !== null),
+      ...transactions,
+    ],
   };
 }

@@ -1,17 +1,11 @@
-import { addDays } from 'date-fns/addDays';
-
-const PURCHASE_STATUS_EXPIRY_DAYS = 3;
+// The Cloud Function bundles this file, so it may import only packages of functions/package.json.
 
 export const ENTITLEMENT_SOURCES = ['store', 'restore'] as const;
 
-/** The cached result of the server's verification. The app never decides it. */
+/** The result of the server's verification. The app caches it and never decides it. */
 export type Entitlement = Readonly<{
   pro: boolean;
   source: (typeof ENTITLEMENT_SOURCES)[number];
+  /** Epoch milliseconds of the latest response from a store. */
   verifiedAt: number;
 }>;
-
-/** A store does not report a declined approval, so the status of a purchase is kept for a limited time. */
-export function isPurchaseStatusExpired(updatedAt: number, now: number): boolean {
-  return now >= addDays(updatedAt, PURCHASE_STATUS_EXPIRY_DAYS).getTime();
-}

@@ -1,4 +1,5 @@
-import { isPurchaseStatusExpired, type Entitlement } from '../../domain/entitlement';
+import type { Entitlement } from '../../domain/entitlement';
+import { isPurchaseStatusExpired } from '../../domain/purchaseStatus';
 import { MAIN_ID, type RecordOf } from '../../storage/collections';
 import { selectNow } from '../deviceSlice';
 import { saveRecordsLocally } from '../recordThunks';
