@@ -5,9 +5,9 @@ import type { ErrorReport } from '../domain/errorReport';
 import { getReportFields, type ReportDraft } from '../domain/reportDraft';
 import { selectOnline } from './deviceSlice';
 import { saveRecordsLocally } from './recordThunks';
-import { getAttemptDelayMs, hasNetworkChangedOrAppResumed, recordUnexpectedError } from './retry';
+import { hasNetworkChangedOrAppResumed, recordUnexpectedError, retryWhileOnline } from './retry';
 import type { Unsubscribe } from './services/device';
-import { addAppListener, type AppListenerApi, type AppThunk, type RootState } from './store';
+import { addAppListener, type AppThunk, type RootState } from './store';
 import { signIn } from './sync/identity';
 
 /** A report that the server has not accepted by then is announced as queued. */
@@ -59,8 +59,11 @@ export function waitForDelivery(reportId: string): AppThunk<Promise<'sent' | 'qu
   };
 }
 
-/** Sends the reports concurrently, so that a refused one does not block the others. */
-function sendQueuedReports(): AppThunk<Promise<void>> {
+/**
+ * Sends the reports concurrently, so that a refused one does not block the others. Resolves to true
+ * when the queue is empty.
+ */
+function sendQueuedReports(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
     try {
       const client = await dispatch(signIn());
@@ -73,15 +76,8 @@ function sendQueuedReports(): AppThunk<Promise<void>> {
     } catch (error) {
       dispatch(recordUnexpectedError(error));
     }
+    return listQueuedReports(getState()).length === 0;
   };
-}
-
-async function sendReportsWithRetry(api: AppListenerApi): Promise<void> {
-  if (selectOnline(api.getState()) === false) return;
-  for (let failureCount = 0; listQueuedReports(api.getState()).length > 0; failureCount += 1) {
-    await api.delay(getAttemptDelayMs(failureCount));
-    await api.pause(api.dispatch(sendQueuedReports()));
-  }
 }
 
 /** Delivers queued reports at launch, on reconnect and after each new one, with sync on or off. */
@@ -92,9 +88,10 @@ export function watchReports(): AppThunk<Unsubscribe> {
       addAppListener({
         predicate: (action, state, previousState) =>
           deliveryRequested.match(action) || hasNetworkChangedOrAppResumed(state, previousState),
-        effect(_action, api) {
+        async effect(_action, api) {
           api.cancelActiveListeners();
-          return sendReportsWithRetry(api);
+          if (listQueuedReports(api.getState()).length === 0) return;
+          await retryWhileOnline(api, () => dispatch(sendQueuedReports()));
         },
       }),
     );

@@ -11,7 +11,7 @@ jest.mock('@react-native-firebase/crashlytics', () => ({
 
 beforeEach(() => {
   jest.clearAllMocks();
-  Constants.expoConfig!.extra = { isCrashlyticsLinked: true };
+  Constants.expoConfig.extra = { isCrashlyticsLinked: true };
 });
 
 it('initializes Crashlytics before the first error', () => {
@@ -35,7 +35,7 @@ it('wraps a thrown string in an Error', () => {
 });
 
 it('does not initialize Crashlytics when it is not linked', () => {
-  Constants.expoConfig!.extra = { isCrashlyticsLinked: false };
+  Constants.expoConfig.extra = { isCrashlyticsLinked: false };
 
   createCrashlyticsReporter();
 

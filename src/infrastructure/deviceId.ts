@@ -1,6 +1,8 @@
 import { getAndroidId, getInstallationTimeAsync, getIosIdForVendorAsync } from 'expo-application';
-import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
+import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
+
+import { hashText } from './syncCrypto';
 
 const DEVICE_ID_LENGTH = 16;
 
@@ -12,8 +14,7 @@ async function hashPlatformId(): Promise<string> {
   const platformId = Platform.OS === 'ios' ? await getIosIdForVendorAsync() : getAndroidId();
   // iOS returns null until the first unlock after a restart.
   const source = `${platformId ?? randomUUID()}/${(await getInstallationTimeAsync()).getTime()}`;
-  const digest = await digestStringAsync(CryptoDigestAlgorithm.SHA256, source);
-  return digest.slice(0, DEVICE_ID_LENGTH);
+  return (await hashText(source)).slice(0, DEVICE_ID_LENGTH);
 }
 
 /** Never rejects. Without a platform id, a random id for this launch keeps the totals correct. */

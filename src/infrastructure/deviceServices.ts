@@ -3,13 +3,13 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
-import { createMMKV } from 'react-native-mmkv';
 
 import type {
   DeviceServices,
   ForegroundMonitor,
   NetworkMonitor,
 } from '../application/services/device';
+import { createMmkvStore } from './mmkvStore';
 
 function createNetworkMonitor(): NetworkMonitor {
   // The reachability check would send requests to a third-party host.
@@ -31,8 +31,7 @@ const foregroundMonitor: ForegroundMonitor = {
 
 export function createDeviceServices(): Omit<DeviceServices, 'crashReporter' | 'deviceId'> {
   return {
-    // The default recovery strategy discards the whole file when one part of it is corrupt.
-    keyValueStore: createMMKV({ id: 'kasane', recoveryStrategy: 'recover-on-error' }),
+    keyValueStore: createMmkvStore('kasane'),
     clock: { now: () => Date.now() },
     networkMonitor: createNetworkMonitor(),
     foregroundMonitor,

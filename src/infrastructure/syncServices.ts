@@ -1,10 +1,10 @@
 import { once } from 'es-toolkit';
 import { Platform } from 'react-native';
-import { createMMKV } from 'react-native-mmkv';
 
 import type { SyncServices } from '../application/services/sync';
 import { createBackupSyncKeyStore } from './backupSyncKeyStore';
 import { iCloudSyncKeyStore } from './iCloudSyncKeyStore';
+import { createMmkvStore } from './mmkvStore';
 import { createSyncKey } from './syncCrypto';
 
 function createFirebaseLoader(): SyncServices['loadFirebase'] {
@@ -25,8 +25,6 @@ export function createSyncServices(): SyncServices {
   const syncKeyStore =
     Platform.OS === 'ios'
       ? iCloudSyncKeyStore
-      : createBackupSyncKeyStore(
-          createMMKV({ id: 'kasane-sync-keys', recoveryStrategy: 'recover-on-error' }),
-        );
+      : createBackupSyncKeyStore(createMmkvStore('kasane-sync-keys'));
   return { loadFirebase: createFirebaseLoader(), syncKeyStore, createSyncKey };
 }

@@ -31,7 +31,7 @@ const UNREACHABLE_VERIFICATION = {
   }),
 };
 
-function launchBuyer(options = {}) {
+function launchDeviceWithBilling(options = {}) {
   const billing = createFakeBilling(
     createMemoryStore(),
     createRefundRecorder(emulators.functions.host),
@@ -40,7 +40,7 @@ function launchBuyer(options = {}) {
 }
 
 async function launchDeviceWithPurchase(options = {}) {
-  const device = launchBuyer(options);
+  const device = launchDeviceWithBilling(options);
   await device.dispatch(acquirePro('store'));
   return device;
 }
@@ -50,7 +50,7 @@ function waitForPro(device: Device, expected = true) {
 }
 
 it('finishes the store transaction only after the server grants Pro', async () => {
-  const device = launchBuyer();
+  const device = launchDeviceWithBilling();
   const proAtFinish = new Set();
   jest.spyOn(device.services.billing, 'finishTransaction').mockImplementation(async () => {
     proAtFinish.add(selectIsPro(device.getState()));
@@ -62,7 +62,7 @@ it('finishes the store transaction only after the server grants Pro', async () =
 });
 
 it('grants Pro at the next launch for a pending purchase that was approved while closed', async () => {
-  const device = launchBuyer();
+  const device = launchDeviceWithBilling();
   device.services.billing.setOutcome('pending');
   await device.dispatch(acquirePro('store'));
   await device.killApp();
@@ -83,7 +83,7 @@ it('grants Pro after a verification timeout and a kill, with no second payment',
 
 it('verifies an unverified purchase on reconnect', async () => {
   const interceptClient = jest.fn(UNREACHABLE_VERIFICATION.interceptClient);
-  const device = launchBuyer({ interceptClient });
+  const device = launchDeviceWithBilling({ interceptClient });
   device.setOnline(false);
   await device.dispatch(acquirePro('store'));
 
@@ -94,7 +94,7 @@ it('verifies an unverified purchase on reconnect', async () => {
 });
 
 it('keeps the purchase pending while its transaction cannot be finished', async () => {
-  const device = launchBuyer();
+  const device = launchDeviceWithBilling();
   jest
     .spyOn(device.services.billing, 'finishTransaction')
     .mockRejectedValue(new Error('store error'));
@@ -115,7 +115,7 @@ it('keeps Pro when verification has been unreachable for 30 days', async () => {
 });
 
 it('stays free for a receipt that the server rejects', async () => {
-  const device = launchBuyer();
+  const device = launchDeviceWithBilling();
   jest
     .spyOn(device.services.billing, 'buy')
     .mockResolvedValue({ status: 'purchased', receipt: INVALID_RECEIPT });

@@ -1,11 +1,10 @@
 import { createAction } from '@reduxjs/toolkit';
 import { noop } from 'es-toolkit';
 
-import { selectOnline } from '../deviceSlice';
-import { getAttemptDelayMs, hasNetworkChangedOrAppResumed } from '../retry';
+import { hasNetworkChangedOrAppResumed, retryWhileOnline } from '../retry';
 import { selectIsPro } from '../selectors/records';
 import type { Unsubscribe } from '../services/device';
-import { addAppListener, type AppListenerApi, type AppThunk, type RootState } from '../store';
+import { addAppListener, type AppThunk, type RootState } from '../store';
 import { selectUid } from '../sync/syncSlice';
 import { needsRetry, verifyEntitlement } from './verification';
 
@@ -15,15 +14,6 @@ function hasUserChanged(state: RootState, previousState: RootState): boolean {
   return selectUid(previousState) !== null && selectUid(state) !== selectUid(previousState);
 }
 
-/** Resolves to false when it stops because the device is offline. */
-async function verifyEntitlementWithRetry(api: AppListenerApi): Promise<boolean> {
-  for (let failureCount = 0; selectOnline(api.getState()) !== false; failureCount += 1) {
-    await api.delay(getAttemptDelayMs(failureCount));
-    if (!needsRetry(await api.pause(api.dispatch(verifyEntitlement())))) return true;
-  }
-  return false;
-}
-
 /**
  * Verifies at launch, on a store update and for a new user. A free learner's store is also queried
  * on foreground and reconnect, which finds a purchase that was approved in the meantime.
@@ -31,7 +21,7 @@ async function verifyEntitlementWithRetry(api: AppListenerApi): Promise<boolean>
 export function watchEntitlement(): AppThunk<Unsubscribe> {
   return (dispatch, _getState, { loadFirebase, billing }) => {
     if (!loadFirebase) return noop;
-    let settled = false;
+    let hasFinalResult = false;
 
     const removeListener = dispatch(
       addAppListener({
@@ -39,13 +29,17 @@ export function watchEntitlement(): AppThunk<Unsubscribe> {
           if (verificationRequested.match(action) || hasUserChanged(state, previousState))
             return true;
           return (
-            hasNetworkChangedOrAppResumed(state, previousState) && !(settled && selectIsPro(state))
+            hasNetworkChangedOrAppResumed(state, previousState) &&
+            !(hasFinalResult && selectIsPro(state))
           );
         },
         async effect(_action, api) {
           api.cancelActiveListeners();
-          settled = false;
-          settled = await verifyEntitlementWithRetry(api);
+          hasFinalResult = false;
+          hasFinalResult = await retryWhileOnline(
+            api,
+            async () => !needsRetry(await dispatch(verifyEntitlement())),
+          );
         },
       }),
     );

@@ -3,7 +3,8 @@ import {
   type Persistence,
   type ReactNativeAsyncStorage,
 } from 'firebase/auth';
-import { createMMKV } from 'react-native-mmkv';
+
+import { createMmkvStore } from '../mmkvStore';
 
 // The package's type declarations omit the exports of its React Native build.
 declare module 'firebase/auth' {
@@ -11,12 +12,10 @@ declare module 'firebase/auth' {
 }
 
 export function createMmkvPersistence(): Persistence {
-  const storage = createMMKV({ id: 'kasane-auth', recoveryStrategy: 'recover-on-error' });
+  const storage = createMmkvStore('kasane-auth');
   return getReactNativePersistence({
     getItem: async (key) => storage.getString(key) ?? null,
     setItem: async (key, value) => storage.set(key, value),
-    async removeItem(key) {
-      storage.remove(key);
-    },
+    removeItem: async (key) => storage.remove(key),
   });
 }

@@ -1,3 +1,5 @@
+import { TimeoutError } from 'es-toolkit/error';
+import { withTimeout } from 'es-toolkit/promise';
 import { FirebaseError } from 'firebase/app';
 
 import { ServerUnreachableError } from '../../application/services/sync';
@@ -24,20 +26,10 @@ export function hasErrorCode(error: unknown, codes: readonly string[]): boolean 
  * write that timed out stays pending in the SDK and can still reach the server.
  */
 export async function awaitResponse<Result>(request: Promise<Result>): Promise<Result> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<never>((_resolve, reject) => {
-    timer = setTimeout(
-      () => reject(new ServerUnreachableError(`No response within ${REQUEST_TIMEOUT_MS} ms`)),
-      REQUEST_TIMEOUT_MS,
-    );
-  });
   try {
-    return await Promise.race([request, timeout]);
+    return await withTimeout(() => request, REQUEST_TIMEOUT_MS);
   } catch (error) {
-    throw hasErrorCode(error, UNREACHABLE_CODES)
-      ? new ServerUnreachableError(String(error))
-      : error;
-  } finally {
-    clearTimeout(timer);
+    const isUnreachable = error instanceof TimeoutError || hasErrorCode(error, UNREACHABLE_CODES);
+    throw isUnreachable ? new ServerUnreachableError(String(error)) : error;
   }
 }
