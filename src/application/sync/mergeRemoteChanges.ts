@@ -57,9 +57,11 @@ function storeMergedRecords<Name extends SyncedCollection>(
     const changedById: Record<string, RecordOf<Name> | null> = {};
     const unpushed: Record<string, true | null> = {};
 
-    for (const id of receivedIds) {
-      const recordKey = getRecordKey(collection, id);
-      if (state.records.unpushed.has(recordKey)) unpushed[recordKey] = null;
+    if (!state.records.unpushed.isEmpty()) {
+      for (const id of receivedIds) {
+        const recordKey = getRecordKey(collection, id);
+        if (state.records.unpushed.has(recordKey)) unpushed[recordKey] = null;
+      }
     }
     for (const [id, remote] of Object.entries(remoteById)) {
       const local = state.records[collection].get(id);

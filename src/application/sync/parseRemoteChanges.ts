@@ -17,7 +17,10 @@ const SCHEMAS: { [Name in SyncedCollection]: v.GenericSchema<RecordOf<Name>> } =
 /** Compares shallowly, and ignores a field that only `document` has, such as `syncedAt`. */
 function matchesRecord(document: unknown, record: Readonly<Record<string, unknown>>): boolean {
   const valueByField: Record<string, unknown> = Object(document);
-  return Object.keys(record).every((field) => valueByField[field] === record[field]);
+  for (const field in record) {
+    if (valueByField[field] !== record[field]) return false;
+  }
+  return true;
 }
 
 /** Reports and skips a document that does not match its schema. */
