@@ -12,8 +12,9 @@ import type { RecordChanges } from '../storage/collections';
 import { revealItem } from './answerThunks';
 import { gradeCard, undoCardGrade } from './flashcardThunks';
 import { loadAppStore } from './launch';
+import { selectNextStep } from './selectors/sessionSteps';
 import { selectOverallTotals } from './selectors/statistics';
-import { selectNextStep, startSession } from './sessionThunks';
+import { startSession } from './sessionThunks';
 
 const PLAN = {
   kind: 'flashcard',

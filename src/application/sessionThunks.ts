@@ -1,4 +1,3 @@
-import { canReveal } from '../domain/allowance';
 import {
   createSession,
   discardSession,
@@ -7,21 +6,21 @@ import {
   type Session,
   type SessionPlan,
 } from '../domain/session';
-import { applyStep, getNextStep, getPendingItems, type SessionStep } from '../domain/sessionStep';
+import { applyStep, type SessionStep } from '../domain/sessionStep';
 import { addTotals } from '../domain/statistics';
 import { addStudyTime, getStudySeconds } from '../domain/studyTime';
 import { MAIN_ID } from '../storage/collections';
-import { selectNow } from './deviceSlice';
 import { refreshTime } from './deviceThunks';
 import { getEditTime, saveAndQueueRecords, saveRecordsLocally } from './recordThunks';
 import { selectShortSessionPlan } from './selectors/questions';
-import { selectProgressById, selectRemainingAllowance, selectStats } from './selectors/records';
+import { selectStats } from './selectors/records';
 import {
   selectResumableSession,
   selectSession,
   selectSessions,
   selectUnfinishedSession,
 } from './selectors/sessions';
+import { selectNextStep } from './selectors/sessionSteps';
 import type { Services } from './services';
 import type { AppThunk, RootState } from './store';
 
@@ -33,21 +32,6 @@ export function buildSession(plan: SessionPlan, state: RootState, services: Serv
     random: services.random,
     time: getEditTime(state, services.clock),
   });
-}
-
-/** Returns what a practice session shows next. */
-export function selectNextStep(
-  state: RootState,
-  sessionId: string,
-  now: number = selectNow(state),
-): SessionStep {
-  const session = selectSession(state, sessionId);
-  if (!session) return { type: 'complete' };
-  const itemKind = session.kind === 'flashcard' ? 'card' : 'question';
-  const remainingAllowance = selectRemainingAllowance(state, itemKind, now);
-  return getNextStep(getPendingItems(session, state.catalog.hasItem), (itemId) =>
-    canReveal(selectProgressById(state).get(itemId), remainingAllowance),
-  );
 }
 
 /**

@@ -10,13 +10,16 @@ type RowProps = ViewProps &
     spread?: boolean;
   }>;
 
-export function Row({ gap = spacing.sm, spread, style, ...props }: RowProps): ReactNode {
+export function Row({ gap, spread, style, ...props }: RowProps): ReactNode {
   return (
-    <View style={[styles.row, spread && styles.spread, { columnGap: gap }, style]} {...props} />
+    <View
+      style={[styles.row, spread && styles.spread, gap !== undefined && { columnGap: gap }, style]}
+      {...props}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
   spread: { flexWrap: 'wrap', justifyContent: 'space-between' },
 });

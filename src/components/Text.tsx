@@ -1,6 +1,8 @@
+import { mapValues } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
+import { createStylesHook } from '../theme/createStylesHook';
 import {
   fontFamilies,
   MAX_FONT_SCALE,
@@ -8,7 +10,6 @@ import {
   type ColorRole,
   type TextVariant,
 } from '../theme/tokens';
-import { usePalette } from '../theme/usePalette';
 
 export type TextProps = NativeTextProps &
   Readonly<{ variant?: TextVariant; color?: ColorRole; bold?: boolean; centered?: boolean }>;
@@ -21,7 +22,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const palette = usePalette();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -30,13 +31,15 @@ export function Text({
         styles[variant],
         bold && styles.bold,
         centered && styles.centered,
-        { color: palette[color] },
+        colorStyles[color],
         style,
       ]}
       {...props}
     />
   );
 }
+
+const useColorStyles = createStylesHook((palette) => mapValues(palette, (color) => ({ color })));
 
 const styles = StyleSheet.create({
   ...typography,

@@ -1,14 +1,20 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { clamp } from 'es-toolkit';
-import { useEffect } from 'react';
+import { useCallback } from 'react';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 
 import { durations } from '../theme/tokens';
 
-/** Follows `fraction`, limited to 0..1, starting from 0. Under reduced motion it does not animate. */
+/**
+ * Follows `fraction`, limited to 0..1, while the screen is focused. It starts from 0, and does not
+ * animate under reduced motion.
+ */
 export function useAnimatedFraction(fraction: number): SharedValue<number> {
   const animatedFraction = useSharedValue(0);
-  useEffect(() => {
-    animatedFraction.set(withTiming(clamp(fraction, 0, 1), { duration: durations.fill }));
-  }, [animatedFraction, fraction]);
+  useFocusEffect(
+    useCallback(() => {
+      animatedFraction.set(withTiming(clamp(fraction, 0, 1), { duration: durations.fill }));
+    }, [animatedFraction, fraction]),
+  );
   return animatedFraction;
 }

@@ -55,7 +55,10 @@ export function applyStep(session: Session, step: SessionStep): Session {
   }
 }
 
-export function getSessionCounts(session: Session, isInBundle: ItemPredicate): SessionCounts {
+export function getSessionCounts(
+  session: Pick<Session, 'itemIds' | 'answers'>,
+  isInBundle: ItemPredicate,
+): SessionCounts {
   const answeredCount = session.answers.filter(({ itemId }) => isInBundle(itemId)).length;
   const totalCount = session.itemIds.filter(isInBundle).length;
   return { answeredCount, totalCount, nextPosition: Math.min(answeredCount + 1, totalCount) };

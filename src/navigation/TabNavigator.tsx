@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useDeferredMount } from '../components/useDeferredMount';
 import { DecksScreen } from '../features/flashcards/DecksScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { MockStartScreen } from '../features/mockExam/MockStartScreen';
@@ -15,10 +17,13 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 /** The tab bar already covers the bottom inset, so a tab's screen must not add it again. */
 function TabLayout({ children }: Readonly<{ children: ReactNode }>): ReactElement {
+  const focused = useIsFocused();
+  // The other tabs mount after the first frame, so that neither the launch nor a first visit waits.
+  const preloaded = useDeferredMount();
   const insets = useSafeAreaInsets();
   return (
     <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>
-      <FocusedStoreProvider>{children}</FocusedStoreProvider>
+      {(focused || preloaded) && <FocusedStoreProvider>{children}</FocusedStoreProvider>}
     </SafeAreaInsetsContext>
   );
 }
@@ -28,7 +33,7 @@ export function TabNavigator(): ReactNode {
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenLayout={({ children }) => <TabLayout>{children}</TabLayout>}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, lazy: false }}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Topics" component={TopicsScreen} />

@@ -9,13 +9,9 @@ import {
 } from '../../src/application/mockExamThunks';
 import { selectStudySettings } from '../../src/application/selectors/records';
 import { selectUnfinishedSessions } from '../../src/application/selectors/sessions';
+import { selectNextStep } from '../../src/application/selectors/sessionSteps';
 import { selectOverallTotals } from '../../src/application/selectors/statistics';
-import {
-  closeSession,
-  recordStudyTime,
-  selectNextStep,
-  startSession,
-} from '../../src/application/sessionThunks';
+import { closeSession, recordStudyTime, startSession } from '../../src/application/sessionThunks';
 import { updateStudySettings } from '../../src/application/settingsThunks';
 import { NOW, PRO_RECORDS } from '../support/builders';
 import { listServerDocuments } from '../support/emulatorServer';

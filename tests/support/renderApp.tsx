@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import { App } from '../../src/App';
 import type { Services } from '../../src/application/services';
@@ -64,4 +65,12 @@ export async function renderSettings(options?: TestOptions) {
   const app = await renderApp(options);
   await pressButton('Settings');
   return app;
+}
+
+/** True if `text` is drawn, even where a sheet or `aria-hidden` hides it from the other queries. */
+export function isTextDisplayed(text: string) {
+  const isDisplayed = (element) =>
+    element === null ||
+    (StyleSheet.flatten(element.props.style)?.display !== 'none' && isDisplayed(element.parent));
+  return screen.queryAllByText(text, { includeHiddenElements: true }).some(isDisplayed);
 }

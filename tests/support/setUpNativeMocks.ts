@@ -9,5 +9,14 @@ jest.mock(
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 // jest-expo's native mock lacks the Android haptics method.
 jest.mock('expo-haptics');
+// A phone hides the content of a hidden Activity with `display: none`. The test renderer does not.
+jest.mock('react', () => {
+  const react = jest.requireActual('react');
+  function Activity(props) {
+    const style = { display: props.mode === 'hidden' ? 'none' : 'contents' };
+    return react.createElement('View', { style }, react.createElement(react.Activity, props));
+  }
+  return { ...react, Activity };
+});
 
 setUpTests();

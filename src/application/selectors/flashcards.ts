@@ -1,12 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { sumBy } from 'es-toolkit';
 
-import { canReveal } from '../../domain/allowance';
 import { pickFlashcardIds } from '../../domain/flashcardSession';
 import { DECK_IDS, type DeckId } from '../../domain/items';
 import { isDue } from '../../domain/progress';
-import type { Session, SessionPlan } from '../../domain/session';
-import { getPendingItems, type PendingItem } from '../../domain/sessionStep';
+import type { SessionPlan } from '../../domain/session';
 import { getCoverage, type Coverage } from '../../domain/statistics';
 import { selectNow } from '../deviceSlice';
 import type { RootState } from '../store';
@@ -78,18 +76,4 @@ export const selectDueCardPlan = createSelector(
     ...plan,
     itemIds: plan.itemIds.filter((cardId) => isDue(progressById.get(cardId), now)),
   }),
-);
-
-/** The ungraded cards of `session` that the allowance permits, in the order they will be shown. */
-export const selectQueuedCards = createSelector(
-  [
-    selectCatalog,
-    selectProgressById,
-    selectCardAllowance,
-    (_state: RootState, session: Session) => session,
-  ],
-  (catalog, progressById, remainingAllowance, session): PendingItem[] =>
-    getPendingItems(session, catalog.hasItem).filter(({ itemId }) =>
-      canReveal(progressById.get(itemId), remainingAllowance),
-    ),
 );

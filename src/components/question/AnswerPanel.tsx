@@ -10,16 +10,15 @@ const MAX_HEIGHT_FRACTION = 0.55;
 const COMPACT_HEIGHT = spacing.md + 4 * (sizes.option + spacing.sm) + sizes.button;
 
 /** `choices` scrolls when the panel is full. `children` is the row of buttons below it. */
-type AnswerPanelProps = Readonly<{ questionId: string; choices?: ReactNode; children: ReactNode }>;
+type AnswerPanelProps = Readonly<{ choices?: ReactNode; children: ReactNode }>;
 
 /** The footer that pins the choices. Its height is limited, so that the stem stays reachable. */
-export function AnswerPanel({ questionId, choices, children }: AnswerPanelProps): ReactNode {
+export function AnswerPanel({ choices, children }: AnswerPanelProps): ReactNode {
   const { height } = useWindowDimensions();
   const scrollView = useRef<ScrollView>(null);
   useEffect(() => {
-    scrollView.current?.scrollTo({ y: 0, animated: false });
     scrollView.current?.flashScrollIndicators();
-  }, [questionId]);
+  }, []);
 
   return (
     <Footer style={{ maxHeight: Math.max(height * MAX_HEIGHT_FRACTION, COMPACT_HEIGHT) }}>

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '../../locales/hooks';
@@ -11,8 +11,10 @@ import type { IconComponent } from '../iconType';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useIsShortWindow } from '../useIsShortWindow';
+import { ChoiceBadge } from './ChoiceBadge';
 import { describeColor } from './colorDescription';
-import { CHOICE_BADGE_SIZE, CHOICE_BORDER_WIDTH, CHOICE_PADDING } from './choiceLayout';
+import { CHOICE_BORDER_WIDTH, CHOICE_PADDING } from './choiceLayout';
+import { useIsUpcomingQuestion } from './QuestionPager';
 
 export type ChoiceState = 'idle' | 'selected' | 'correct' | 'wrong' | 'dimmed';
 
@@ -31,25 +33,30 @@ const APPEARANCES: Record<ChoiceState, ChoiceAppearance> = {
 };
 
 type ChoiceButtonProps = Readonly<{
+  choiceIndex: number;
   displayIndex: number;
   columnCount: 1 | 2;
   label: string;
   swatches?: readonly string[];
   state: ChoiceState;
-  onPress?: () => void;
+  disabled: boolean;
+  onChoose?: (choiceIndex: number) => void;
 }>;
 
-export function ChoiceButton({
+export const ChoiceButton = memo(function ChoiceButton({
+  choiceIndex,
   displayIndex,
   columnCount,
   label,
   swatches,
   state,
-  onPress,
+  disabled,
+  onChoose,
 }: ChoiceButtonProps): ReactNode {
   const { t } = useTranslation();
+  const upcoming = useIsUpcomingQuestion();
   const palette = usePalette();
-  const { background, accent, icon: Icon } = APPEARANCES[state];
+  const { background, accent, icon } = APPEARANCES[state];
   const textVariant = useIsShortWindow() && columnCount === 1 ? 'detail' : 'body';
   const letter = 'ABCD'.charAt(displayIndex);
   const revealed = state !== 'idle' && state !== 'selected';
@@ -60,11 +67,11 @@ export function ChoiceButton({
 
   return (
     <Touchable
-      testID={`answer-option-${displayIndex}`}
+      testID={upcoming ? undefined : `answer-option-${displayIndex}`}
       aria-label={[letter, spokenLabel, ...outcome].join(', ')}
       aria-selected={state === 'selected'}
-      disabled={revealed}
-      onPress={onPress}
+      disabled={disabled}
+      onPress={() => onChoose?.(choiceIndex)}
       style={[
         styles.button,
         columnCount === 2 && styles.halfWidth,
@@ -72,28 +79,7 @@ export function ChoiceButton({
         { backgroundColor: palette[background], borderColor: palette[accent ?? 'outline'] },
       ]}
     >
-      <View
-        style={[
-          styles.badge,
-          {
-            backgroundColor: accent && palette[accent],
-            borderColor: palette[accent ?? 'outlineStrong'],
-          },
-        ]}
-      >
-        {Icon ? (
-          <Icon size={15} strokeWidth={3} color={palette.onPrimary} />
-        ) : (
-          <Text
-            variant="label"
-            bold
-            color={accent ? 'onPrimary' : 'secondaryText'}
-            allowFontScaling={false}
-          >
-            {letter}
-          </Text>
-        )}
-      </View>
+      <ChoiceBadge letter={letter} accent={accent} icon={icon} />
       <View style={[styles.content, swatches && styles.swatchContent]}>
         {swatches && <SwatchStrip colors={swatches} style={styles.swatches} />}
         {(!swatches || revealed) && (
@@ -108,7 +94,7 @@ export function ChoiceButton({
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {
@@ -130,14 +116,6 @@ const styles = StyleSheet.create({
     borderWidth: CHOICE_BORDER_WIDTH,
     paddingHorizontal: CHOICE_PADDING,
     paddingVertical: spacing.xs - 1,
-  },
-  badge: {
-    width: CHOICE_BADGE_SIZE,
-    height: CHOICE_BADGE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.badge,
-    borderWidth: 1,
   },
   content: { flex: 1 },
   // The swatches shrink to make room for their name, so that the options keep their positions.

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ChoiceQuestion } from '../../content/types';
@@ -28,11 +28,13 @@ export function ChoiceList({
   const viewport = useWindowDimensions();
   const labels = question.choices.map((choice) => choice[language]);
   const columnCount = question.choiceSwatches ? 2 : getChoiceColumnCount(labels, viewport);
+  // The marks do not wait for the other choices to be dimmed and disabled.
+  const disabled = useDeferredValue(revealed);
 
   function getChoiceState(choiceIndex: number): ChoiceState {
-    if (!revealed) return choiceIndex === chosen ? 'selected' : 'idle';
-    if (choiceIndex === question.answerIndex) return 'correct';
-    return choiceIndex === chosen ? 'wrong' : 'dimmed';
+    if (revealed && choiceIndex === question.answerIndex) return 'correct';
+    if (choiceIndex === chosen) return revealed ? 'wrong' : 'selected';
+    return disabled ? 'dimmed' : 'idle';
   }
 
   return (
@@ -40,12 +42,14 @@ export function ChoiceList({
       {order.map((choiceIndex, displayIndex) => (
         <ChoiceButton
           key={displayIndex}
+          choiceIndex={choiceIndex}
           displayIndex={displayIndex}
           columnCount={columnCount}
           label={labels[choiceIndex] ?? ''}
           swatches={question.choiceSwatches?.[choiceIndex]}
           state={getChoiceState(choiceIndex)}
-          onPress={() => onChoose?.(choiceIndex)}
+          disabled={disabled}
+          onChoose={onChoose}
         />
       ))}
     </View>

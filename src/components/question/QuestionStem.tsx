@@ -2,32 +2,29 @@ import type { ReactNode } from 'react';
 
 import type { Question } from '../../content/types';
 import { useLanguage } from '../../locales/hooks';
-import { Deferred } from '../Deferred';
 import { Text } from '../Text';
 import { useIsShortWindow } from '../useIsShortWindow';
 import { getDisplayLength } from './choiceLayout';
+import { useIsUpcomingQuestion } from './QuestionPager';
 import { ZoomableFigure } from './ZoomableFigure';
 
 const LONG_STEM_LENGTH = 100;
 
-/** Pass `deferFigure` where nothing is below the figure, so that its late mount moves nothing. */
-type QuestionStemProps = Readonly<{ question: Question; deferFigure?: boolean }>;
-
-export function QuestionStem({ question, deferFigure }: QuestionStemProps): ReactNode {
+export function QuestionStem({ question }: Readonly<{ question: Question }>): ReactNode {
   const stem = question.stem[useLanguage()];
   const shortWindow = useIsShortWindow();
   const regularVariant = getDisplayLength(stem) > LONG_STEM_LENGTH ? 'longStem' : 'stem';
-  const figure = question.figure && <ZoomableFigure figure={question.figure} />;
+  const upcoming = useIsUpcomingQuestion();
   return (
     <>
       <Text
-        testID="question-stem"
+        testID={upcoming ? undefined : 'question-stem'}
         role="heading"
         variant={shortWindow ? 'subheading' : regularVariant}
       >
         {stem}
       </Text>
-      {deferFigure && figure ? <Deferred>{figure}</Deferred> : figure}
+      {question.figure && <ZoomableFigure figure={question.figure} />}
     </>
   );
 }

@@ -1,10 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import Check from 'lucide-react-native/icons/check';
 import Circle from 'lucide-react-native/icons/circle';
 
 import { pressButton, renderApp } from '../../../tests/support/renderApp';
 import { buildContent, buildQuestion, buildText } from '../../../tests/support/testContent';
 import * as haptics from '../haptics';
+
+function queryShownIcons(icon) {
+  return screen
+    .UNSAFE_queryAllByType(icon)
+    .filter((element) => !isHiddenFromAccessibility(element));
+}
 
 function buildFigure(caption: string) {
   return {
@@ -64,8 +70,8 @@ it('marks a correct answer in Japanese with a circle and no check mark', async (
 
   await pressButton(/Key/);
 
-  expect(screen.UNSAFE_queryAllByType(Circle)).toHaveLength(2);
-  expect(screen.UNSAFE_queryAllByType(Check)).toHaveLength(0);
+  expect(queryShownIcons(Circle)).toHaveLength(2);
+  expect(queryShownIcons(Check)).toHaveLength(0);
 });
 
 it('plays a haptic for the grade', async () => {

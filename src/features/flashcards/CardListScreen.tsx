@@ -120,7 +120,7 @@ export function CardListScreen({ route }: StackScreenProps<'CardList'>): ReactNo
             <ListCard
               {...item}
               layout={layout}
-              flipped={flippedById[item.card.id] ?? false}
+              flipped={flippedById[item.card.id]}
               onFlip={flipCard}
             />
           )}

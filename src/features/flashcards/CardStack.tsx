@@ -1,11 +1,11 @@
-import { noop, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { selectNow } from '../../application/deviceSlice';
 import { useAppSelector } from '../../application/hooks';
-import { selectQueuedCards } from '../../application/selectors/flashcards';
 import { selectCatalog, selectProgressById } from '../../application/selectors/records';
+import { selectQueuedItems } from '../../application/selectors/sessionSteps';
 import { screenStyles } from '../../components/Screen';
 import { getCardStatus } from '../../domain/cardStatus';
 import { isRepeat } from '../../domain/flashcardSession';
@@ -24,17 +24,13 @@ type StackEntry = PendingItem & StackPosition & Readonly<{ progress: Progress | 
 
 type CardStackProps = Readonly<{ session: Session; cardSession: CardSession }>;
 
-function refuseGrade(): boolean {
-  return false;
-}
-
 /** Each card keeps its key from the bottom of the stack until it has left, so none is remounted. */
 export function CardStack({ session, cardSession }: CardStackProps): ReactNode {
-  const { step, flipped, history, flipCurrentCard, gradeCurrentCard } = cardSession;
+  const { step, flippedIndexes, history, flipCard, submitGrade } = cardSession;
   const catalog = useAppSelector(selectCatalog);
   const progressById = useAppSelector(selectProgressById);
   const now = useAppSelector(selectNow);
-  const queuedCards = useAppSelector((state) => selectQueuedCards(state, session));
+  const queuedCards = useAppSelector((state) => selectQueuedItems(state, session));
 
   const ungradedCards =
     step.type === 'item' ? uniqBy([step, ...queuedCards], ({ index }) => index) : [];
@@ -50,24 +46,22 @@ export function CardStack({ session, cardSession }: CardStackProps): ReactNode {
       progress: progressById.get(item.itemId),
       depth,
       restDirection: 0,
-      flipped: flipped && depth === 0,
     })),
   ];
 
   function renderCard({ itemId, index, progress, ...position }: StackEntry): ReactNode {
-    // Only the current card gets the handlers, whose identity changes with every render.
-    const isCurrent = step.type === 'item' && step.index === index;
     return (
       <StackCard
         key={index}
+        index={index}
         card={catalog.getFlashcard(itemId)}
         status={isRepeat(session, itemId, index) ? 'repeat' : getCardStatus(progress, now)}
         intervalDays={getIntervalDays(getNextStage(progress?.srStage ?? 0))}
         depth={position.depth}
         restDirection={position.restDirection}
-        flipped={position.flipped}
-        onFlip={isCurrent ? flipCurrentCard : noop}
-        onGrade={isCurrent ? gradeCurrentCard : refuseGrade}
+        flipped={flippedIndexes.includes(index)}
+        onFlip={flipCard}
+        onGrade={submitGrade}
       />
     );
   }

@@ -8,7 +8,13 @@ import {
   NOW,
   parseTime,
 } from '../../../tests/support/builders';
-import { advanceTime, openTab, pressButton, renderApp } from '../../../tests/support/renderApp';
+import {
+  advanceTime,
+  isTextDisplayed,
+  openTab,
+  pressButton,
+  renderApp,
+} from '../../../tests/support/renderApp';
 import { buildContent, buildFlashcard } from '../../../tests/support/testContent';
 import type { RecordChanges } from '../../storage/collections';
 
@@ -43,14 +49,14 @@ describe('a flashcard session', () => {
     expect(screen.queryByRole('button', { name: 'Got it' })).toBeNull();
   });
 
-  it('mounts the next card on its front, without its back', async () => {
+  it('shows the next card on its front, with its back not drawn', async () => {
     await openColorNames();
     await pressButton('Show answer');
 
     fireEvent.press(screen.getByRole('button', { name: 'Got it' }));
 
     expect(screen.getByRole('button', { name: 'Front c1-002' })).toBeOnTheScreen();
-    expect(screen.queryByText('Back c1-002', { includeHiddenElements: true })).toBeNull();
+    expect(isTextDisplayed('Back c1-002')).toBe(false);
   });
 
   it('grades one card on a double tap', async () => {
@@ -79,6 +85,27 @@ describe('a flashcard session', () => {
     for (const grade of ['Again', 'Got it', 'Got it']) await pressButton(grade);
 
     expect(screen.getByLabelText('1 of 2 first try')).toBeOnTheScreen();
+  });
+
+  it('returns a card on undo with the face that was showing', async () => {
+    await openColorNames(SEEN_RECORDS);
+    await activateCard('Front c1-001');
+    await pressButton('Got it');
+
+    await pressButton('Undo last card');
+
+    expect(screen.getByText('Back c1-001')).toBeOnTheScreen();
+  });
+
+  it('turns the card that an undo covers to its front', async () => {
+    await openColorNames(SEEN_RECORDS);
+    await pressButton('Got it');
+    await activateCard('Front c1-002');
+
+    await pressButton('Undo last card');
+    await pressButton('Got it');
+
+    expect(screen.queryByText('Back c1-002')).toBeNull();
   });
 
   it('undoes the last card from the summary', async () => {

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, {
   Easing,
@@ -24,17 +24,13 @@ const FLIP_TIMING = {
 type FlipViewProps = Readonly<{
   flipped: boolean;
   front: ReactNode;
-  /** Not mounted before the first flip, so that no frame can show it early. */
   back: ReactNode;
   faceStyle?: StyleProp<ViewStyle>;
 }>;
 
-/** Rotates between two faces in 3D. It takes the height of the face that is showing. */
+/** Rotates between two faces in 3D, starting from the front. It takes the height of the face that is showing. */
 export function FlipView({ flipped, front, back, faceStyle }: FlipViewProps): ReactNode {
-  const [backMounted, setBackMounted] = useState(flipped);
-  if (flipped && !backMounted) setBackMounted(true);
-
-  const flipFraction = useSharedValue(Number(flipped));
+  const flipFraction = useSharedValue(0);
   useEffect(() => {
     flipFraction.set(withTiming(Number(flipped), FLIP_TIMING));
   }, [flipFraction, flipped]);
@@ -45,11 +41,10 @@ export function FlipView({ flipped, front, back, faceStyle }: FlipViewProps): Re
       <Face restFraction={0} flipFraction={flipFraction} hidden={flipped} style={faceStyle}>
         {front}
       </Face>
-      {backMounted && (
-        <Face restFraction={1} flipFraction={flipFraction} hidden={!flipped} style={faceStyle}>
-          {back}
-        </Face>
-      )}
+
+      <Face restFraction={1} flipFraction={flipFraction} hidden={!flipped} style={faceStyle}>
+        {back}
+      </Face>
     </View>
   );
 }

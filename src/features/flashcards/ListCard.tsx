@@ -25,7 +25,8 @@ type ListCardProps = Readonly<{
   card: Flashcard;
   status: CardStatus;
   layout: ListLayout;
-  flipped: boolean;
+  /** `undefined` before the first flip. */
+  flipped: boolean | undefined;
   onFlip: (card: Flashcard, flipped: boolean) => void;
 }>;
 
@@ -36,23 +37,27 @@ export const ListCard = memo(function ListCard(props: ListCardProps): ReactNode 
   const language = useLanguage();
   const { Front, Back } = FACES[layout];
   const frontLabel = getFaceLabel(card, false, language);
+  const front = (
+    <Touchable
+      aria-label={
+        status === 'seen' ? frontLabel : `${frontLabel}, ${t(`flashcards.status.${status}`)}`
+      }
+      accessibilityHint={t('flashcards.flipHint')}
+      onPress={() => onFlip(card, true)}
+      style={[styles.button, flipped === undefined && styles.face]}
+    >
+      <Front card={card} status={status} />
+    </Touchable>
+  );
+  // Most cards are never flipped, and a search mounts a screenful of them on each keystroke.
+  if (flipped === undefined) return <View style={styles[layout]}>{front}</View>;
+
   return (
     <View style={styles[layout]}>
       <FlipView
         flipped={flipped}
         faceStyle={styles.face}
-        front={
-          <Touchable
-            aria-label={
-              status === 'seen' ? frontLabel : `${frontLabel}, ${t(`flashcards.status.${status}`)}`
-            }
-            accessibilityHint={t('flashcards.flipHint')}
-            onPress={() => onFlip(card, true)}
-            style={styles.button}
-          >
-            <Front card={card} status={status} />
-          </Touchable>
-        }
+        front={front}
         back={
           <>
             <Touchable

@@ -1,5 +1,5 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import type { ReactNode } from 'react';
+import { Activity, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
@@ -7,7 +7,6 @@ import { selectCatalog, selectProgressById } from '../../application/selectors/r
 import { Button } from '../../components/Button';
 import { Celebration } from '../../components/Celebration';
 import { CorrectIcon } from '../../components/CorrectIcon';
-import { Deferred } from '../../components/Deferred';
 import { Footer } from '../../components/Footer';
 import { Row } from '../../components/Row';
 import { screenStyles } from '../../components/Screen';
@@ -28,7 +27,8 @@ type SessionControlsProps = Readonly<{ item: PendingItem; cardSession: CardSessi
 
 /** The hint and the buttons below the stack. Also announces each face as it appears. */
 export function SessionControls({ item, cardSession }: SessionControlsProps): ReactNode {
-  const { flipped, masteredCardId, flipCurrentCard, gradeCurrentCard } = cardSession;
+  const { flippedIndexes, masteredCardId, flipCard, submitGrade } = cardSession;
+  const flipped = flippedIndexes.includes(item.index);
   const { t } = useTranslation();
   const language = useLanguage();
   const { getFlashcard } = useAppSelector(selectCatalog);
@@ -54,11 +54,9 @@ export function SessionControls({ item, cardSession }: SessionControlsProps): Re
           </Text>
         )}
         <View style={styles.reportSlot}>
-          {flipped && (
-            <Deferred>
-              <ReportButton itemId={item.itemId} />
-            </Deferred>
-          )}
+          <Activity mode={flipped ? 'visible' : 'hidden'}>
+            <ReportButton itemId={item.itemId} />
+          </Activity>
         </View>
       </Row>
       <Footer>
@@ -69,19 +67,19 @@ export function SessionControls({ item, cardSession }: SessionControlsProps): Re
               variant="tonal"
               icon={RotateCcw}
               label={t('flashcards.session.again')}
-              onPress={() => guardTap(() => gradeCurrentCard(false))}
+              onPress={() => guardTap(() => submitGrade(item, false))}
             />
             <Button
               flex
               icon={CorrectIcon}
               label={t('flashcards.session.gotIt')}
-              onPress={() => guardTap(() => gradeCurrentCard(true))}
+              onPress={() => guardTap(() => submitGrade(item, true))}
             />
           </Row>
         ) : (
           <Button
             label={t('flashcards.session.showAnswer')}
-            onPress={() => guardTap(flipCurrentCard)}
+            onPress={() => guardTap(() => flipCard(item))}
           />
         )}
       </Footer>

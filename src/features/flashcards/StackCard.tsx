@@ -9,7 +9,9 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { useDeferredMount } from '../../components/useDeferredMount';
 import type { Flashcard } from '../../content/types';
+import type { PendingItem } from '../../domain/sessionStep';
 import { useTranslation } from '../../locales/hooks';
 import { durations } from '../../theme/tokens';
 import { GradeIndicator } from './GradeIndicator';
@@ -30,30 +32,40 @@ export type StackPosition = Readonly<{
   depth: number;
   /** The side by which a graded card leaves, or 0 for an ungraded card. */
   restDirection: SwipeDirection;
-  flipped: boolean;
 }>;
 
 type StackCardProps = StackPosition &
   Readonly<{
+    /** The index in the session's `itemIds`. */
+    index: number;
     card: Flashcard;
     status: DisplayStatus;
+    flipped: boolean;
     /** The review interval that "Got it" would set on a first grade. */
     intervalDays: number;
-    onFlip: () => void;
-    onGrade: (correct: boolean) => boolean;
+    onFlip: (item: PendingItem) => void;
+    onGrade: (item: PendingItem, correct: boolean) => boolean;
   }>;
 
 export const StackCard = memo(function StackCard(props: StackCardProps): ReactNode {
-  const { card, status, intervalDays, depth, restDirection, flipped, onFlip, onGrade } = props;
+  const { index, card, status, intervalDays, depth, restDirection, flipped, onFlip, onGrade } =
+    props;
   const { t } = useTranslation();
   const reducedMotion = useReducedMotion();
   const isCurrent = depth === 0 && restDirection === 0;
   const gradable = status !== 'new';
-  const swipeOptions = { enabled: isCurrent, gradable, restDirection, onFlip, onGrade };
-  const { gesture, offsetX, offsetY } = useCardSwipe(swipeOptions);
+  const item = { itemId: card.id, index };
+  const flipCard = (): void => onFlip(item);
+  const { gesture, offsetX, offsetY } = useCardSwipe({
+    enabled: isCurrent,
+    gradable,
+    restDirection,
+    onFlip: flipCard,
+    onGrade: (correct) => onGrade(item, correct),
+  });
 
   // Neither is visible at first, so they mount after the frame that responds to a grade.
-  const coveredFacesMounted = useDeferredValue(true, false);
+  const coveredFacesMounted = useDeferredMount();
   const indicatorsMounted = useDeferredValue(gradable && depth === 0);
 
   // Under reduced motion a graded card fades out instead of leaving the window.
@@ -88,7 +100,7 @@ export const StackCard = memo(function StackCard(props: StackCardProps): ReactNo
         style={[StyleSheet.absoluteFill, styles.card, !isCurrent && styles.inert, placement]}
       >
         {(depth === 0 || coveredFacesMounted) && (
-          <StackCardFaces card={card} status={status} flipped={flipped} onFlip={onFlip} />
+          <StackCardFaces card={card} status={status} flipped={flipped} onFlip={flipCard} />
         )}
         {indicatorsMounted && (
           <>

@@ -1,8 +1,8 @@
-import { memo, useRef, type ReactNode } from 'react';
+import { memo, useDeferredValue, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { Deferred } from '../../components/Deferred';
+import { Prerender } from '../../components/Prerender';
 import { useIsShortWindow } from '../../components/useIsShortWindow';
 import type { Flashcard } from '../../content/types';
 import { useLanguage, useTranslation } from '../../locales/hooks';
@@ -31,6 +31,8 @@ export const StackCardFaces = memo(function StackCardFaces({
   const styles = useStyles();
   const language = useLanguage();
   const size = useIsShortWindow() ? 'compact' : 'regular';
+  // The rotation does not wait for the layout of the back, which comes into view halfway through it.
+  const deferredFlipped = useDeferredValue(flipped);
   return (
     <FlipView
       flipped={flipped}
@@ -41,11 +43,11 @@ export const StackCardFaces = memo(function StackCardFaces({
         </FaceButton>
       }
       back={
-        <Deferred>
+        <Prerender until={deferredFlipped}>
           <FaceButton label={getFaceLabel(card, true, language)} onFlip={onFlip}>
             <CardBack card={card} size={size} />
           </FaceButton>
-        </Deferred>
+        </Prerender>
       }
     />
   );

@@ -1,28 +1,27 @@
+import { intersection, xor } from 'es-toolkit';
 import { useState } from 'react';
 
 import { revealItem } from '../../application/answerThunks';
 import { gradeCard, undoCardGrade, type CardGrade } from '../../application/flashcardThunks';
 import { useAppDispatch } from '../../application/hooks';
 import { playGradeHaptic } from '../../components/haptics';
-import type { SessionStep } from '../../domain/sessionStep';
+import type { PendingItem, SessionStep } from '../../domain/sessionStep';
 import { useSessionStep } from '../session/useSessionStep';
-
-/** `flipped` is the face that was showing, which undo restores. */
-type HistoryEntry = CardGrade & Readonly<{ flipped: boolean }>;
 
 export type CardSession = Readonly<{
   /** Changes when the grade that finished the session is undone. */
   sessionId: string;
   step: SessionStep;
-  flipped: boolean;
+  /** The indexes in `itemIds` of the cards whose back is showing. A graded card keeps its face for undo. */
+  flippedIndexes: readonly number[];
   /** The grades that can be undone, oldest first. */
-  history: readonly HistoryEntry[];
+  history: readonly CardGrade[];
   /** The card that the latest grade mastered, until the next grade or undo. */
   masteredCardId: string | null;
   showNextStep: () => void;
-  flipCurrentCard: () => void;
+  flipCard: (item: PendingItem) => void;
   /** Returns whether the grade was saved. */
-  gradeCurrentCard: (correct: boolean) => boolean;
+  submitGrade: (item: PendingItem, correct: boolean) => boolean;
   undoLastGrade: () => void;
 }>;
 
@@ -30,40 +29,42 @@ export function useCardSession(initialSessionId: string): CardSession {
   const dispatch = useAppDispatch();
   const [sessionId, setSessionId] = useState(initialSessionId);
   const { step, advanceStep } = useSessionStep(initialSessionId);
-  const [flippedIndex, setFlippedIndex] = useState<number | null>(null);
-  const [history, setHistory] = useState<readonly HistoryEntry[]>([]);
+  const [flippedIndexes, setFlippedIndexes] = useState<readonly number[]>([]);
+  const [history, setHistory] = useState<readonly CardGrade[]>([]);
   const [masteredCardId, setMasteredCardId] = useState<string | null>(null);
-  const flipped = step.type === 'item' && step.index === flippedIndex;
 
   function showNextStep(): void {
     advanceStep(sessionId);
   }
 
-  function flipCurrentCard(): void {
-    if (step.type !== 'item') return;
-    const outcome = dispatch(revealItem(step.itemId));
-    if (outcome === 'saved') setFlippedIndex(flipped ? null : step.index);
+  function flipCard({ itemId, index }: PendingItem): void {
+    const outcome = dispatch(revealItem(itemId));
+    if (outcome === 'saved') setFlippedIndexes((indexes) => xor(indexes, [index]));
     if (outcome === 'blocked') showNextStep();
   }
 
-  function gradeCurrentCard(correct: boolean): boolean {
-    if (step.type !== 'item') return false;
-    const grade = dispatch(gradeCard(sessionId, step.index, correct));
+  function submitGrade({ index }: PendingItem, correct: boolean): boolean {
+    const grade = dispatch(gradeCard(sessionId, index, correct));
     // Also advance without a grade: another device may have graded this card.
     showNextStep();
     if (!grade) return false;
     playGradeHaptic(correct);
-    setHistory([...history, { ...grade, flipped }]);
+    setHistory((grades) => [...grades, grade]);
     setMasteredCardId(grade.newlyMastered ? grade.itemId : null);
     return true;
   }
 
   function undoLastGrade(): void {
-    const entry = history.at(-1);
-    const session = entry && dispatch(undoCardGrade(sessionId, entry));
-    if (!entry || !session) return;
+    const grade = history.at(-1);
+    const session = grade && dispatch(undoCardGrade(sessionId, grade));
+    if (!grade || !session) return;
     setHistory(history.slice(0, -1));
-    setFlippedIndex(entry.flipped ? entry.index : null);
+    setFlippedIndexes((indexes) =>
+      intersection(
+        indexes,
+        history.map(({ index }) => index),
+      ),
+    );
     setMasteredCardId(null);
     setSessionId(session.id);
     advanceStep(session.id);
@@ -72,12 +73,12 @@ export function useCardSession(initialSessionId: string): CardSession {
   return {
     sessionId,
     step,
-    flipped,
+    flippedIndexes,
     history,
     masteredCardId,
     showNextStep,
-    flipCurrentCard,
-    gradeCurrentCard,
+    flipCard,
+    submitGrade,
     undoLastGrade,
   };
 }

@@ -22,25 +22,25 @@ import { FlagButton } from './FlagButton';
 type MockQuestionProps = Readonly<{
   sessionId: string;
   item: MockItem;
-  previousItem: MockItem | undefined;
-  nextItem: MockItem | undefined;
-  onShowItem: (item: MockItem) => void;
+  previousId: string | undefined;
+  nextId: string | undefined;
+  onShowQuestion: (questionId: string) => void;
   onFinish: () => void;
 }>;
 
 export function MockQuestion({
   sessionId,
   item,
-  previousItem,
-  nextItem,
-  onShowItem,
+  previousId,
+  nextId,
+  onShowQuestion,
   onFinish,
 }: MockQuestionProps): ReactNode {
   const { question, position, choiceOrder, answer, flagged } = item;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const flushStudyTime = useStudyTimer(sessionId, question.id);
-  const guardTap = useTapGuard(question.id);
+  const guardTap = useTapGuard();
   const title = t('mockExam.question.title', { position });
   useAnnouncement(`${title}. ${question.stem[useLanguage()]}`);
 
@@ -51,7 +51,7 @@ export function MockQuestion({
 
   return (
     <>
-      <ScrollView key={question.id} contentContainerStyle={screenStyles.content}>
+      <ScrollView contentContainerStyle={screenStyles.content}>
         <Row spread style={styles.titleRow}>
           <SectionLabel>{title}</SectionLabel>
           <FlagButton
@@ -60,11 +60,10 @@ export function MockQuestion({
           />
         </Row>
         <FadeInView style={styles.stem}>
-          <QuestionStem question={question} deferFigure />
+          <QuestionStem question={question} />
         </FadeInView>
       </ScrollView>
       <AnswerPanel
-        questionId={question.id}
         choices={
           <ChoiceList
             question={question}
@@ -79,14 +78,14 @@ export function MockQuestion({
           flex
           variant="tonal"
           label={t('mockExam.question.previous')}
-          disabled={!previousItem}
-          onPress={() => previousItem && guardTap(() => onShowItem(previousItem))}
+          disabled={!previousId}
+          onPress={() => previousId && guardTap(() => onShowQuestion(previousId))}
         />
-        {nextItem ? (
+        {nextId ? (
           <Button
             flex
             label={t('quiz.next')}
-            onPress={() => guardTap(() => onShowItem(nextItem))}
+            onPress={() => guardTap(() => onShowQuestion(nextId))}
           />
         ) : (
           <Button flex label={t('mockExam.question.finish')} onPress={() => guardTap(onFinish)} />

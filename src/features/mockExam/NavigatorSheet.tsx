@@ -22,7 +22,7 @@ const SIX_COLUMN_MIN_WIDTH = 6 * (sizes.touchTarget + 2 * CELL_PADDING) + 2 * sp
 type NavigatorSheetProps = Readonly<{
   items: readonly MockItem[];
   currentItem: MockItem;
-  onShowItem: (item: MockItem) => void;
+  onShowQuestion: (questionId: string) => void;
   onSubmit: () => void;
   onClose: () => void;
 }>;
@@ -30,7 +30,7 @@ type NavigatorSheetProps = Readonly<{
 export function NavigatorSheet({
   items,
   currentItem,
-  onShowItem,
+  onShowQuestion,
   onSubmit,
   onClose,
 }: NavigatorSheetProps): ReactNode {
@@ -67,7 +67,7 @@ export function NavigatorSheet({
                 <QuestionButton
                   item={item}
                   current={item === currentItem}
-                  onPress={() => onShowItem(item)}
+                  onPress={() => onShowQuestion(item.question.id)}
                 />
               </View>
             ))}

@@ -2,7 +2,8 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
 import { moveMockCursor, scoreMockExam } from '../../application/mockExamThunks';
-import { selectMockItems, type MockItem } from '../../application/selectors/mockExam';
+import { selectMockItems } from '../../application/selectors/mockExam';
+import { QuestionPager } from '../../components/question/QuestionPager';
 import { Screen } from '../../components/Screen';
 import type { MockSession } from '../../domain/mockExam';
 import { countMockItems } from '../../domain/mockItems';
@@ -15,26 +16,46 @@ import { SubmitSheet } from './SubmitSheet';
 type RunningExamProps = Readonly<{ session: MockSession; onClose: () => void }>;
 
 export function RunningExam({ session, onClose }: RunningExamProps): ReactNode {
+  const sessionId = session.id;
   const dispatch = useAppDispatch();
   const items = useAppSelector((state) => selectMockItems(state, session));
   // The question id is local state, so that a synced cursor never swaps the question on screen.
-  const [questionId, setQuestionId] = useState(session.itemIds[session.cursor]);
+  const [currentId, setCurrentId] = useState(session.itemIds[session.cursor]);
   const [openSheet, setOpenSheet] = useState<'navigator' | 'submit' | null>(null);
-  const item = items.find(({ question }) => question.id === questionId) ?? items[0];
+  const item = items.find(({ question }) => question.id === currentId) ?? items[0];
+
+  function showQuestion(questionId: string): void {
+    setOpenSheet(null);
+    setCurrentId(questionId);
+    dispatch(moveMockCursor(sessionId, questionId));
+  }
+
+  function openSubmitSheet(): void {
+    setOpenSheet('submit');
+  }
 
   const allQuestionsRemoved = item === undefined;
   useEffect(() => {
-    if (allQuestionsRemoved) dispatch(scoreMockExam(session.id));
-  }, [allQuestionsRemoved, dispatch, session.id]);
+    if (allQuestionsRemoved) dispatch(scoreMockExam(sessionId));
+  }, [allQuestionsRemoved, dispatch, sessionId]);
   if (allQuestionsRemoved) return null;
 
-  function showItem({ question }: MockItem): void {
-    setOpenSheet(null);
-    setQuestionId(question.id);
-    dispatch(moveMockCursor(session.id, question.id));
+  function renderQuestion(questionId: string): ReactNode {
+    const index = items.findIndex(({ question }) => question.id === questionId);
+    return (
+      items[index] && (
+        <MockQuestion
+          sessionId={sessionId}
+          item={items[index]}
+          previousId={items[index - 1]?.question.id}
+          nextId={items[index + 1]?.question.id}
+          onShowQuestion={showQuestion}
+          onFinish={openSubmitSheet}
+        />
+      )
+    );
   }
 
-  const index = items.indexOf(item);
   const counts = countMockItems(items);
   return (
     <Screen
@@ -50,27 +71,24 @@ export function RunningExam({ session, onClose }: RunningExamProps): ReactNode {
         />
       }
     >
-      <MockQuestion
-        sessionId={session.id}
-        item={item}
-        previousItem={items[index - 1]}
-        nextItem={items[index + 1]}
-        onShowItem={showItem}
-        onFinish={() => setOpenSheet('submit')}
+      <QuestionPager
+        currentId={item.question.id}
+        upcomingId={items[items.indexOf(item) + 1]?.question.id}
+        renderQuestion={renderQuestion}
       />
       {openSheet === 'navigator' && (
         <NavigatorSheet
           items={items}
           currentItem={item}
-          onShowItem={showItem}
-          onSubmit={() => setOpenSheet('submit')}
+          onShowQuestion={showQuestion}
+          onSubmit={openSubmitSheet}
           onClose={() => setOpenSheet(null)}
         />
       )}
       {openSheet === 'submit' && (
         <SubmitSheet
           counts={counts}
-          onConfirm={() => dispatch(scoreMockExam(session.id))}
+          onConfirm={() => dispatch(scoreMockExam(sessionId))}
           onCancel={() => setOpenSheet(null)}
         />
       )}

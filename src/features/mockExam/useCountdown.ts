@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { millisecondsInSecond } from 'date-fns/constants';
+import { noop } from 'es-toolkit';
 import { useSyncExternalStore } from 'react';
 
 import { useServices } from '../../application/hooks';
@@ -11,13 +13,18 @@ function subscribeToTicks(listener: () => void): () => void {
   return () => clearInterval(interval);
 }
 
-/** Derives a value from the seconds until `endsAt`, and re-renders only when that value changes. */
+function subscribeToNothing(): () => void {
+  return noop;
+}
+
+/** Derives a value from the seconds until `endsAt`, and re-renders a focused screen when it changes. */
 export function useCountdown<Value>(
   endsAt: number,
   deriveValue: (remainingSeconds: number) => Value,
 ): Value {
   const { clock } = useServices();
-  return useSyncExternalStore(subscribeToTicks, () =>
+  const subscribe = useIsFocused() ? subscribeToTicks : subscribeToNothing;
+  return useSyncExternalStore(subscribe, () =>
     deriveValue(Math.ceil(getRemainingMs(endsAt, clock.now()) / millisecondsInSecond)),
   );
 }

@@ -8,7 +8,6 @@ import { selectProgressById } from '../../application/selectors/records';
 import { Card } from '../../components/Card';
 import { Celebration } from '../../components/Celebration';
 import { CorrectIcon } from '../../components/CorrectIcon';
-import { Deferred } from '../../components/Deferred';
 import { Explanation } from '../../components/question/Explanation';
 import { MasteryDots } from '../../components/question/MasteryDots';
 import { RecallAnswer } from '../../components/question/RecallAnswer';
@@ -49,9 +48,7 @@ export function FeedbackCard({ question, answer }: FeedbackCardProps): ReactNode
         {answer && <OutcomeRow correct={answer.correct} progress={progress} />}
         {answer?.newlyMastered && <MasteryBanner />}
         {question.type === 'recall' && <RecallAnswer question={question} />}
-        <Deferred>
-          <Explanation question={question} />
-        </Deferred>
+        <Explanation question={question} />
       </Card>
       {!answer && (
         <Text variant="label" color="secondaryText" centered>

@@ -1,24 +1,24 @@
 import type { ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { useAppSelector } from '../../application/hooks';
-import { selectCatalog } from '../../application/selectors/records';
+import { selectSessionCounts } from '../../application/selectors/sessionSteps';
 import { CloseHeader } from '../../components/headers';
 import { Text } from '../../components/Text';
-import { findAnswer, type Session } from '../../domain/session';
-import { getSessionCounts } from '../../domain/sessionStep';
 import { useTranslation } from '../../locales/hooks';
 import { ReportButton } from '../report/ReportButton';
 import { BookmarkButton } from '../session/BookmarkButton';
+import { useSessionAnswer } from './useSessionAnswer';
 
-type QuizHeaderProps = Readonly<{ session: Session; questionId: string; onClose: () => void }>;
+type QuizHeaderProps = Readonly<{ sessionId: string; questionId: string; onClose: () => void }>;
 
-export function QuizHeader({ session, questionId, onClose }: QuizHeaderProps): ReactNode {
+export function QuizHeader({ sessionId, questionId, onClose }: QuizHeaderProps): ReactNode {
   const { t } = useTranslation();
-  const { answeredCount, nextPosition, totalCount } = getSessionCounts(
-    session,
-    useAppSelector(selectCatalog).hasItem,
+  const { answeredCount, nextPosition, totalCount } = useAppSelector(
+    (state) => selectSessionCounts(state, sessionId),
+    shallowEqual,
   );
-  const position = findAnswer(session, questionId) ? answeredCount : nextPosition;
+  const position = useSessionAnswer(sessionId, questionId) ? answeredCount : nextPosition;
   return (
     <CloseHeader
       onClose={onClose}
@@ -30,8 +30,10 @@ export function QuizHeader({ session, questionId, onClose }: QuizHeaderProps): R
         >{`${position} / ${totalCount}`}</Text>
       }
     >
-      <BookmarkButton questionId={questionId} />
-      <ReportButton itemId={questionId} />
+      <>
+        <BookmarkButton questionId={questionId} />
+        <ReportButton itemId={questionId} />
+      </>
     </CloseHeader>
   );
 }

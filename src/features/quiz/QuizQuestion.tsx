@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { memo, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -8,43 +8,46 @@ import { selectCatalog } from '../../application/selectors/records';
 import { selectSessionAnswer } from '../../application/selectors/sessions';
 import { FadeInView } from '../../components/FadeInView';
 import { playGradeHaptic } from '../../components/haptics';
+import { AnswerPanel } from '../../components/question/AnswerPanel';
 import { QuestionStem } from '../../components/question/QuestionStem';
 import { screenStyles } from '../../components/Screen';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { findAnswer, type Session, type SessionAnswer } from '../../domain/session';
+import type { SessionAnswer } from '../../domain/session';
 import { useLanguage } from '../../locales/hooks';
 import { spacing } from '../../theme/tokens';
 import { QuestionTopic } from '../session/QuestionTopic';
 import { useStudyTimer } from '../session/useStudyTimer';
-import { FeedbackCard } from './FeedbackCard';
-import { QuizFooter } from './QuizFooter';
-import { RecallHint } from './RecallHint';
+import { QuizButtons } from './QuizButtons';
+import { QuizChoices } from './QuizChoices';
+import { QuizFeedback } from './QuizFeedback';
 
-type QuizQuestionProps = Readonly<{ session: Session; questionId: string; onNext: () => void }>;
+type QuizQuestionProps = Readonly<{ sessionId: string; questionId: string; onNext: () => void }>;
 
-export function QuizQuestion({ session, questionId, onNext }: QuizQuestionProps): ReactNode {
+export const QuizQuestion = memo(function QuizQuestion({
+  sessionId,
+  questionId,
+  onNext,
+}: QuizQuestionProps): ReactNode {
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const question = useAppSelector(selectCatalog).getQuestion(questionId);
-  const flushStudyTime = useStudyTimer(session.id, questionId);
+  const flushStudyTime = useStudyTimer(sessionId, questionId);
   const reducedMotion = useReducedMotion();
   const scrollView = useRef<ScrollView>(null);
-  const [revealedId, setRevealedId] = useState<string | null>(null);
-  const answer = findAnswer(session, questionId);
-  const revealed = revealedId === questionId || answer !== undefined;
+  const [answerShown, setAnswerShown] = useState(false);
   useAnnouncement(question.stem[useLanguage()]);
 
   function showAnswer(): void {
     const outcome = dispatch(revealItem(questionId));
     if (outcome === 'blocked') onNext();
-    if (outcome === 'saved') setRevealedId(questionId);
+    if (outcome === 'saved') setAnswerShown(true);
   }
 
   function gradeAnswer(chosen: SessionAnswer['chosen']): void {
     flushStudyTime();
-    const outcome = dispatch(submitAnswer(session.id, questionId, chosen));
+    const outcome = dispatch(submitAnswer(sessionId, questionId, chosen));
     if (outcome === 'blocked') onNext();
-    const savedAnswer = selectSessionAnswer(store.getState(), session.id, questionId);
+    const savedAnswer = selectSessionAnswer(store.getState(), sessionId, questionId);
     if (outcome !== 'saved' || !savedAnswer) return;
     playGradeHaptic(savedAnswer.correct);
     // The learner has read a recall explanation before grading, so only mastery needs a stop.
@@ -60,34 +63,37 @@ export function QuizQuestion({ session, questionId, onNext }: QuizQuestionProps)
 
   return (
     <>
-      <ScrollView
-        key={questionId}
-        ref={scrollView}
-        contentContainerStyle={[screenStyles.content, styles.content]}
-      >
+      <ScrollView ref={scrollView} contentContainerStyle={[screenStyles.content, styles.content]}>
         <FadeInView style={styles.stem}>
           <QuestionTopic question={question} />
-          <QuestionStem question={question} deferFigure />
+          <QuestionStem question={question} />
         </FadeInView>
-        {revealed && (
-          <FadeInView onLayout={scrollToFeedback}>
-            <FeedbackCard question={question} answer={answer} />
-          </FadeInView>
-        )}
-        {!revealed && question.type === 'recall' && <RecallHint />}
+        <QuizFeedback
+          sessionId={sessionId}
+          question={question}
+          answerShown={answerShown}
+          onLayout={scrollToFeedback}
+        />
       </ScrollView>
-      <QuizFooter
-        question={question}
-        choiceOrder={session.choiceOrders[questionId]}
-        revealed={revealed}
-        answer={answer}
-        onShowAnswer={showAnswer}
-        onAnswer={gradeAnswer}
-        onNext={onNext}
-      />
+      <AnswerPanel
+        choices={
+          question.type === 'choice' && (
+            <QuizChoices sessionId={sessionId} question={question} onChoose={gradeAnswer} />
+          )
+        }
+      >
+        <QuizButtons
+          sessionId={sessionId}
+          question={question}
+          answerShown={answerShown}
+          onShowAnswer={showAnswer}
+          onAnswer={gradeAnswer}
+          onNext={onNext}
+        />
+      </AnswerPanel>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingTop: spacing.lg },

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import {
   buildAnswer,
@@ -14,7 +14,13 @@ import {
   getStem,
   startTopicSession,
 } from '../../../tests/support/quizSteps';
-import { advanceTime, openTab, pressButton, renderApp } from '../../../tests/support/renderApp';
+import {
+  advanceTime,
+  isTextDisplayed,
+  openTab,
+  pressButton,
+  renderApp,
+} from '../../../tests/support/renderApp';
 import { simulateFullStorage } from '../../../tests/support/storage';
 import * as textModule from '../../components/Text';
 
@@ -88,7 +94,7 @@ describe('feedback', () => {
     await pressButton(/Key$/);
 
     expect(screen.getByText('That wasn’t saved')).toBeOnTheScreen();
-    expect(screen.queryByText('Explanation q1-002', { includeHiddenElements: true })).toBeNull();
+    expect(isTextDisplayed('Explanation q1-002')).toBe(false);
   });
 });
 
@@ -155,6 +161,45 @@ it('counts 30 s of study time for 20 s on screen, 10 min in the background and 1
   await pressButton('Close');
 
   expect(app.readRecords().stats.main.totalsByDevice['device-a'].studySeconds).toBe(30);
+});
+
+describe('the upcoming question', () => {
+  beforeEach(() => jest.clearAllMocks());
+
+  it('is rendered before Next is tapped', async () => {
+    await openChoiceQuestion();
+
+    expect(screen.getByText('Stem q1-004', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  it('is not drawn', async () => {
+    await openChoiceQuestion();
+
+    expect(isTextDisplayed('Stem q1-004')).toBe(false);
+  });
+
+  it('is announced only when it is shown', async () => {
+    await openChoiceQuestion();
+
+    await answerQuestion();
+
+    const { calls } = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mock;
+    expect(calls.map(([message]) => message)).toEqual([
+      'Stem q1-002',
+      'Correct. Answer: Key',
+      'Stem q1-004',
+    ]);
+  });
+
+  it('gets no study time', async () => {
+    const app = await openChoiceQuestion();
+    await pressButton(/Key$/);
+
+    await pressButton('Close');
+
+    const [session] = Object.values(app.readRecords().sessions);
+    expect(Object.keys(session.studyMsByItemId)).toEqual(['q1-002']);
+  });
 });
 
 describe('resuming', () => {

@@ -8,7 +8,7 @@ import { usePauseOnLeave } from '../session/usePauseOnLeave';
 import { useRouteSession } from '../session/useRouteSession';
 import { useSessionStep } from '../session/useSessionStep';
 import { QuizHeader } from './QuizHeader';
-import { QuizQuestion } from './QuizQuestion';
+import { QuizPager } from './QuizPager';
 
 export function QuizScreen({ navigation, route }: StackScreenProps<'Quiz'>): ReactNode {
   const { sessionId } = route.params;
@@ -38,9 +38,11 @@ export function QuizScreen({ navigation, route }: StackScreenProps<'Quiz'>): Rea
     <Screen
       scrollable={false}
       insetBottom={false}
-      header={<QuizHeader session={session} questionId={step.itemId} onClose={navigation.goBack} />}
+      header={
+        <QuizHeader sessionId={sessionId} questionId={step.itemId} onClose={navigation.goBack} />
+      }
     >
-      <QuizQuestion session={session} questionId={step.itemId} onNext={showNextStep} />
+      <QuizPager sessionId={sessionId} currentId={step.itemId} onNext={showNextStep} />
     </Screen>
   );
 }

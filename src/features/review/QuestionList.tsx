@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
@@ -24,8 +24,6 @@ export function QuestionList({
   emptyState,
   onOpen,
 }: QuestionListProps): ReactNode {
-  const language = useLanguage();
-  const catalog = useAppSelector(selectCatalog);
   return (
     <FlatList
       data={questionIds}
@@ -36,20 +34,42 @@ export function QuestionList({
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={emptyState}
-      renderItem={({ item: questionId, index }) => {
-        const question = catalog.getQuestion(questionId);
-        return (
-          <ListGroupItem index={index} count={questionIds.length}>
-            <Touchable onPress={() => onOpen(questionId)} style={styles.row}>
-              <QuestionTopic question={question} areaOnly />
-              <Text numberOfLines={2}>{question.stem[language]}</Text>
-            </Touchable>
-          </ListGroupItem>
-        );
-      }}
+      renderItem={({ item: questionId, index }) => (
+        <QuestionRow
+          questionId={questionId}
+          index={index}
+          count={questionIds.length}
+          onOpen={onOpen}
+        />
+      )}
     />
   );
 }
+
+type QuestionRowProps = Readonly<{
+  questionId: string;
+  index: number;
+  count: number;
+  onOpen: (questionId: string) => void;
+}>;
+
+const QuestionRow = memo(function QuestionRow({
+  questionId,
+  index,
+  count,
+  onOpen,
+}: QuestionRowProps): ReactNode {
+  const language = useLanguage();
+  const question = useAppSelector(selectCatalog).getQuestion(questionId);
+  return (
+    <ListGroupItem index={index} count={count}>
+      <Touchable onPress={() => onOpen(questionId)} style={styles.row}>
+        <QuestionTopic question={question} areaOnly />
+        <Text numberOfLines={2}>{question.stem[language]}</Text>
+      </Touchable>
+    </ListGroupItem>
+  );
+});
 
 const styles = StyleSheet.create({
   header: { marginBottom: spacing.md },

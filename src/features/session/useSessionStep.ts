@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import { useAppDispatch, useAppStore } from '../../application/hooks';
-import { advanceSession, selectNextStep } from '../../application/sessionThunks';
+import { selectNextStep } from '../../application/selectors/sessionSteps';
+import { advanceSession } from '../../application/sessionThunks';
 import type { SessionStep } from '../../domain/sessionStep';
 
 type SessionStepState = Readonly<{ step: SessionStep; advanceStep: (sessionId: string) => void }>;
@@ -14,5 +15,10 @@ export function useSessionStep(initialSessionId: string): SessionStepState {
   useEffect(() => {
     dispatch(advanceSession(initialSessionId));
   }, [dispatch, initialSessionId]);
-  return { step, advanceStep: (sessionId) => setStep(dispatch(advanceSession(sessionId))) };
+
+  function advanceStep(sessionId: string): void {
+    setStep(dispatch(advanceSession(sessionId)));
+  }
+
+  return { step, advanceStep };
 }
