@@ -12,6 +12,7 @@ import type { RecordChanges } from '../storage/collections';
 import { revealItem } from './answerThunks';
 import { gradeCard, undoCardGrade } from './flashcardThunks';
 import { loadAppStore } from './launch';
+import { saveRecordsLocally } from './recordThunks';
 import { selectNextStep } from './selectors/sessionSteps';
 import { selectOverallTotals } from './selectors/statistics';
 import { startSession } from './sessionThunks';
@@ -152,6 +153,18 @@ describe('undoCardGrade', () => {
       dueAt: parseTime('2027-05-12T12:00'),
       totalAttempts: 3,
     });
+  });
+
+  it('keeps the history that a pull added after the grade', () => {
+    const { store, sessionId, gradeCardAtIndex, getProgress } = startCardSession();
+    const grade = gradeCardAtIndex(0, true);
+    store.dispatch(
+      saveRecordsLocally(buildProgressRecords({ ...getProgress(), totalAttempts: 9 })),
+    );
+
+    store.dispatch(undoCardGrade(sessionId, grade));
+
+    expect(getProgress().totalAttempts).toBe(9);
   });
 
   it('stamps the restored Progress later than the grade', () => {

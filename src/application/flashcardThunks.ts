@@ -73,9 +73,12 @@ export function undoCardGrade(sessionId: string, grade: CardGrade): AppThunk<Ses
     const id = session.state === 'finished' ? createId() : sessionId;
     const revertedSession: Session = { ...removeLastAnswer(session, time), id, state: 'active' };
     const currentProgress = selectProgressOrDefault(state, itemId);
-    const progress = isRepeat(session, itemId, index)
-      ? {}
-      : { [itemId]: restoreProgress(currentProgress, previousProgress, time) };
+    // A pull can add history after the grade, which restoring `previousProgress` would erase.
+    const hasOtherAnswers = currentProgress.totalAttempts > previousProgress.totalAttempts + 1;
+    const progress =
+      isRepeat(session, itemId, index) || hasOtherAnswers
+        ? {}
+        : { [itemId]: restoreProgress(currentProgress, previousProgress, time) };
     const saved = dispatch(saveAndQueueRecords({ progress, sessions: { [id]: revertedSession } }));
     return saved ? revertedSession : null;
   };
