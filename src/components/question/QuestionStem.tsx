@@ -3,17 +3,17 @@ import type { ReactNode } from 'react';
 import type { Question } from '../../content/types';
 import { useLanguage } from '../../locales/hooks';
 import { Text } from '../Text';
+import { estimateTextWidthEm } from '../textWidth';
 import { useIsShortWindow } from '../useIsShortWindow';
-import { getDisplayLength } from './choiceLayout';
 import { useIsUpcomingQuestion } from './QuestionPager';
 import { ZoomableFigure } from './ZoomableFigure';
 
-const LONG_STEM_LENGTH = 100;
+const LONG_STEM_WIDTH_EM = 50;
 
 export function QuestionStem({ question }: Readonly<{ question: Question }>): ReactNode {
   const stem = question.stem[useLanguage()];
   const shortWindow = useIsShortWindow();
-  const regularVariant = getDisplayLength(stem) > LONG_STEM_LENGTH ? 'longStem' : 'stem';
+  const regularVariant = estimateTextWidthEm(stem) > LONG_STEM_WIDTH_EM ? 'longStem' : 'stem';
   const upcoming = useIsUpcomingQuestion();
   return (
     <>

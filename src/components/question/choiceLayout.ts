@@ -1,5 +1,3 @@
-import { sumBy } from 'es-toolkit';
-
 import { spacing } from '../../theme/tokens';
 import { estimateTextWidthEm } from '../textWidth';
 import { getGridCellWidth, getScaledFontSize, type Viewport } from '../viewport';
@@ -11,14 +9,6 @@ export const CHOICE_BADGE_SIZE = 26;
 
 /** Covers the error of `estimateTextWidthEm`, so that a label in the grid never wraps. */
 const WIDTH_SAFETY_FACTOR = 1.12;
-const FIRST_FULL_WIDTH_CODE = 0x2000;
-
-/** Returns the length of `text` in half-width characters. A full-width character counts double. */
-export function getDisplayLength(text: string): number {
-  return sumBy([...text], (character) =>
-    character.charCodeAt(0) >= FIRST_FULL_WIDTH_CODE ? 2 : 1,
-  );
-}
 
 /** Returns 2 when every label fits on one line of a 2×2 grid, and 1 otherwise. */
 export function getChoiceColumnCount(labels: readonly string[], viewport: Viewport): 1 | 2 {
