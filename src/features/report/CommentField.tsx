@@ -7,7 +7,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { MAX_COMMENT_LENGTH } from '../../domain/errorReport';
-import type { DraftProblem, ReportDraft } from '../../domain/reportDraft';
+import type { DraftError, ReportDraft } from '../../domain/reportDraft';
 import { useTranslation } from '../../locales/hooks';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { MAX_FONT_SCALE, radius, spacing, typography } from '../../theme/tokens';
@@ -16,9 +16,9 @@ import { usePalette } from '../../theme/usePalette';
 /** Leaves room for Send above the keyboard on a small phone. */
 const WINDOW_HEIGHT_FRACTION = 0.12;
 
-type CommentFieldProps = Readonly<{ control: Control<ReportDraft>; problem?: DraftProblem }>;
+type CommentFieldProps = Readonly<{ control: Control<ReportDraft>; draftError?: DraftError }>;
 
-export function CommentField({ control, problem }: CommentFieldProps): ReactNode {
+export function CommentField({ control, draftError }: CommentFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
@@ -27,7 +27,7 @@ export function CommentField({ control, problem }: CommentFieldProps): ReactNode
   // The input is uncontrolled, because setting `value` interrupts Japanese composition on iOS.
   const [initialValue] = useState(value);
   const lengths = { length: value.length, maxLength: MAX_COMMENT_LENGTH };
-  const tooLong = problem === 'tooLong';
+  const tooLong = draftError === 'tooLong';
   const detailColor = tooLong ? 'error' : 'secondaryText';
   useAnnouncement(tooLong ? t('report.problems.tooLong', lengths) : '');
 
@@ -50,8 +50,8 @@ export function CommentField({ control, problem }: CommentFieldProps): ReactNode
         onChangeText={onChange}
         style={[styles.input, tooLong && styles.invalidInput, { height }]}
       />
-      <Text variant="detail" color={detailColor} style={styles.problem}>
-        {problem && t(`report.problems.${problem}`, lengths)}
+      <Text variant="detail" color={detailColor} style={styles.draftError}>
+        {draftError && t(`report.problems.${draftError}`, lengths)}
       </Text>
     </>
   );
@@ -73,5 +73,5 @@ const useStyles = createStylesHook((palette) => ({
   },
   invalidInput: { borderColor: palette.error, outlineColor: palette.error },
   // Keeps its line when empty, so that the form does not move under the learner's finger.
-  problem: { minHeight: typography.detail.lineHeight },
+  draftError: { minHeight: typography.detail.lineHeight },
 }));

@@ -10,7 +10,7 @@ import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/Toast';
-import { findDraftProblem, hasComment, type ReportDraft } from '../../domain/reportDraft';
+import { findDraftError, hasComment, type ReportDraft } from '../../domain/reportDraft';
 import { useTranslation } from '../../locales/hooks';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { radius, spacing } from '../../theme/tokens';
@@ -31,7 +31,7 @@ export function ReportSheet({ itemId, onClose }: ReportSheetProps): ReactNode {
   const { control, handleSubmit, formState } = useForm({ defaultValues: EMPTY_DRAFT });
   const [category, comment] = useWatch({ control, name: ['category', 'comment'] });
   const draft = { category, comment };
-  const problem = findDraftProblem(draft);
+  const draftError = findDraftError(draft);
 
   async function sendReport(submittedDraft: ReportDraft): Promise<void> {
     const reportId = dispatch(queueReport(itemId, submittedDraft));
@@ -58,10 +58,10 @@ export function ReportSheet({ itemId, onClose }: ReportSheetProps): ReactNode {
   // The comment is in the footer, so that it and Send stay above the keyboard.
   const footer = (
     <>
-      <CommentField control={control} problem={problem} />
+      <CommentField control={control} draftError={draftError} />
       <Button
         label={t('report.send')}
-        disabled={problem !== undefined}
+        disabled={draftError !== undefined}
         loading={formState.isSubmitting}
         onPress={handleSubmit(sendReport)}
       />
