@@ -4,7 +4,7 @@ const globals = require('globals');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**'];
 
-const PACKAGE_ROOT_IMPORTS = ['date-fns', 'lucide-react-native'].map((name) => ({
+const PACKAGE_ROOT_IMPORTS = ['date-fns', 'es-toolkit', 'lucide-react-native'].map((name) => ({
   name,
   allowTypeImports: true,
   message: 'Import the single module: the package root adds all of it to the bundle.',

@@ -1,5 +1,5 @@
 import { createAction } from '@reduxjs/toolkit';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 import type { ErrorReport } from '../domain/errorReport';
 import { getReportFields, type ReportDraft } from '../domain/reportDraft';

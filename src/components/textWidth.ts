@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 function estimateCharacterWidth(character: string): number {
   if (/[\s.,:;'’()/Iijlftr-]/.test(character)) return 0.35;

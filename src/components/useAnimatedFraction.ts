@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { useCallback } from 'react';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 

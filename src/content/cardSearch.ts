@@ -1,4 +1,6 @@
-import { compact, deburr, memoize } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { memoize } from 'es-toolkit/function/memoize';
+import { deburr } from 'es-toolkit/string/deburr';
 import { toHiragana } from 'wanakana';
 
 import type { Flashcard } from './types';

@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
 import type { DeckId } from '../domain/items';
 import type { Area, ContentBundle, Flashcard, Question, Subtopic } from './types';

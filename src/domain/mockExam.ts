@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 import { millisecondsInDay } from 'date-fns/constants';
 import { startOfDay } from 'date-fns/startOfDay';
-import { xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array/xor';
 
 import { addAnswer, findAnswer, type Session } from './session';
 import { getEditTimestamp, type EditTime } from './time';

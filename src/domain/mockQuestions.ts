@@ -1,4 +1,8 @@
-import { compact, countBy, groupBy, sumBy, zip } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { countBy } from 'es-toolkit/array/countBy';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { zip } from 'es-toolkit/array/zip';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { QuestionMetadata } from './items';
 import { MOCK_EXAM } from './mockExam';

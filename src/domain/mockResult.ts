@@ -1,4 +1,5 @@
-import { groupBy, keyBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { keyBy } from 'es-toolkit/array/keyBy';
 
 import { MOCK_EXAM, type MockSession } from './mockExam';
 import { applyAnswer, createProgress, type Progress, type ProgressLookup } from './progress';

@@ -1,4 +1,6 @@
-import { groupBy, isEqual, sortBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { mergeProgress, mergeSessions } from './merge';
 import type { Progress } from './progress';

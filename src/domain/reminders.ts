@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { set } from 'date-fns/set';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { isDue, type Progress } from './progress';
 import type { Reminder } from './settings';

@@ -1,4 +1,4 @@
-import { countBy } from 'es-toolkit';
+import { countBy } from 'es-toolkit/array/countBy';
 
 import type { Session } from './session';
 

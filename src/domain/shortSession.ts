@@ -1,6 +1,9 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
-import { compact, groupBy, partition, zip } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { partition } from 'es-toolkit/array/partition';
+import { zip } from 'es-toolkit/array/zip';
 
 import type { QuestionMetadata } from './items';
 import { compareDueAt, isDue, isNew, type Progress, type ProgressLookup } from './progress';

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 import type { SyncKeyStore } from '../application/services/sync';
 import type { KeyValueStore } from '../storage/keyValueStore';

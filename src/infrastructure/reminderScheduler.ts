@@ -1,4 +1,5 @@
-import { difference, Mutex } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import {
   addNotificationResponseReceivedListener,
   AndroidImportance,

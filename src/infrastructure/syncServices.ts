@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { once } from 'es-toolkit/function/once';
 import { Platform } from 'react-native';
 
 import type { SyncServices } from '../application/services/sync';

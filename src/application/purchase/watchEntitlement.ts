@@ -1,5 +1,5 @@
 import { createAction } from '@reduxjs/toolkit';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 import { hasNetworkChangedOrAppResumed, retryWhileOnline } from '../retry';
 import { selectIsPro } from '../selectors/records';

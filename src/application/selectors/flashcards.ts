@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { pickFlashcardIds } from '../../domain/flashcardSession';
 import { DECK_IDS, type DeckId } from '../../domain/items';

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
 
 import {
   findAnswer,

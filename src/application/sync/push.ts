@@ -1,4 +1,7 @@
-import { chunk, compact, difference, isEqual } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { compact } from 'es-toolkit/array/compact';
+import { difference } from 'es-toolkit/array/difference';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { getRecordKey } from '../../storage/collections';
 import type { FirebaseClient } from '../services/sync';

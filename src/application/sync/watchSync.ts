@@ -1,5 +1,5 @@
 import { createAction, isAnyOf } from '@reduxjs/toolkit';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 import { getAttemptDelayMs, hasNetworkChangedOrAppResumed } from '../retry';
 import { selectStats } from '../selectors/records';

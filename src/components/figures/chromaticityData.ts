@@ -1,4 +1,5 @@
-import { once, range } from 'es-toolkit';
+import { once } from 'es-toolkit/function/once';
+import { range } from 'es-toolkit/math/range';
 
 import {
   type Chromaticity,

@@ -1,4 +1,4 @@
-import { at } from 'es-toolkit';
+import { at } from 'es-toolkit/array/at';
 
 import {
   GAMUT_PRIMARIES,

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import { describeChromaticity } from './label/chromaticity';
 import { describeHueCircle } from './label/hueCircle';

@@ -1,4 +1,5 @@
-import { range, windowed } from 'es-toolkit';
+import { windowed } from 'es-toolkit/array/windowed';
+import { range } from 'es-toolkit/math/range';
 
 import {
   type Box,

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { Box, Point, Size } from './geometry';
 import { estimateTextSize, wrapText } from './textLayout';

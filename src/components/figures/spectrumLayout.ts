@@ -1,5 +1,5 @@
 import { curveMonotoneX, line } from 'd3-shape';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { MAX_WAVELENGTH, MIN_WAVELENGTH } from './cieData';
 import type { Box, Point } from './geometry';

@@ -1,4 +1,4 @@
-import { zip } from 'es-toolkit';
+import { zip } from 'es-toolkit/array/zip';
 
 import { getLuminance, parseChannels } from './srgb';
 import { figureColors } from '../../theme/tokens';

@@ -1,5 +1,5 @@
 import type { DPDay } from '@rehookify/datepicker';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,4 +1,5 @@
-import { intersection, xor } from 'es-toolkit';
+import { intersection } from 'es-toolkit/array/intersection';
+import { xor } from 'es-toolkit/array/xor';
 import { useState } from 'react';
 
 import { revealItem } from '../../application/answerThunks';

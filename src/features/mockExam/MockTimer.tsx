@@ -1,5 +1,5 @@
 import { secondsInMinute } from 'date-fns/constants';
-import { identity } from 'es-toolkit';
+import { identity } from 'es-toolkit/function/identity';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 

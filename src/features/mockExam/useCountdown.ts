@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { millisecondsInSecond } from 'date-fns/constants';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { useSyncExternalStore } from 'react';
 
 import { useServices } from '../../application/hooks';

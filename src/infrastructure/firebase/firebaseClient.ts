@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 import { deleteUser, type User } from 'firebase/auth';
 import {
   collection,

@@ -1,4 +1,5 @@
-import { at, minBy } from 'es-toolkit';
+import { at } from 'es-toolkit/array/at';
+import { minBy } from 'es-toolkit/array/minBy';
 
 import { fillTemplate, type LabelContext, prefixLabel, type Sentences } from './sentences';
 import type { ChromaticityFigure } from '../../../content/figureTypes';

@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { round } from 'es-toolkit/math/round';
 
 import { fillTemplate, type LabelContext, prefixLabel, type Sentences } from './sentences';
 import { simplifyCurve } from './simplifyCurve';

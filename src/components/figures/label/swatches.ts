@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { fillTemplate, type LabelContext, prefixLabel, type Sentences } from './sentences';
 import type { ContrastComparisonFigure, SwatchesFigure } from '../../../content/figureTypes';
