@@ -13,8 +13,8 @@ const PURCHASE_KEY = 'fakeBilling/purchase';
 const STORE_TIMEOUT_MS = 3_000;
 const SLOW_PRICE_DELAY_MS = 5_000;
 
-export type StoreOutcome = (typeof STORE_OUTCOMES)[number];
-export type PriceMode = (typeof PRICE_MODES)[number];
+type StoreOutcome = (typeof STORE_OUTCOMES)[number];
+type PriceMode = (typeof PRICE_MODES)[number];
 
 export type FakeBilling = Billing &
   Readonly<{

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '../../src/application/services/device';
 
-export type FakeMonitor<Status> = Readonly<{
+type FakeMonitor<Status> = Readonly<{
   subscribe(listener: (status: Status) => void): Unsubscribe;
   setStatus(status: Status): void;
 }>;

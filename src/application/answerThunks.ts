@@ -22,7 +22,7 @@ import type { AppThunk, RootState } from './store';
  * - `blocked`: the item is new and the allowance is used up.
  * - `ignored`: the session is missing, the item is already answered, or the write failed.
  */
-export type StudyOutcome = 'saved' | 'blocked' | 'ignored';
+type StudyOutcome = 'saved' | 'blocked' | 'ignored';
 
 type ItemResponse = Pick<SessionAnswer, 'itemId' | 'chosen' | 'correct'>;
 type GradedItem = Readonly<{ session: Session; itemChanges: RecordChanges }>;

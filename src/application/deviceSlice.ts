@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { recordsChanged } from './recordsReducer';
 
-export type StorageStatus = 'ready' | 'writeFailed' | 'newerVersion';
+type StorageStatus = 'ready' | 'writeFailed' | 'newerVersion';
 
 type DeviceState = {
   /** The time that selectors use. It advances each minute, on foreground and with every save. */

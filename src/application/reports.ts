@@ -10,12 +10,12 @@ import type { Unsubscribe } from './services/device';
 import { addAppListener, type AppThunk, type RootState } from './store';
 import { signIn } from './sync/identity';
 
-/** A report that the server has not accepted by then is announced as queued. */
+/** A report that the server has not accepted within this time is announced as queued. */
 const DELIVERY_TIMEOUT_MS = 4000;
 
 const deliveryRequested = createAction('reports/deliveryRequested');
 
-function listQueuedReports(state: RootState): ErrorReport[] {
+function selectQueuedReports(state: RootState): ErrorReport[] {
   return [...state.records.reports.values()].filter(({ sent }) => !sent);
 }
 
@@ -68,7 +68,7 @@ function sendQueuedReports(): AppThunk<Promise<boolean>> {
     try {
       const client = await dispatch(signIn());
       await Promise.all(
-        listQueuedReports(getState()).map(async (report) => {
+        selectQueuedReports(getState()).map(async (report) => {
           await client.sendReport(report);
           dispatch(saveRecordsLocally({ reports: { [report.id]: { ...report, sent: true } } }));
         }),
@@ -76,7 +76,7 @@ function sendQueuedReports(): AppThunk<Promise<boolean>> {
     } catch (error) {
       dispatch(recordUnexpectedError(error));
     }
-    return listQueuedReports(getState()).length === 0;
+    return selectQueuedReports(getState()).length === 0;
   };
 }
 
@@ -90,7 +90,7 @@ export function watchReports(): AppThunk<Unsubscribe> {
           deliveryRequested.match(action) || hasNetworkChangedOrAppResumed(state, previousState),
         async effect(_action, api) {
           api.cancelActiveListeners();
-          if (listQueuedReports(api.getState()).length === 0) return;
+          if (selectQueuedReports(api.getState()).length === 0) return;
           await retryWhileOnline(api, () => dispatch(sendQueuedReports()));
         },
       }),

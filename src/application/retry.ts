@@ -2,7 +2,7 @@ import { selectForeground, selectOnline } from './deviceSlice';
 import { ServerUnreachableError } from './services/sync';
 import type { AppListenerApi, AppThunk, RootState } from './store';
 
-/** Lets the first frame draw before the Firebase SDK loads, and joins triggers that come together. */
+/** Lets the first frame draw before the Firebase SDK loads, and coalesces simultaneous triggers. */
 const FIRST_ATTEMPT_DELAY_MS = 250;
 const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
 

@@ -1,6 +1,6 @@
 import { groupBy } from 'es-toolkit/array/groupBy';
 
-import type { DeckId } from '../domain/items';
+import type { DeckId, ItemKind } from '../domain/items';
 import type { Area, ContentBundle, Flashcard, Question, Subtopic } from './types';
 
 /** The content bundle with its lookups. A `get` method throws for an id that is not in the bundle. */
@@ -45,4 +45,9 @@ export function createCatalog(bundle: ContentBundle): Catalog {
     listSubtopicQuestions: (subtopicId) => questionsBySubtopic[subtopicId] ?? [],
     listDeckCards: (deck) => cardsByDeck[deck] ?? [],
   };
+}
+
+/** Returns `card` for every id that is not a question of `catalog`. */
+export function getItemKind(catalog: Catalog, itemId: string): ItemKind {
+  return catalog.findQuestion(itemId) ? 'question' : 'card';
 }

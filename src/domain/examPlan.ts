@@ -3,11 +3,11 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { DAILY_ALLOWANCE } from './allowance';
 
-export type ExamStatus = 'upcoming' | 'today' | 'past';
+type ExamStatus = 'upcoming' | 'today' | 'past';
 
 export type Countdown = Readonly<{ date: Date; status: ExamStatus; remainingDayCount: number }>;
 
-export type ExamPlan = Readonly<{
+type ExamPlan = Readonly<{
   newQuestionsPerDay: number;
   /** The new questions that the allowance cannot reveal before the exam date. */
   uncoveredQuestionCount: number;

@@ -6,7 +6,7 @@ export type MockReviewFilter = (typeof MOCK_REVIEW_FILTERS)[number];
 /** What the learner did with one question of a mock exam. `answer` is undefined for a blank. */
 export type MockItemState = Readonly<{ answer: SessionAnswer | undefined; flagged: boolean }>;
 
-export type MockOutcome = 'correct' | 'wrong' | 'blank';
+type MockOutcome = 'correct' | 'wrong' | 'blank';
 export type MockCounts = Readonly<Record<'answered' | 'unanswered' | 'flagged', number>>;
 
 export function countMockItems(items: readonly MockItemState[]): MockCounts {

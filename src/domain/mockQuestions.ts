@@ -1,13 +1,12 @@
-import { compact } from 'es-toolkit/array/compact';
 import { countBy } from 'es-toolkit/array/countBy';
 import { groupBy } from 'es-toolkit/array/groupBy';
-import { zip } from 'es-toolkit/array/zip';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
+import { interleaveLists } from './interleave';
 import type { QuestionMetadata } from './items';
 import { MOCK_EXAM } from './mockExam';
+import type { QuestionPool } from './questionPool';
 import { shuffleItems, type Random } from './random';
-import type { QuestionPool } from './shortSession';
 import { pickTopicQuestions, type TopicOptions, type TopicSelection } from './topicSession';
 
 const DRILL_OPTIONS: TopicOptions = { questionType: 'choice', size: 10, unansweredOnly: false };
@@ -63,6 +62,6 @@ export function pickDrillQuestions(pool: QuestionPool, areaIds: readonly number[
   const questionsByArea = areaIds.map((areaId) =>
     choiceQuestions.filter((question) => question.areaId === areaId),
   );
-  const questions = compact(zip(...questionsByArea).flat());
+  const questions = interleaveLists(questionsByArea);
   return pickTopicQuestions({ ...pool, questions }, DRILL_OPTIONS);
 }

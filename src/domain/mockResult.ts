@@ -9,9 +9,9 @@ import type { EditTime } from './time';
 const MAX_WEAK_AREA_COUNT = 2;
 
 /** The fields of a four-choice question that scoring reads. */
-export type AnswerKey = Readonly<{ id: string; areaId: number; answerIndex: number }>;
+type AnswerKey = Readonly<{ id: string; areaId: number; answerIndex: number }>;
 
-export type MockScoring = Readonly<{
+type MockScoring = Readonly<{
   session: Session;
   /** The Progress records that the answers changed. */
   progressList: readonly Progress[];

@@ -16,7 +16,7 @@ function appendAnswers(base: Progress, local: Progress): Progress {
     lastMockId: local.lastMockId ?? base.lastMockId,
     updatedAt: Math.max(local.updatedAt, base.updatedAt + 1),
   };
-  // A wrong answer restarts the streak and the stage, so `base` has no effect on the schedule.
+  // A wrong answer resets `consecutiveCorrect` and `srStage`, so `base` has no effect on them.
   if (local.totalCorrect < local.totalAttempts) return progress;
 
   const consecutiveCorrect = base.consecutiveCorrect + attemptCount;

@@ -12,8 +12,8 @@ export const REVIEW_BATCH_SIZE = 20;
 
 const FORECAST_DAY_COUNT = 7;
 
-export type ReviewSets = Readonly<Record<ReviewTab, readonly Progress[]>>;
-export type ForecastDay = Readonly<{ date: Date; dueCount: number }>;
+type ReviewSets = Readonly<Record<ReviewTab, readonly Progress[]>>;
+type ForecastDay = Readonly<{ date: Date; dueCount: number }>;
 
 /** Due items are ordered by earliest `dueAt`; the other sets by most recent change. */
 export function getReviewSets(progressList: readonly Progress[], now: number): ReviewSets {

@@ -3,7 +3,7 @@ import { getEditTimestamp, type EditTime } from './time';
 import type { TopicOptions } from './topicSession';
 
 export const DAILY_GOALS = [10, 20, 30, 50] as const;
-export type DailyGoal = (typeof DAILY_GOALS)[number];
+type DailyGoal = (typeof DAILY_GOALS)[number];
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export type Appearance = (typeof APPEARANCES)[number];

@@ -5,16 +5,12 @@ import { groupBy } from 'es-toolkit/array/groupBy';
 import { partition } from 'es-toolkit/array/partition';
 import { zip } from 'es-toolkit/array/zip';
 
+import { interleaveLists } from './interleave';
 import type { QuestionMetadata } from './items';
-import { compareDueAt, isDue, isNew, type Progress, type ProgressLookup } from './progress';
+import { compareDueAt, isDue, isNew, type Progress } from './progress';
+import type { QuestionPool } from './questionPool';
 
 const SHORT_SESSION_SIZE = 10;
-
-export type QuestionPool = Readonly<{
-  questions: readonly QuestionMetadata[];
-  progressById: ProgressLookup;
-  remainingAllowance: number;
-}>;
 
 /** Pairs each recall question with a four-choice question of the same subtopic, recall first. */
 function pairByType(questions: readonly QuestionMetadata[]): QuestionMetadata[][] {
@@ -29,7 +25,7 @@ function spreadAcrossAreas(newQuestions: readonly QuestionMetadata[]): string[] 
   const pairsByArea = Object.values(groupBy(newQuestions, ({ areaId }) => areaId))
     .sort((a, b) => b.length - a.length)
     .map((questions) => pairByType(questions).slice(0, SHORT_SESSION_SIZE));
-  const pairs = compact(zip(...pairsByArea).flat());
+  const pairs = interleaveLists(pairsByArea);
   return pairs.flat().map(({ id }) => id);
 }
 

@@ -25,7 +25,7 @@ export type Coverage = Readonly<{
   masteredCount: number;
 }>;
 
-export type WeekDay = Readonly<{ date: Date; studied: boolean; isToday: boolean }>;
+type WeekDay = Readonly<{ date: Date; studied: boolean; isToday: boolean }>;
 
 export const EMPTY_STATS: StudyStats = { resetAt: 0, totalsByDevice: {} };
 

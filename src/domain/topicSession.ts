@@ -3,8 +3,8 @@ import { partition } from 'es-toolkit/array/partition';
 import { canReveal, limitToAllowance } from './allowance';
 import type { QuestionMetadata, QuestionType } from './items';
 import { isAnswered, isNew, listProgress } from './progress';
+import type { QuestionPool } from './questionPool';
 import type { Topic } from './session';
-import type { QuestionPool } from './shortSession';
 
 export const SESSION_SIZES = [10, 20, 'all'] as const;
 

@@ -1,9 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { isDue, listProgress, type Progress } from '../../domain/progress';
+import type { QuestionPool } from '../../domain/questionPool';
 import { getForecast, getReviewSets } from '../../domain/review';
 import type { Session, SessionPlan, Topic } from '../../domain/session';
-import { pickShortSessionIds, type QuestionPool } from '../../domain/shortSession';
+import { pickShortSessionIds } from '../../domain/shortSession';
 import { isInTopic } from '../../domain/topicSession';
 import { selectNow } from '../deviceSlice';
 import type { RootState } from '../store';

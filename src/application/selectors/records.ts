@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { Catalog } from '../../content/catalog';
+import { getItemKind, type Catalog } from '../../content/catalog';
 import { getRemainingAllowance } from '../../domain/allowance';
 import type { ItemKind } from '../../domain/items';
 import type { Language } from '../../domain/language';
@@ -39,7 +39,7 @@ export const selectProgressIndex = createSelector(
 
 /** Returns the stored Progress, or a new object for an item that has none. For use in thunks. */
 export function selectProgressOrDefault(state: RootState, itemId: string): Progress {
-  const itemKind = state.catalog.findQuestion(itemId) ? 'question' : 'card';
+  const itemKind = getItemKind(state.catalog, itemId);
   return state.records.progress.get(itemId) ?? createProgress(itemId, itemKind);
 }
 

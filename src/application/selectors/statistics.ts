@@ -53,14 +53,14 @@ export const selectOverallTotals = createSelector([selectStats, selectSessions],
 
 export const selectBestMockResult = createSelector([selectSessions], getBestMockResult);
 
-const selectTime = createSelector([selectNow, selectStats], (now, { resetAt }): EditTime => ({
+const selectEditTime = createSelector([selectNow, selectStats], (now, { resetAt }): EditTime => ({
   now,
   resetAt,
 }));
 
-export const selectStreakDays = createSelector([selectUsageByDate, selectTime], getStreakDays);
+export const selectStreakDays = createSelector([selectUsageByDate, selectEditTime], getStreakDays);
 
-export const selectWeekDays = createSelector([selectUsageByDate, selectTime], getWeekDays);
+export const selectWeekDays = createSelector([selectUsageByDate, selectEditTime], getWeekDays);
 
 export function selectTodayAnswerCount(state: RootState): number {
   return getAnswerCount(selectUsageAt(state, selectNow(state)), selectStats(state).resetAt);

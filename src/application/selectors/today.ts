@@ -6,8 +6,7 @@ import {
 } from './questions';
 import { selectGoalReached, selectOverallTotals } from './statistics';
 
-export type TodayStatus =
-  'allDone' | 'due' | 'firstDay' | 'goalReached' | 'allowanceUsed' | 'nothingDue';
+type TodayStatus = 'allDone' | 'due' | 'firstDay' | 'goalReached' | 'allowanceUsed' | 'nothingDue';
 
 /** Returns the fact about today that Home leads with. */
 export function selectTodayStatus(state: RootState): TodayStatus {

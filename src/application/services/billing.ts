@@ -1,3 +1,5 @@
+import type { Unsubscribe } from './device';
+
 /** The store's proof of a Pro purchase. The app passes it to `verifyEntitlement` unchanged. */
 export type Receipt = Readonly<{ store: string; token: string; transactionId: string }>;
 
@@ -31,5 +33,5 @@ export type Billing = Readonly<{
   /** Call after the server has verified `receipt`. Idempotent; rejects if the store fails. */
   finishTransaction(receipt: Receipt): Promise<void>;
   /** Calls `listener` on an approval, a refund or a purchase made elsewhere, until unsubscribed. */
-  subscribeToUpdates(listener: () => void): () => void;
+  subscribeToUpdates(listener: () => void): Unsubscribe;
 }>;

@@ -10,7 +10,8 @@ import { useTranslation } from '../../locales/hooks';
 export function WriteFailureSheet(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  if (useAppSelector(selectStorageStatus) !== 'writeFailed') return null;
+  const storageStatus = useAppSelector(selectStorageStatus);
+  if (storageStatus !== 'writeFailed') return null;
 
   function dismissFailure(): void {
     dispatch(storageStatusChanged('ready'));

@@ -26,13 +26,13 @@ export function OnboardingScreen({ navigation }: StackScreenProps<'Onboarding'>)
   const dispatch = useAppDispatch();
   const { height } = useWindowDimensions();
   const compact = height < SHORT_WINDOW_HEIGHT;
-  const [choices, setChoices] = useState<StudySettingsEdit>({});
-  const settings = { ...useAppSelector(selectStudySettings), ...choices };
+  const [settingsEdit, setSettingsEdit] = useState<StudySettingsEdit>({});
+  const settings = { ...useAppSelector(selectStudySettings), ...settingsEdit };
 
   function startStudying(): void {
     // After the first tap of a double tap, Home has the focus.
     if (!navigation.isFocused()) return;
-    if (dispatch(completeOnboarding(choices))) navigation.replace('Tabs');
+    if (dispatch(completeOnboarding(settingsEdit))) navigation.replace('Tabs');
   }
 
   return (
@@ -65,13 +65,13 @@ export function OnboardingScreen({ navigation }: StackScreenProps<'Onboarding'>)
         values={DAILY_GOALS}
         selectedValue={settings.dailyGoal}
         getLabel={String}
-        onChange={(dailyGoal) => setChoices({ ...choices, dailyGoal })}
+        onChange={(dailyGoal) => setSettingsEdit({ ...settingsEdit, dailyGoal })}
       />
       <ListGroup>
         <ExamDateRow
           examDate={settings.examDate}
           placeholder={t('onboarding.optional')}
-          onChange={(examDate) => setChoices({ ...choices, examDate })}
+          onChange={(examDate) => setSettingsEdit({ ...settingsEdit, examDate })}
         />
       </ListGroup>
     </Screen>

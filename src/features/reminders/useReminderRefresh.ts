@@ -8,7 +8,7 @@ import { selectReminder } from '../../application/selectors/reminders';
 import { selectGoalReached } from '../../application/selectors/statistics';
 import { useTranslation } from '../../locales/hooks';
 
-/** Keeps the refresh out of the launch, a run of taps in the time picker, and an answer's feedback. */
+/** Debounces taps in the time picker, and defers the refresh past launch and an answer's feedback. */
 const REFRESH_DELAY_MS = 750;
 
 function getReminderTexts(t: TFunction): ReminderTexts {

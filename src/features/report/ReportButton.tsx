@@ -8,15 +8,15 @@ import { ReportSheet } from './ReportSheet';
 /** Opens the error report form for a question or a card. */
 export function ReportButton({ itemId }: Readonly<{ itemId: string }>): ReactNode {
   const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
+  const [sheetOpen, setSheetOpen] = useState(false);
   return (
     <>
       <IconButton
         icon={MessageSquareWarning}
         label={t('report.title')}
-        onPress={() => setOpen(true)}
+        onPress={() => setSheetOpen(true)}
       />
-      {open && <ReportSheet itemId={itemId} onClose={() => setOpen(false)} />}
+      {sheetOpen && <ReportSheet itemId={itemId} onClose={() => setSheetOpen(false)} />}
     </>
   );
 }

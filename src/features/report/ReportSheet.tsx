@@ -10,6 +10,7 @@ import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/Toast';
+import { getItemKind } from '../../content/catalog';
 import { findDraftError, hasComment, type ReportDraft } from '../../domain/reportDraft';
 import { useTranslation } from '../../locales/hooks';
 import { createStylesHook } from '../../theme/createStylesHook';
@@ -26,7 +27,7 @@ export function ReportSheet({ itemId, onClose }: ReportSheetProps): ReactNode {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const itemKind = useAppSelector(selectCatalog).findQuestion(itemId) ? 'question' : 'card';
+  const itemKind = getItemKind(useAppSelector(selectCatalog), itemId);
   const [confirmingDiscard, setConfirmingDiscard] = useState(false);
   const { control, handleSubmit, formState } = useForm({ defaultValues: EMPTY_DRAFT });
   const [category, comment] = useWatch({ control, name: ['category', 'comment'] });

@@ -14,13 +14,34 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { PrivacyPolicyRow } from './PrivacyPolicyRow';
 import { SettingsSection } from './SettingsSection';
 
-const NOTICE_IDS = ['unofficial', 'content', 'colors'] as const;
-const PRIVACY_IDS = ['device', 'sync', 'reports', 'ads', 'deletion'] as const;
-const CREDIT_IDS = ['colorNames', 'pccs', 'colorimetry', 'munsell', 'typeface'] as const;
+const NOTICE_KEYS = ['notices.unofficial', 'notices.content', 'notices.colors'] as const;
+const PRIVACY_KEYS = [
+  'privacy.device',
+  'privacy.sync',
+  'privacy.reports',
+  'privacy.ads',
+  'privacy.deletion',
+] as const;
+const CREDIT_KEYS = [
+  'credits.colorNames',
+  'credits.pccs',
+  'credits.colorimetry',
+  'credits.munsell',
+  'credits.typeface',
+] as const;
+
+type StatementKey = (typeof NOTICE_KEYS | typeof PRIVACY_KEYS | typeof CREDIT_KEYS)[number];
 
 export function AboutScreen({ navigation }: StackScreenProps<'About'>): ReactNode {
   const { t } = useTranslation();
   const { appVersion, privacyPolicyUrl } = useServices();
+
+  function renderStatement(key: StatementKey): ReactNode {
+    return (
+      <ListRow key={key} title={t(`about.${key}.title`)} subtitle={t(`about.${key}.message`)} />
+    );
+  }
+
   return (
     <Screen header={<BackHeader title={t('about.title')} />}>
       <BrandWheel size={120} />
@@ -33,32 +54,14 @@ export function AboutScreen({ navigation }: StackScreenProps<'About'>): ReactNod
         </Text>
       </View>
       <SettingsSection title={t('about.sections.notices')}>
-        {NOTICE_IDS.map((id) => (
-          <ListRow
-            key={id}
-            title={t(`about.notices.${id}.title`)}
-            subtitle={t(`about.notices.${id}.message`)}
-          />
-        ))}
+        {NOTICE_KEYS.map(renderStatement)}
       </SettingsSection>
       <SettingsSection title={t('about.sections.privacy')}>
-        {PRIVACY_IDS.map((id) => (
-          <ListRow
-            key={id}
-            title={t(`about.privacy.${id}.title`)}
-            subtitle={t(`about.privacy.${id}.message`)}
-          />
-        ))}
+        {PRIVACY_KEYS.map(renderStatement)}
         {privacyPolicyUrl ? <PrivacyPolicyRow url={privacyPolicyUrl} /> : null}
       </SettingsSection>
       <SettingsSection title={t('about.sections.credits')}>
-        {CREDIT_IDS.map((id) => (
-          <ListRow
-            key={id}
-            title={t(`about.credits.${id}.title`)}
-            subtitle={t(`about.credits.${id}.message`)}
-          />
-        ))}
+        {CREDIT_KEYS.map(renderStatement)}
         <ListRow
           leading={<RowIcon icon={ScrollText} color="primary" />}
           title={t('about.licenses.link')}

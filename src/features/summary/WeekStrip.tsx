@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { formatDate } from '../../locales/format';
 import { useLanguage, useTranslation } from '../../locales/hooks';
 import { createStylesHook } from '../../theme/createStylesHook';
-import { radius } from '../../theme/tokens';
+import { radius, spacing } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 
 export function WeekStrip(): ReactNode {
@@ -17,9 +17,10 @@ export function WeekStrip(): ReactNode {
   const language = useLanguage();
   const palette = usePalette();
   const styles = useStyles();
+  const weekDays = useAppSelector(selectWeekDays);
   return (
     <Row spread gap={0}>
-      {useAppSelector(selectWeekDays).map(({ date, studied, isToday }) => {
+      {weekDays.map(({ date, studied, isToday }) => {
         const weekday = formatDate(date, 'weekday', language);
         return (
           <View
@@ -42,7 +43,7 @@ export function WeekStrip(): ReactNode {
 }
 
 const useStyles = createStylesHook((palette) => ({
-  day: { alignItems: 'center', gap: 4 },
+  day: { alignItems: 'center', gap: spacing.xs },
   marker: {
     width: 32,
     height: 32,

@@ -87,7 +87,7 @@ export function ModePicker({
     >
       <Row gap={spacing.md}>
         <AreaIcon areaId={topic.areaId} size={48} />
-        <View style={styles.titles}>
+        <View style={styles.flexible}>
           <Text role="heading" variant="heading">
             {topicName}
           </Text>
@@ -135,7 +135,7 @@ export function ModePicker({
         onPress={() => changeOptions({ unansweredOnly: !options.unansweredOnly })}
         style={styles.switchRow}
       >
-        <Text bold style={styles.titles}>
+        <Text bold style={styles.flexible}>
           {t('topics.picker.unansweredOnly')}
         </Text>
         <SwitchIndicator checked={options.unansweredOnly} />
@@ -146,7 +146,7 @@ export function ModePicker({
 }
 
 const styles = StyleSheet.create({
-  titles: { flex: 1 },
+  flexible: { flex: 1 },
   mode: { flex: 1, alignSelf: 'stretch' },
   modeName: { marginTop: 6 },
   switchRow: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.touchTarget },
