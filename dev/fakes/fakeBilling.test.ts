@@ -1,17 +1,14 @@
+import type { KeyValueStore } from '../../src/storage/keyValueStore';
 import { createFakeBilling, FAKE_REFUSAL_MESSAGE, type FakeBilling } from './fakeBilling';
+import { createMemoryStore } from './memoryStore';
 
-const entries = new Map<string, string>();
-const storage = {
-  getString: (key: string) => entries.get(key),
-  set: (key: string, value: string) => entries.set(key, value),
-  remove: (key: string) => entries.delete(key),
-};
+let storage: KeyValueStore;
 let billing: FakeBilling;
 
 jest.useFakeTimers();
 
 beforeEach(() => {
-  entries.clear();
+  storage = createMemoryStore();
   billing = createFakeBilling(storage);
 });
 

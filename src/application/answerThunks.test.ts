@@ -203,13 +203,21 @@ describe('saving', () => {
     expect(new Set(snapshots.map(loadAnswerCounts))).toEqual(new Set(['4,4,4,4', '5,5,5,5']));
   });
 
-  it('changes no record and reports the failure when the write fails', () => {
-    const { store, services, submitAnswerAtIndex, getRecords } = startQuiz();
+  it('changes no record when the write fails', () => {
+    const { services, submitAnswerAtIndex, getRecords } = startQuiz();
     simulateFullStorage(services.keyValueStore);
 
     submitAnswerAtIndex(0);
 
     expect(getRecords().progress.size).toBe(0);
+  });
+
+  it('sets the storage status to writeFailed when the write fails', () => {
+    const { store, services, submitAnswerAtIndex } = startQuiz();
+    simulateFullStorage(services.keyValueStore);
+
+    submitAnswerAtIndex(0);
+
     expect(selectStorageStatus(store.getState())).toBe('writeFailed');
   });
 });

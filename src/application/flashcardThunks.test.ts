@@ -183,11 +183,20 @@ describe('undoCardGrade', () => {
     expect(getSession()).toMatchObject({ itemIds: ['c1-001', 'c1-002'], answers: [] });
   });
 
-  it('neither refunds a new card nor counts it again', () => {
+  it('does not return a new card to the allowance', () => {
     const { store, sessionId, gradeCardAtIndex, getUsage } = startCardSession({});
     store.dispatch(revealItem('c1-001'));
 
     store.dispatch(undoCardGrade(sessionId, gradeCardAtIndex(0, true)));
+
+    expect(getUsage().newCards).toBe(1);
+  });
+
+  it('does not count the card again at its next reveal', () => {
+    const { store, sessionId, gradeCardAtIndex, getUsage } = startCardSession({});
+    store.dispatch(revealItem('c1-001'));
+    store.dispatch(undoCardGrade(sessionId, gradeCardAtIndex(0, true)));
+
     store.dispatch(revealItem('c1-001'));
 
     expect(getUsage().newCards).toBe(1);

@@ -35,7 +35,7 @@ function getScoredState(...parameters: Parameters<typeof loadExam>) {
 
 beforeEach(() => jest.useFakeTimers({ now: NOW }));
 
-describe('an exam with 30 right, 10 wrong and 20 blank', () => {
+describe('an exam with 30 correct, 10 wrong and 20 blank', () => {
   it('scores 30 of 60', () => {
     expect(selectMockResults(getScoredState(30, 10))).toMatchObject([
       { id: 'mock-1', score: 30, total: 60, percent: 50 },

@@ -89,9 +89,10 @@ const MERGE_CASES: [string, (a: never, b: never) => unknown, fc.Arbitrary<unknow
   ],
 ];
 
-describe.each(MERGE_CASES)('%s', (_, mergeRecords, record) => {
+describe.each(MERGE_CASES)('%s', (_, mergeRecords, recordArbitrary) => {
   function assertForAnyRecords(assertProperty: (a, b, c) => void) {
-    fc.assert(fc.property(record, record, record, assertProperty), { seed: 2027, numRuns: 500 });
+    const property = fc.property(recordArbitrary, recordArbitrary, recordArbitrary, assertProperty);
+    fc.assert(property, { seed: 2027, numRuns: 500 });
   }
 
   it('is commutative', () => {

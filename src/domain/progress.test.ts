@@ -65,10 +65,10 @@ describe('schedule', () => {
 });
 
 describe('for any sequence of answers', () => {
-  function assertProperty(check: (results: boolean[], runLength: number) => void) {
+  function assertProperty(checkResults: (results: boolean[], runLength: number) => void) {
     const property = fc.property(
       fc.array(fc.boolean(), { minLength: 1, maxLength: 60, size: 'max' }),
-      (results) => check(results, takeRightWhile(results, Boolean).length),
+      (results) => checkResults(results, takeRightWhile(results, Boolean).length),
     );
     fc.assert(property, { seed: 2027, numRuns: 500 });
   }

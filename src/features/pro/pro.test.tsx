@@ -8,10 +8,10 @@ import { stubFirebase } from '../../../tests/support/testServices';
 import { ServerUnreachableError } from '../../application/services/sync';
 
 const AD_TEXT = 'No limits, no ads. Pay once.';
-const GRANT = { entitlement: PRO_RECORDS.entitlement.main, receiptStatus: 'valid' };
+const PRO_RESPONSE = { entitlement: PRO_RECORDS.entitlement.main, receiptStatus: 'valid' };
 const ALLOWANCE_USED = { records: buildUsageRecords({ newQuestions: 30, freeMockAt: NOW - 1 }) };
 
-function renderWithServer(options = {}, verifyEntitlement = async () => GRANT) {
+function renderWithServer(options = {}, verifyEntitlement = async () => PRO_RESPONSE) {
   return renderApp({
     AdSlot: FakeAdSlot,
     loadFirebase: stubFirebase({ verifyEntitlement }),
@@ -46,11 +46,25 @@ describe('the Pro screen', () => {
     expect(app.readRecords().entitlement).toEqual({});
   });
 
-  it('shows nothing after a cancellation', async () => {
+  it('shows no notice after a cancellation', async () => {
     await buyWithOutcome('cancel');
 
     expect(screen.queryByText(/^The store|approval|confirm/i)).toBeNull();
+  });
+
+  it('enables Buy again after a cancellation', async () => {
+    await buyWithOutcome('cancel');
+
     expect(screen.getByRole('button', { name: 'Buy for ¥1,200' })).toBeEnabled();
+  });
+
+  it('says that an unverified purchase is being confirmed', async () => {
+    await renderWithServer({}, () => Promise.reject(new ServerUnreachableError('timeout')));
+    await pressButton(AD_TEXT);
+
+    await pressButton('Buy for ¥1,200');
+
+    expect(screen.getByText('Confirming your purchase')).toBeOnTheScreen();
   });
 
   it('offers no second payment while a purchase is being confirmed', async () => {
@@ -59,7 +73,6 @@ describe('the Pro screen', () => {
 
     await pressButton('Buy for ¥1,200');
 
-    expect(screen.getByText('Confirming your purchase')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Buy for ¥1,200' })).toBeDisabled();
   });
 
@@ -150,19 +163,26 @@ describe('the ad banner', () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
-  it.each([
+  describe.each([
     ['with Pro', PRO_RECORDS],
     [
       'while a mock exam runs',
       { sessions: { 'session-1': buildSession({ kind: 'mock', endsAt: NOW + 3_600_000 }) } },
     ],
-  ])('is absent, with no tracking prompt, %s', async (_, records) => {
-    const request = jest.fn(async () => 'granted');
+  ])('%s', (_, records) => {
+    it('is absent', async () => {
+      await renderWithServer({ records, trackingPermission: { request: async () => 'granted' } });
 
-    await renderWithServer({ records, trackingPermission: { request } });
+      expect(screen.queryByText(AD_TEXT)).toBeNull();
+    });
 
-    expect(screen.queryByText(AD_TEXT)).toBeNull();
-    expect(request).not.toHaveBeenCalled();
+    it('requests no tracking permission', async () => {
+      const request = jest.fn(async () => 'granted');
+
+      await renderWithServer({ records, trackingPermission: { request } });
+
+      expect(request).not.toHaveBeenCalled();
+    });
   });
 
   it('disappears as soon as Pro is granted', async () => {

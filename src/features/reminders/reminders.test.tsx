@@ -50,7 +50,7 @@ function toggleReminder() {
   return pressControl('switch', /^Daily reminder/);
 }
 
-/** Waits out the refresh delay first. */
+/** Advances the time past the refresh delay first. */
 async function getNextReminder() {
   await advanceTime(1000);
   return reminderScheduler.listReminders()[0];

@@ -32,12 +32,19 @@ function getSendButton() {
   return screen.getByRole('button', { name: 'Send' });
 }
 
-it('queues a report that has only a category', async () => {
-  const app = await openReportForm();
+it('says that the report is queued in a build with no server', async () => {
+  await openReportForm();
 
   await sendTypoReport();
 
   expect(screen.getByText(/^Report queued/)).toBeOnTheScreen();
+});
+
+it('stores a report that has only a category', async () => {
+  const app = await openReportForm();
+
+  await sendTypoReport();
+
   expect(app.listReports()).toMatchObject([
     { questionId: 'q1-001', category: 'typo', comment: '', sent: false },
   ]);
@@ -60,12 +67,19 @@ it('disables Send for a blank comment with no category', async () => {
   expect(getSendButton()).toBeDisabled();
 });
 
-it('disables Send at 501 characters and cuts nothing', async () => {
+it('disables Send at 501 characters', async () => {
   await openReportForm();
 
   typeComment('あ'.repeat(501));
 
   expect(getSendButton()).toBeDisabled();
+});
+
+it('does not truncate a comment of 501 characters', async () => {
+  await openReportForm();
+
+  typeComment('あ'.repeat(501));
+
   expect(screen.getByLabelText('Comment')).toHaveDisplayValue('あ'.repeat(501));
   expect(screen.getByLabelText('Comment')).not.toHaveProp('maxLength');
 });

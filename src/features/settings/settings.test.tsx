@@ -83,12 +83,17 @@ describe('a language change in the middle of a session', () => {
     await answerQuestion();
   });
 
-  it('keeps the question and the order of its choices', async () => {
+  it('keeps the question', async () => {
+    await resumeInJapanese();
+
+    expect(getStem()).toHaveTextContent('Stem q1-002 (ja)');
+  });
+
+  it('keeps the order of the choices', async () => {
     const keyIndex = findKeyIndex('Key');
 
     await resumeInJapanese();
 
-    expect(getStem()).toHaveTextContent('Stem q1-002 (ja)');
     expect(screen.getByTestId(`answer-option-${keyIndex}`)).toHaveTextContent(/Key \(ja\)$/);
   });
 
@@ -110,11 +115,16 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-it('shows the content and app versions', async () => {
+it('shows the content version', async () => {
   await renderSettings({ content: buildContent({ contentVersion: 47 }) });
 
   expect(screen.getByText('47')).toBeOnTheScreen();
-  expect(screen.getByText('1.2.3')).toBeOnTheScreen();
+});
+
+it('shows the app version', async () => {
+  await renderSettings({ appVersion: '4.5.6' });
+
+  expect(screen.getByText('4.5.6')).toBeOnTheScreen();
 });
 
 describe('About', () => {
