@@ -1,3 +1,4 @@
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -34,8 +35,9 @@ export function CardStack({ session, cardSession }: CardStackProps): ReactNode {
 
   const ungradedCards =
     step.type === 'item' ? uniqBy([step, ...queuedCards], ({ index }) => index) : [];
+  const grades = differenceBy(history, ungradedCards, ({ index }) => index);
   const entriesFromTop = [
-    ...history.slice(-MOUNTED_GRADE_COUNT).map((grade): StackEntry => ({
+    ...grades.slice(-MOUNTED_GRADE_COUNT).map((grade): StackEntry => ({
       ...grade,
       progress: grade.previousProgress,
       depth: 0,

@@ -23,14 +23,22 @@ const FLIP_TIMING = {
 
 type FlipViewProps = Readonly<{
   flipped: boolean;
+  /** The face from which it starts on mount. Defaults to `flipped`. */
+  initiallyFlipped?: boolean;
   front: ReactNode;
   back: ReactNode;
   faceStyle?: StyleProp<ViewStyle>;
 }>;
 
-/** Rotates between two faces in 3D, starting from the front. It takes the height of the face that is showing. */
-export function FlipView({ flipped, front, back, faceStyle }: FlipViewProps): ReactNode {
-  const flipFraction = useSharedValue(0);
+/** Rotates between two faces in 3D. It takes the height of the face that is showing. */
+export function FlipView({
+  flipped,
+  initiallyFlipped = flipped,
+  front,
+  back,
+  faceStyle,
+}: FlipViewProps): ReactNode {
+  const flipFraction = useSharedValue(Number(initiallyFlipped));
   useEffect(() => {
     flipFraction.set(withTiming(Number(flipped), FLIP_TIMING));
   }, [flipFraction, flipped]);

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Touchable } from '../../components/Touchable';
@@ -35,6 +35,7 @@ export const ListCard = memo(function ListCard(props: ListCardProps): ReactNode 
   const { t } = useTranslation();
   const styles = useStyles();
   const language = useLanguage();
+  const [initiallyFlipped] = useState(flipped === true);
   const { Front, Back } = FACES[layout];
   const frontLabel = getFaceLabel(card, false, language);
   const front = (
@@ -56,6 +57,7 @@ export const ListCard = memo(function ListCard(props: ListCardProps): ReactNode 
     <View style={styles[layout]}>
       <FlipView
         flipped={flipped}
+        initiallyFlipped={initiallyFlipped}
         faceStyle={styles.face}
         front={front}
         back={

@@ -1,4 +1,3 @@
-import { intersection } from 'es-toolkit/array/intersection';
 import { xor } from 'es-toolkit/array/xor';
 import { useState } from 'react';
 
@@ -35,7 +34,10 @@ export function useCardSession(initialSessionId: string): CardSession {
   const [masteredCardId, setMasteredCardId] = useState<string | null>(null);
 
   function showNextStep(): void {
-    advanceStep(sessionId);
+    const nextStep = advanceStep(sessionId);
+    if (nextStep.type !== 'item') return;
+    // A sync can make a graded card pending again, and it must return on its front.
+    setFlippedIndexes((indexes) => indexes.filter((index) => index < nextStep.index));
   }
 
   function flipCard({ itemId, index }: PendingItem): void {
@@ -60,12 +62,7 @@ export function useCardSession(initialSessionId: string): CardSession {
     const session = grade && dispatch(undoCardGrade(sessionId, grade));
     if (!grade || !session) return;
     setHistory(history.slice(0, -1));
-    setFlippedIndexes((indexes) =>
-      intersection(
-        indexes,
-        history.map(({ index }) => index),
-      ),
-    );
+    setFlippedIndexes((indexes) => indexes.filter((index) => index <= grade.index));
     setMasteredCardId(null);
     setSessionId(session.id);
     advanceStep(session.id);

@@ -5,7 +5,10 @@ import { selectNextStep } from '../../application/selectors/sessionSteps';
 import { advanceSession } from '../../application/sessionThunks';
 import type { SessionStep } from '../../domain/sessionStep';
 
-type SessionStepState = Readonly<{ step: SessionStep; advanceStep: (sessionId: string) => void }>;
+type SessionStepState = Readonly<{
+  step: SessionStep;
+  advanceStep: (sessionId: string) => SessionStep;
+}>;
 
 /** Resumes a session. The step is local state, so that a synced change never swaps the item on screen. */
 export function useSessionStep(initialSessionId: string): SessionStepState {
@@ -16,8 +19,10 @@ export function useSessionStep(initialSessionId: string): SessionStepState {
     dispatch(advanceSession(initialSessionId));
   }, [dispatch, initialSessionId]);
 
-  function advanceStep(sessionId: string): void {
-    setStep(dispatch(advanceSession(sessionId)));
+  function advanceStep(sessionId: string): SessionStep {
+    const nextStep = dispatch(advanceSession(sessionId));
+    setStep(nextStep);
+    return nextStep;
   }
 
   return { step, advanceStep };
