@@ -28,7 +28,7 @@ export function ChoiceList({
   const viewport = useWindowDimensions();
   const labels = question.choices.map((choice) => choice[language]);
   const columnCount = question.choiceSwatches ? 2 : getChoiceColumnCount(labels, viewport);
-  // The marks do not wait for the other choices to be dimmed and disabled.
+  // The marks do not wait for the other choices to be dimmed, so `onChoose` can still follow a reveal.
   const disabled = useDeferredValue(revealed);
 
   function getChoiceState(choiceIndex: number): ChoiceState {

@@ -30,7 +30,10 @@ export function QuestionPager({
   ));
 }
 
-/** An upcoming question omits its test ids, which are unique, and what it would prerender itself. */
+/**
+ * True until the pager's second render after the question is shown. Until then a question omits its
+ * test ids, which are unique, and what it would prerender itself.
+ */
 export function useIsUpcomingQuestion(): boolean {
   return useContext(IsUpcomingQuestionContext);
 }

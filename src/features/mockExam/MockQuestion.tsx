@@ -1,77 +1,83 @@
+import { keyBy } from 'es-toolkit/array/keyBy';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { useAppDispatch } from '../../application/hooks';
-import { chooseMockAnswer, toggleMockFlag } from '../../application/mockExamThunks';
+import { chooseMockAnswer } from '../../application/mockExamThunks';
 import type { MockItem } from '../../application/selectors/mockExam';
 import { Button } from '../../components/Button';
-import { FadeInView } from '../../components/FadeInView';
 import { AnswerPanel } from '../../components/question/AnswerPanel';
-import { ChoiceList } from '../../components/question/ChoiceList';
-import { QuestionStem } from '../../components/question/QuestionStem';
-import { Row } from '../../components/Row';
-import { screenStyles } from '../../components/Screen';
-import { SectionLabel } from '../../components/SectionLabel';
-import { useAnnouncement } from '../../components/useAnnouncement';
+import { PinnedChoices } from '../../components/question/PinnedChoices';
+import { QuestionPager } from '../../components/question/QuestionPager';
 import { useTapGuard } from '../../components/useTapGuard';
-import { useLanguage, useTranslation } from '../../locales/hooks';
-import { spacing } from '../../theme/tokens';
+import type { ChoiceQuestion } from '../../content/types';
+import { useTranslation } from '../../locales/hooks';
 import { useStudyTimer } from '../session/useStudyTimer';
-import { FlagButton } from './FlagButton';
+import { MockBody } from './MockBody';
 
 type MockQuestionProps = Readonly<{
   sessionId: string;
-  item: MockItem;
-  previousId: string | undefined;
-  nextId: string | undefined;
+  items: readonly MockItem[];
+  currentId: string;
   onShowQuestion: (questionId: string) => void;
   onFinish: () => void;
 }>;
 
 export function MockQuestion({
   sessionId,
-  item,
-  previousId,
-  nextId,
+  items,
+  currentId,
   onShowQuestion,
   onFinish,
 }: MockQuestionProps): ReactNode {
-  const { question, position, choiceOrder, answer, flagged } = item;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const flushStudyTime = useStudyTimer(sessionId, question.id);
-  const guardTap = useTapGuard();
-  const title = t('mockExam.question.title', { position });
-  useAnnouncement(`${title}. ${question.stem[useLanguage()]}`);
+  const flushStudyTime = useStudyTimer(sessionId, currentId);
+  const guardTap = useTapGuard(currentId);
+  const itemById = keyBy(items, ({ question }) => question.id);
+  const index = items.findIndex(({ question }) => question.id === currentId);
+  const previousId = items[index - 1]?.question.id;
+  const nextId = items[index + 1]?.question.id;
 
-  function chooseAnswer(choiceIndex: number): void {
+  function chooseAnswer(question: ChoiceQuestion, choiceIndex: number): void {
     flushStudyTime();
     dispatch(chooseMockAnswer(sessionId, question.id, choiceIndex));
   }
 
+  function renderBody(questionId: string): ReactNode {
+    const item = itemById[questionId];
+    return (
+      item && (
+        <MockBody
+          sessionId={sessionId}
+          question={item.question}
+          position={item.position}
+          flagged={item.flagged}
+        />
+      )
+    );
+  }
+
+  function renderChoices(questionId: string): ReactNode {
+    const item = itemById[questionId];
+    return (
+      item && (
+        <PinnedChoices
+          question={item.question}
+          order={item.choiceOrder}
+          chosen={item.answer?.chosen}
+          revealed={false}
+          onChoose={chooseAnswer}
+        />
+      )
+    );
+  }
+
   return (
     <>
-      <ScrollView contentContainerStyle={screenStyles.content}>
-        <Row spread style={styles.titleRow}>
-          <SectionLabel>{title}</SectionLabel>
-          <FlagButton
-            flagged={flagged}
-            onToggle={() => dispatch(toggleMockFlag(sessionId, question.id))}
-          />
-        </Row>
-        <FadeInView style={styles.stem}>
-          <QuestionStem question={question} />
-        </FadeInView>
-      </ScrollView>
+      <QuestionPager currentId={currentId} upcomingId={nextId} renderQuestion={renderBody} />
       <AnswerPanel
         choices={
-          <ChoiceList
-            question={question}
-            order={choiceOrder}
-            chosen={answer?.chosen}
-            revealed={false}
-            onChoose={(choiceIndex) => guardTap(() => chooseAnswer(choiceIndex))}
-          />
+          <QuestionPager currentId={currentId} upcomingId={nextId} renderQuestion={renderChoices} />
         }
       >
         <Button
@@ -94,8 +100,3 @@ export function MockQuestion({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  titleRow: { marginTop: spacing.sm },
-  stem: { gap: spacing.md },
-});

@@ -3,7 +3,6 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
 import { moveMockCursor, scoreMockExam } from '../../application/mockExamThunks';
 import { selectMockItems } from '../../application/selectors/mockExam';
-import { QuestionPager } from '../../components/question/QuestionPager';
 import { Screen } from '../../components/Screen';
 import type { MockSession } from '../../domain/mockExam';
 import { countMockItems } from '../../domain/mockItems';
@@ -40,22 +39,6 @@ export function RunningExam({ session, onClose }: RunningExamProps): ReactNode {
   }, [allQuestionsRemoved, dispatch, sessionId]);
   if (allQuestionsRemoved) return null;
 
-  function renderQuestion(questionId: string): ReactNode {
-    const index = items.findIndex(({ question }) => question.id === questionId);
-    return (
-      items[index] && (
-        <MockQuestion
-          sessionId={sessionId}
-          item={items[index]}
-          previousId={items[index - 1]?.question.id}
-          nextId={items[index + 1]?.question.id}
-          onShowQuestion={showQuestion}
-          onFinish={openSubmitSheet}
-        />
-      )
-    );
-  }
-
   const counts = countMockItems(items);
   return (
     <Screen
@@ -71,10 +54,12 @@ export function RunningExam({ session, onClose }: RunningExamProps): ReactNode {
         />
       }
     >
-      <QuestionPager
+      <MockQuestion
+        sessionId={sessionId}
+        items={items}
         currentId={item.question.id}
-        upcomingId={items[items.indexOf(item) + 1]?.question.id}
-        renderQuestion={renderQuestion}
+        onShowQuestion={showQuestion}
+        onFinish={openSubmitSheet}
       />
       {openSheet === 'navigator' && (
         <NavigatorSheet

@@ -145,6 +145,15 @@ describe('a running exam', () => {
   });
 });
 
+it('keeps the Next button mounted from one question to the next', async () => {
+  await resumeExam();
+  const nextButton = screen.getByRole('button', { name: 'Next' });
+
+  await pressButton('Next');
+
+  expect(nextButton).toBeOnTheScreen();
+});
+
 describe('the countdown', () => {
   it('moves after a resume with time left', async () => {
     await resumeExam({ now: parseTime('2027-05-10T13:30') });

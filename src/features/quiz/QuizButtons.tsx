@@ -25,7 +25,7 @@ export function QuizButtons({
 }: QuizButtonsProps): ReactNode {
   const { t } = useTranslation();
   const answered = useSessionAnswer(sessionId, question.id) !== undefined;
-  const guardTap = useTapGuard(`${answerShown}/${answered}`);
+  const guardTap = useTapGuard(`${question.id}/${answerShown}/${answered}`);
   const chooseAnswer = (known: boolean): void => guardTap(() => onAnswer(known));
 
   if (answered) return <Button flex label={t('quiz.next')} onPress={() => guardTap(onNext)} />;

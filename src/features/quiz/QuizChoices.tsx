@@ -2,15 +2,14 @@ import type { ReactNode } from 'react';
 
 import { useAppSelector } from '../../application/hooks';
 import { selectSession } from '../../application/selectors/sessions';
-import { ChoiceList } from '../../components/question/ChoiceList';
-import { useTapGuard } from '../../components/useTapGuard';
+import { PinnedChoices } from '../../components/question/PinnedChoices';
 import type { ChoiceQuestion } from '../../content/types';
 import { useSessionAnswer } from './useSessionAnswer';
 
 type QuizChoicesProps = Readonly<{
   sessionId: string;
   question: ChoiceQuestion;
-  onChoose: (choiceIndex: number) => void;
+  onChoose: (question: ChoiceQuestion, choiceIndex: number) => void;
 }>;
 
 export function QuizChoices({ sessionId, question, onChoose }: QuizChoicesProps): ReactNode {
@@ -18,14 +17,13 @@ export function QuizChoices({ sessionId, question, onChoose }: QuizChoicesProps)
   const order = useAppSelector(
     (state) => selectSession(state, sessionId)?.choiceOrders[question.id],
   );
-  const guardTap = useTapGuard();
   return (
-    <ChoiceList
+    <PinnedChoices
       question={question}
       order={order}
       chosen={answer?.chosen}
       revealed={answer !== undefined}
-      onChoose={(choiceIndex) => guardTap(() => onChoose(choiceIndex))}
+      onChoose={onChoose}
     />
   );
 }

@@ -30,6 +30,7 @@ export function QuizHeader({ sessionId, questionId, onClose }: QuizHeaderProps):
         >{`${position} / ${totalCount}`}</Text>
       }
     >
+      {/* As one memoized child, they let the bar skip the render that an answer causes. */}
       <>
         <BookmarkButton questionId={questionId} />
         <ReportButton itemId={questionId} />

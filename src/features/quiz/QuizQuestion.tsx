@@ -1,101 +1,88 @@
-import { memo, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useState, type ReactNode } from 'react';
 
 import { revealItem, submitAnswer } from '../../application/answerThunks';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../application/hooks';
 import { selectCatalog } from '../../application/selectors/records';
 import { selectSessionAnswer } from '../../application/selectors/sessions';
-import { FadeInView } from '../../components/FadeInView';
+import { selectUpcomingItemId } from '../../application/selectors/sessionSteps';
 import { playGradeHaptic } from '../../components/haptics';
 import { AnswerPanel } from '../../components/question/AnswerPanel';
-import { QuestionStem } from '../../components/question/QuestionStem';
-import { screenStyles } from '../../components/Screen';
+import { QuestionPager } from '../../components/question/QuestionPager';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import type { Question } from '../../content/types';
 import type { SessionAnswer } from '../../domain/session';
 import { useLanguage } from '../../locales/hooks';
-import { spacing } from '../../theme/tokens';
-import { QuestionTopic } from '../session/QuestionTopic';
 import { useStudyTimer } from '../session/useStudyTimer';
+import { QuizBody } from './QuizBody';
 import { QuizButtons } from './QuizButtons';
 import { QuizChoices } from './QuizChoices';
-import { QuizFeedback } from './QuizFeedback';
 
-type QuizQuestionProps = Readonly<{ sessionId: string; questionId: string; onNext: () => void }>;
+type QuizQuestionProps = Readonly<{ sessionId: string; currentId: string; onNext: () => void }>;
 
-export const QuizQuestion = memo(function QuizQuestion({
-  sessionId,
-  questionId,
-  onNext,
-}: QuizQuestionProps): ReactNode {
+export function QuizQuestion({ sessionId, currentId, onNext }: QuizQuestionProps): ReactNode {
   const dispatch = useAppDispatch();
   const store = useAppStore();
-  const question = useAppSelector(selectCatalog).getQuestion(questionId);
-  const flushStudyTime = useStudyTimer(sessionId, questionId);
-  const reducedMotion = useReducedMotion();
-  const scrollView = useRef<ScrollView>(null);
-  const [answerShown, setAnswerShown] = useState(false);
-  useAnnouncement(question.stem[useLanguage()]);
+  const { getQuestion } = useAppSelector(selectCatalog);
+  const upcomingId = useAppSelector((state) => selectUpcomingItemId(state, sessionId, currentId));
+  const flushStudyTime = useStudyTimer(sessionId, currentId);
+  const [answerShownId, setAnswerShownId] = useState<string | null>(null);
+  const currentQuestion = getQuestion(currentId);
+  useAnnouncement(currentQuestion.stem[useLanguage()]);
 
   function showAnswer(): void {
-    const outcome = dispatch(revealItem(questionId));
+    const outcome = dispatch(revealItem(currentId));
     if (outcome === 'blocked') onNext();
-    if (outcome === 'saved') setAnswerShown(true);
+    if (outcome === 'saved') setAnswerShownId(currentId);
   }
 
-  function gradeAnswer(chosen: SessionAnswer['chosen']): void {
+  function gradeAnswer(question: Question, chosen: SessionAnswer['chosen']): void {
     flushStudyTime();
-    const outcome = dispatch(submitAnswer(sessionId, questionId, chosen));
+    const outcome = dispatch(submitAnswer(sessionId, question.id, chosen));
     if (outcome === 'blocked') onNext();
-    const savedAnswer = selectSessionAnswer(store.getState(), sessionId, questionId);
+    const savedAnswer = selectSessionAnswer(store.getState(), sessionId, question.id);
     if (outcome !== 'saved' || !savedAnswer) return;
     playGradeHaptic(savedAnswer.correct);
     // The learner has read a recall explanation before grading, so only mastery needs a stop.
     if (question.type === 'recall' && !savedAnswer.newlyMastered) onNext();
   }
 
-  function scrollToFeedback({ nativeEvent }: LayoutChangeEvent): void {
-    scrollView.current?.scrollTo({
-      y: nativeEvent.layout.y - spacing.md,
-      animated: !reducedMotion,
-    });
+  function renderBody(questionId: string): ReactNode {
+    return (
+      <QuizBody
+        sessionId={sessionId}
+        question={getQuestion(questionId)}
+        answerShown={questionId === answerShownId}
+      />
+    );
+  }
+
+  function renderChoices(questionId: string): ReactNode {
+    const question = getQuestion(questionId);
+    if (question.type !== 'choice') return null;
+    return <QuizChoices sessionId={sessionId} question={question} onChoose={gradeAnswer} />;
   }
 
   return (
     <>
-      <ScrollView ref={scrollView} contentContainerStyle={[screenStyles.content, styles.content]}>
-        <FadeInView style={styles.stem}>
-          <QuestionTopic question={question} />
-          <QuestionStem question={question} />
-        </FadeInView>
-        <QuizFeedback
-          sessionId={sessionId}
-          question={question}
-          answerShown={answerShown}
-          onLayout={scrollToFeedback}
-        />
-      </ScrollView>
+      <QuestionPager currentId={currentId} upcomingId={upcomingId} renderQuestion={renderBody} />
       <AnswerPanel
         choices={
-          question.type === 'choice' && (
-            <QuizChoices sessionId={sessionId} question={question} onChoose={gradeAnswer} />
-          )
+          <QuestionPager
+            currentId={currentId}
+            upcomingId={upcomingId}
+            renderQuestion={renderChoices}
+          />
         }
       >
         <QuizButtons
           sessionId={sessionId}
-          question={question}
-          answerShown={answerShown}
+          question={currentQuestion}
+          answerShown={currentId === answerShownId}
           onShowAnswer={showAnswer}
-          onAnswer={gradeAnswer}
+          onAnswer={(known) => gradeAnswer(currentQuestion, known)}
           onNext={onNext}
         />
       </AnswerPanel>
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingTop: spacing.lg },
-  stem: { gap: spacing.md },
-});
+}

@@ -191,6 +191,16 @@ describe('the upcoming question', () => {
     ]);
   });
 
+  it('takes over the button that was pressed', async () => {
+    await openChoiceQuestion();
+    await pressButton(/Key$/);
+    const nextButton = screen.getByRole('button', { name: 'Next' });
+
+    await pressButton('Next');
+
+    expect(nextButton).toHaveAccessibleName('I’m not sure');
+  });
+
   it('gets no study time', async () => {
     const app = await openChoiceQuestion();
     await pressButton(/Key$/);

@@ -8,7 +8,7 @@ import { usePauseOnLeave } from '../session/usePauseOnLeave';
 import { useRouteSession } from '../session/useRouteSession';
 import { useSessionStep } from '../session/useSessionStep';
 import { QuizHeader } from './QuizHeader';
-import { QuizPager } from './QuizPager';
+import { QuizQuestion } from './QuizQuestion';
 
 export function QuizScreen({ navigation, route }: StackScreenProps<'Quiz'>): ReactNode {
   const { sessionId } = route.params;
@@ -42,7 +42,7 @@ export function QuizScreen({ navigation, route }: StackScreenProps<'Quiz'>): Rea
         <QuizHeader sessionId={sessionId} questionId={step.itemId} onClose={navigation.goBack} />
       }
     >
-      <QuizPager sessionId={sessionId} currentId={step.itemId} onNext={showNextStep} />
+      <QuizQuestion sessionId={sessionId} currentId={step.itemId} onNext={showNextStep} />
     </Screen>
   );
 }

@@ -14,24 +14,24 @@ export function useStudyTimer(sessionId: string, questionId: string): () => void
   const navigation = useNavigation();
   const { clock } = useServices();
   const foreground = useAppSelector(selectForeground);
-  const startedAt = useRef<number | null>(null);
+  const timer = useRef<{ questionId: string; startedAt: number } | null>(null);
 
   const flushStudyTime = useCallback(() => {
-    if (startedAt.current === null) return;
+    if (timer.current === null) return;
     const now = clock.now();
-    const elapsedMs = now - startedAt.current;
-    startedAt.current = now;
-    dispatch(recordStudyTime(sessionId, questionId, elapsedMs));
-  }, [clock, dispatch, questionId, sessionId]);
+    const elapsedMs = now - timer.current.startedAt;
+    timer.current.startedAt = now;
+    dispatch(recordStudyTime(sessionId, timer.current.questionId, elapsedMs));
+  }, [clock, dispatch, sessionId]);
 
   useFocusEffect(
     useCallback(() => {
-      startedAt.current = foreground ? clock.now() : null;
+      timer.current = foreground ? { questionId, startedAt: clock.now() } : null;
       return () => {
         flushStudyTime();
-        startedAt.current = null;
+        timer.current = null;
       };
-    }, [clock, flushStudyTime, foreground]),
+    }, [clock, flushStudyTime, foreground, questionId]),
   );
 
   // A layout effect subscribes before `usePauseOnLeave`, which may delete the session.
