@@ -3,7 +3,7 @@ import { subDays } from 'date-fns/subDays';
 import { subHours } from 'date-fns/subHours';
 import { toMerged } from 'es-toolkit';
 
-import type { Catalog } from '../../src/content/catalog';
+import { getItemKind, type Catalog } from '../../src/content/catalog';
 import { applyGrade } from '../../src/domain/allowance';
 import type { ItemKind } from '../../src/domain/items';
 import { applyAnswer, createProgress, isDue, type Progress } from '../../src/domain/progress';
@@ -85,7 +85,7 @@ export function withAnswers(itemIds: readonly string[], results: readonly boolea
     const progressList = itemIds.map((id) =>
       results.reduce(
         (progress, correct) => applyAnswer(progress, correct, time),
-        createProgress(id, catalog.findQuestion(id) ? 'question' : 'card'),
+        createProgress(id, getItemKind(catalog, id)),
       ),
     );
     return {

@@ -7,12 +7,11 @@ import {
 } from 'firebase-functions/https';
 import { z } from 'zod';
 
+import { FUNCTIONS_REGION } from '../../config/functionsRegion';
 import { ENTITLEMENT_SOURCES, type Entitlement } from '../../src/domain/entitlement';
 import { applyVerification, type EntitlementDocument, type Verification } from './entitlement';
 import { queryStores, type ReceiptStatus } from './queryStores';
 import type { StoreVerifier } from './storeVerifier';
-
-export const REGION = 'asia-northeast1';
 
 const TIMEOUT_SECONDS = 30;
 const MAX_INSTANCES = 10;
@@ -58,7 +57,12 @@ export function createVerifyEntitlement(
   secrets: CallableOptions['secrets'] = [],
 ): CallableFunction<unknown, Promise<VerifyEntitlementResponse>> {
   return onCall(
-    { region: REGION, timeoutSeconds: TIMEOUT_SECONDS, maxInstances: MAX_INSTANCES, secrets },
+    {
+      region: FUNCTIONS_REGION,
+      timeoutSeconds: TIMEOUT_SECONDS,
+      maxInstances: MAX_INSTANCES,
+      secrets,
+    },
     async ({ auth, data }) => {
       if (!auth) throw new HttpsError('unauthenticated', 'The request has no Firebase ID token');
       const request = requestSchema.safeParse(data);

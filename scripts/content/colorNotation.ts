@@ -7,7 +7,7 @@ import { PROJECT_ROOT, readTextFile } from './files';
 import { isObjectColor } from './objectColorSolid';
 
 /** `notation` is the canonical spelling; `hex` is clipped to sRGB. */
-export type Color = Readonly<{ notation: string; hex: string }>;
+type Color = Readonly<{ notation: string; hex: string }>;
 
 export class ColorNotationError extends Error {}
 

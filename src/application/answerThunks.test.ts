@@ -10,7 +10,7 @@ import {
   parseTime,
   PRO_RECORDS,
 } from '../../tests/support/builders';
-import { simulateFullStorage } from '../../tests/support/storage';
+import { captureStorageSnapshots, simulateFullStorage } from '../../tests/support/storage';
 import { buildContent } from '../../tests/support/testContent';
 import { loadTestStore, type TestOptions } from '../../tests/support/testServices';
 import { getDateKey } from '../domain/time';
@@ -163,22 +163,8 @@ describe('saving', () => {
     return setSpy.mock.calls.length;
   }
 
-  /** Returns a copy of the storage after each single write that `action` makes. */
-  function captureStorageSnapshots(keyValueStore, values: Map<string, string>, action: () => void) {
-    const snapshots = [new Map(values)];
-    for (const method of ['set', 'remove']) {
-      const write = keyValueStore[method];
-      keyValueStore[method] = (...parameters) => {
-        write(...parameters);
-        snapshots.push(new Map(values));
-      };
-    }
-    action();
-    return snapshots;
-  }
-
-  function loadAnswerCounts(values: Map<string, string>) {
-    const state = loadTestStore({ keyValueStore: createMemoryStore(values) }).store.getState();
+  function loadAnswerCounts(keyValueStore) {
+    const state = loadTestStore({ keyValueStore }).store.getState();
     const { sessions, progress, usage } = state.records;
     return [
       sessions.first().answers.length,
@@ -193,12 +179,11 @@ describe('saving', () => {
   });
 
   it('keeps all or none of answer 5 after a kill at any write', () => {
-    const values = new Map();
-    const keyValueStore = createMemoryStore(values);
+    const keyValueStore = createMemoryStore();
     const { submitAnswerAtIndex } = startQuiz({ keyValueStore });
     range(4).forEach((index) => submitAnswerAtIndex(index));
 
-    const snapshots = captureStorageSnapshots(keyValueStore, values, () => submitAnswerAtIndex(4));
+    const snapshots = captureStorageSnapshots(keyValueStore, () => submitAnswerAtIndex(4));
 
     expect(new Set(snapshots.map(loadAnswerCounts))).toEqual(new Set(['4,4,4,4', '5,5,5,5']));
   });

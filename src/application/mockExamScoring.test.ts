@@ -1,4 +1,3 @@
-import { createMemoryStore } from '../../dev/fakes/memoryStore';
 import {
   buildMasteredProgress,
   buildProgressRecords,
@@ -13,6 +12,7 @@ import {
   ENDS_AT,
   MOCK_ID,
 } from '../../tests/support/mockExamBuilders';
+import { captureStorageSnapshots } from '../../tests/support/storage';
 import { buildContent, buildQuestion } from '../../tests/support/testContent';
 import { loadTestStore, type TestOptions } from '../../tests/support/testServices';
 import { loadAppStore } from './launch';
@@ -127,20 +127,14 @@ describe('scoreMockExam', () => {
   });
 
   it('saves all or none when the app is killed after any write', () => {
-    const values = new Map<string, string>();
-    const { store, services } = loadExam(3, 0, { keyValueStore: createMemoryStore(values) });
-    const snapshots = [new Map(values)];
-    jest.spyOn(services.keyValueStore, 'set').mockImplementation((key, value) => {
-      snapshots.push(new Map(values.set(key, value)));
-    });
+    const { store, services } = loadExam(3, 0);
 
-    store.dispatch(scoreMockExam(MOCK_ID));
+    const snapshots = captureStorageSnapshots(services.keyValueStore, () =>
+      store.dispatch(scoreMockExam(MOCK_ID)),
+    );
 
-    const summaries = snapshots.map((snapshot) => {
-      const state = loadAppStore({
-        ...services,
-        keyValueStore: createMemoryStore(snapshot),
-      }).getState();
+    const summaries = snapshots.map((keyValueStore) => {
+      const state = loadAppStore({ ...services, keyValueStore }).getState();
       return [
         selectMockResults(state).length,
         selectProgressById(state).size,

@@ -10,7 +10,7 @@ const OUTER_RADIUS = 50;
 /** Keeps the first answered question of an area visible. */
 const MIN_FILL_FRACTION = 0.08;
 
-export type WheelSector = Readonly<{ areaId: number; tintFraction: number; solidFraction: number }>;
+type WheelSector = Readonly<{ areaId: number; tintFraction: number; solidFraction: number }>;
 
 type AreaWheelProps = Readonly<{
   sectors: readonly WheelSector[];

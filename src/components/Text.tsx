@@ -11,7 +11,7 @@ import {
   type TextVariant,
 } from '../theme/tokens';
 
-export type TextProps = NativeTextProps &
+type TextProps = NativeTextProps &
   Readonly<{ variant?: TextVariant; color?: ColorRole; bold?: boolean; centered?: boolean }>;
 
 export function Text({

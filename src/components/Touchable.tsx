@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { TouchableRipple } from 'react-native-paper';
 
-export type TouchableProps = Omit<ComponentProps<typeof TouchableRipple>, 'children'> &
+type TouchableProps = Omit<ComponentProps<typeof TouchableRipple>, 'children'> &
   Readonly<{ children: ReactNode }>;
 
 /** The base of every control: a button that shows the platform's press feedback within its corners. */

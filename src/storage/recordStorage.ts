@@ -12,7 +12,7 @@ const QUARANTINE_PREFIX = 'quarantine/';
 
 type ErrorHandler = (error: unknown) => void;
 
-export type LoadResult =
+type LoadResult =
   Readonly<{ status: 'loaded'; records: RecordChanges }> | Readonly<{ status: 'newerVersion' }>;
 
 /**

@@ -10,7 +10,7 @@ import type { AppThunk, RootState } from '../store';
 import { signIn } from '../sync/identity';
 
 type PendingPurchase = RecordOf<'pendingPurchase'>;
-export type ReceiptStatus = VerificationResponse['receiptStatus'];
+type ReceiptStatus = VerificationResponse['receiptStatus'];
 
 /** Omits an expired status. An unverified purchase was paid for, so it never expires. */
 export function selectPendingPurchase(state: RootState): PendingPurchase | undefined {

@@ -9,7 +9,7 @@ import { discardSyncKey, runAuthTask } from './identity';
 import { selectSyncState, updateSyncState } from './syncState';
 
 /** After `failed`, sync is off and some documents may remain. A retry deletes the rest. */
-export type DeletionOutcome = 'deleted' | 'notConfigured' | 'offline' | 'failed';
+type DeletionOutcome = 'deleted' | 'notConfigured' | 'offline' | 'failed';
 
 /** Two first launches leave a user for each key, and each user can hold a copy of the records. */
 function deleteAllUsers(auth: FirebaseAuth): AppThunk<Promise<void>> {

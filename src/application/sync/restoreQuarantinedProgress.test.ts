@@ -4,7 +4,7 @@ import {
   NOW,
   parseTime,
 } from '../../../tests/support/builders';
-import { copyStorage, simulateFullStorage } from '../../../tests/support/storage';
+import { captureStorageSnapshots, simulateFullStorage } from '../../../tests/support/storage';
 import { createTestServices } from '../../../tests/support/testServices';
 import { submitAnswer } from '../answerThunks';
 import { loadAppStore } from '../launch';
@@ -47,17 +47,9 @@ function getProgress({ getState }) {
 
 /** Runs `action`, and returns the services as a kill after each storage write would leave them. */
 function listServicesAfterEachWrite(services, action) {
-  const { keyValueStore } = services;
-  const snapshots = [];
-  for (const method of ['set', 'remove']) {
-    const writeValue = keyValueStore[method];
-    jest.spyOn(keyValueStore, method).mockImplementation((...parameters) => {
-      writeValue(...parameters);
-      snapshots.push({ ...services, keyValueStore: copyStorage(keyValueStore) });
-    });
-  }
-  action();
-  return snapshots;
+  return captureStorageSnapshots(services.keyValueStore, action)
+    .slice(1)
+    .map((keyValueStore) => ({ ...services, keyValueStore }));
 }
 
 describe('an answer to an item whose record was quarantined', () => {

@@ -3,8 +3,7 @@ import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
 import { getFirestore, type Firestore } from 'firebase/firestore';
 import { getFunctions, type Functions } from 'firebase/functions';
 
-/** The region to which `functions/` deploys. */
-const FUNCTIONS_REGION = 'asia-northeast1';
+import { FUNCTIONS_REGION } from '../../../config/functionsRegion';
 
 export type FirebaseSdk = Readonly<{ auth: Auth; firestore: Firestore; functions: Functions }>;
 
