@@ -27,7 +27,7 @@ describe('the sync row', () => {
   it('shows Sync off while the server is unreachable', async () => {
     await renderSettings(UNREACHABLE_SERVER);
 
-    expect(screen.getByText(/^Sync off · reconnecting/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Sync off for now · retrying/)).toBeOnTheScreen();
   });
 
   it('shows the last synced time while offline', async () => {

@@ -1,13 +1,12 @@
 export const app = {
   crash: {
     title: 'Something went wrong',
-    message: 'Your answers so far are saved. Restart to pick up where you left off.',
+    message: 'Your answers are saved.\nRestart to continue.',
     restart: 'Restart',
   },
   newerVersion: {
     title: 'Update Kasane to continue',
-    message:
-      'Your study data comes from a newer version of the app. It is untouched, and opens once you update from the store.',
+    message: 'Your study data is safe, but it needs a newer version. Update Kasane from the store.',
   },
   writeFailed: {
     title: 'That wasn’t saved',

@@ -53,6 +53,6 @@ export const flashcards = {
       message: 'Try part of a name or its reading.',
     },
     noNew: { title: 'You have seen every card', message: 'Review them as often as you like.' },
-    noDue: { title: 'Nothing due', message: 'Cards appear here when they are due.' },
+    noDue: { title: 'Nothing due', message: 'Due cards will appear here.' },
   },
 };

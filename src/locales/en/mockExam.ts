@@ -28,7 +28,7 @@ export const mockExam = {
   },
   cooldown: {
     title: 'Next free sitting on {{date}}',
-    message: 'One is free every {{intervalDays}} days. Pro has no wait.',
+    message: 'One free exam every {{intervalDays}} days',
     unlock: 'Take one now with Pro',
   },
   running: { title: 'Exam in progress', endsAt: 'Ends at {{time}}', resume: 'Resume exam' },

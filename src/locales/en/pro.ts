@@ -39,7 +39,7 @@ export const pro = {
     },
     timedOut: {
       title: 'The store didn’t respond',
-      message: 'Try again in a moment. You can’t be charged twice.',
+      message: 'Try again. You won’t be charged twice.',
     },
     notOwned: {
       title: 'Nothing to restore',

@@ -9,7 +9,7 @@ export const quiz = {
   correct: 'Correct',
   wrong: 'Not quite',
   nextReview: 'Next review in {{count}} days',
-  nextReviewTomorrow: 'Comes back tomorrow',
+  nextReviewTomorrow: 'Back tomorrow',
   nextReviewIfKnown: 'Next review in {{count}} days if you knew it, tomorrow if not',
   newlyMastered: 'Mastered: three in a row',
 };

@@ -17,11 +17,11 @@ export const review = {
     },
     wrong: {
       title: 'No wrong answers',
-      message: 'A question you miss stays here until you get it right.',
+      message: 'Questions you miss stay here\nuntil you get them right.',
     },
     bookmarked: {
       title: 'No bookmarks yet',
-      message: 'Tap the bookmark on any question to keep it here.',
+      message: 'Bookmark a question to keep it here.',
     },
     dueLaterToday_one: '{{count}} question falls due later today.',
     dueLaterToday_other: '{{count}} questions fall due later today.',

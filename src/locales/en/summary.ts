@@ -15,6 +15,7 @@ export const summary = {
   wrongAnswers_one: '{{count}} wrong answer',
   wrongAnswers_other: '{{count}} wrong answers',
   wrongAnswersHint: 'Read them now; they return tomorrow',
+  correctAnswers: 'Correct answers',
   wrongAnswersTitle: 'Wrong answers',
   more: '{{count}} more',
   empty: {

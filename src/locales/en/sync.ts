@@ -3,12 +3,12 @@ export const sync = {
   status: {
     syncing: 'Syncing…',
     offline: 'Offline · syncs when you reconnect',
-    failed: 'Sync off · reconnecting',
+    failed: 'Sync off for now · retrying',
     switchedOff: 'Sync off · saving on this device only',
     noAccount: 'Sync off · not signed in to iCloud',
     notConfigured: 'Sync off · not available in this version',
-    accountChanged: 'Sync off · your iCloud account changed',
-    cloudDataDeleted: 'Sync off · your cloud data was deleted',
+    accountChanged: 'Sync off · iCloud account changed',
+    cloudDataDeleted: 'Sync off · cloud data deleted',
   },
   lastSyncedToday: 'Last synced today at {{time}}',
   lastSyncedOn: 'Last synced {{date}} at {{time}}',
@@ -27,8 +27,7 @@ export const sync = {
     },
     second: {
       title: 'Erase it all for good?',
-      message:
-        'You will start again from the first question on every synced device. This can’t be undone.',
+      message: 'Your progress is erased here and on every synced device. This can’t be undone.',
       confirm: 'Erase my progress',
     },
     done: 'Your progress was reset',

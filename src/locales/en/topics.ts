@@ -16,10 +16,10 @@ export const topics = {
       noMatch:
         'You have answered every question in this mode. Switch off “Unanswered only” to practice them again.',
       allowanceUsed: 'Today’s new questions are used up, so only ones you have seen are served.',
-      limited_one: 'Only {{count}} new question is left today. The rest open at midnight.',
-      limited_other: 'Only {{count}} new questions are left today. The rest open at midnight.',
+      limited_one: '{{count}} new question left today. More at midnight.',
+      limited_other: '{{count}} new questions left today. More at midnight.',
       usesAllowance: 'Uses up to {{count}} of today’s {{remaining}} new questions',
-      replay: 'You have mastered this topic. Replay it to keep it fresh.',
+      replay: 'Topic mastered. Replay it to keep it fresh.',
       order: 'Unanswered first, then the ones not yet mastered',
     },
   },

@@ -9,7 +9,7 @@ export const upgrade = {
   },
   unlock: 'Unlock everything with Pro',
   notNow: 'Not now',
-  practiceSeen: 'Practice the ones you have seen',
+  practiceSeen: 'Practice seen questions',
   reviewDue_one: 'Review {{count}} due question',
   reviewDue_other: 'Review {{count}} due questions',
 };

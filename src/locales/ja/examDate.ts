@@ -16,7 +16,7 @@ export const examDate = {
     pace_other: '問／日のペース',
     paceDetail: '{{date}}までに残り{{remaining}}問を一巡',
     allSeen: 'すべての問題を一巡しました',
-    allSeenDetail: '{{date}}まで、復習と模試で仕上げましょう。',
+    allSeenDetail: '{{date}}まで、\n復習と模試で仕上げましょう。',
     seen: '一度見た問題',
     covered: {
       title: '無料のままで間に合います',
@@ -35,7 +35,7 @@ export const examDate = {
   },
   past: {
     title: '試験日を過ぎました',
-    message: '試験日は{{date}}でした。次の日程を選ぶと、学習ペースを計算し直します。',
+    message: '試験日は{{date}}でした。\n次の試験日を選びましょう。',
     hint: '日付を過ぎています',
   },
 };

@@ -19,13 +19,13 @@ export const home = {
     questionPosition: '{{total}}問中{{position}}問目',
     cardPosition: '{{total}}枚中{{position}}枚目',
     mockTitle: '模擬試験を受験中',
-    mockStatus: '{{total}}問中{{answered}}問解答・{{time}}終了',
+    mockStatus: '{{answered}}/{{total}}問・{{time}}終了',
   },
   allowance: {
     question: '新しい問題',
     card: '新しいカード',
     remaining: '残り{{count}}',
-    usedUp: '0時に回復します。復習は無制限です。',
+    usedUp: '0時に回復。復習はいつでも無料。',
   },
   stats: {
     answered: '総解答数',

@@ -13,7 +13,7 @@ export const mockExam = {
     title: '試験をはじめますか？',
     message:
       '{{questionCount}}問を{{durationMinutes}}分で解きます。開始すると、時間は止められません。',
-    freeNote: '無料の受験枠を使います。次回は{{date}}から受験できます。',
+    freeNote: '無料枠を使います。次回は{{date}}です。',
     confirm: '開始する',
   },
   restart: {
@@ -39,7 +39,7 @@ export const mockExam = {
   },
   timer: {
     minutesLeft_other: '残り{{count}}分',
-    warning: '残り{{count}}分以内。0:00で自動提出します。',
+    warning: '残り{{count}}分以内・時間切れで自動提出',
   },
   question: {
     title: '第{{position}}問',
@@ -63,8 +63,8 @@ export const mockExam = {
   submit: {
     label: '解答を提出する',
     title: '解答を提出しますか？',
-    complete: 'すべての問題に解答しました。提出後は変更できません。',
-    incomplete: '未解答の問題は0点になります。提出後は解答を変更できません。',
+    complete: 'すべての問題に解答しました。\n提出後は変更できません。',
+    incomplete: '未解答の問題は0点になります。\n提出後は変更できません。',
     confirm: '提出して結果を見る',
   },
   keepGoing: '解答を続ける',
@@ -100,7 +100,7 @@ export const mockExam = {
       wrong: { title: '不正解はありません', message: 'すべての問題に正解しました。' },
       flagged: {
         title: '要見直しはありません',
-        message: '試験中に「あとで見直す」を押した問題が、ここに並びます。',
+        message: '「あとで見直す」を押した問題が、\nここに並びます。',
       },
     },
   },

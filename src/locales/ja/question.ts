@@ -33,7 +33,7 @@ export const question = {
   },
   addBookmark: 'ブックマーク',
   removeBookmark: 'ブックマークを外す',
-  figure: '図',
+  figure: '拡大図',
   enlargeFigure: '図を拡大します',
   zoom: '拡大率',
   figureText: {

@@ -10,6 +10,6 @@ export const quiz = {
   wrong: '不正解',
   nextReview: '{{count}}日後に復習',
   nextReviewTomorrow: '明日もう一度出題',
-  nextReviewIfKnown: 'できたら{{count}}日後、できなければ明日に復習',
+  nextReviewIfKnown: 'できたら{{count}}日後、できなければ明日出題します',
   newlyMastered: '3回連続正解で習得しました',
 };

@@ -2,7 +2,7 @@ export const reminder = {
   title: 'リマインダー',
   off: 'オフ',
   daily: '毎日のリマインダー',
-  description: '目標達成した日は通知なし',
+  description: '目標達成日は通知なし',
   hour: { label: '{{value}}時', increment: '1時間遅くする', decrement: '1時間早くする' },
   minute: { label: '{{value}}分', increment: '5分遅くする', decrement: '5分早くする' },
   presets: 'おすすめの時刻',

@@ -23,7 +23,7 @@ export const review = {
     },
     bookmarked: {
       title: 'ブックマークはありません',
-      message: '問題の右上にあるブックマークを押すと、ここに残せます。',
+      message: 'ブックマークした問題が、\nここに並びます。',
     },
     dueLaterToday_other: '今日このあと{{count}}問が復習に入ります。',
     dueLaterTodayTitle: 'いまは復習がありません',
@@ -33,7 +33,7 @@ export const review = {
   detail: {
     title: '問題',
     history: '{{attempts}}回中{{correct}}回正解',
-    dueNow: '復習どき',
+    dueNow: '今日の復習対象',
     dueOn: '次は{{date}}',
   },
 };

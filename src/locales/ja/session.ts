@@ -16,7 +16,7 @@ export const session = {
   },
   blocked: {
     title: '学習を中断しました',
-    message: '解答は保存済みです。\nホームから再開できます。',
+    message: '解答は保存済み。ホームから再開できます。',
   },
   discard: {
     title: '中断中の学習を破棄しますか？',

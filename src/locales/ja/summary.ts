@@ -14,6 +14,7 @@ export const summary = {
   newlyMastered: '新しく習得・{{count}}問',
   wrongAnswers_other: 'まちがえた問題 {{count}}問',
   wrongAnswersHint: '明日もう一度出題します',
+  correctAnswers: '正解した問題',
   wrongAnswersTitle: 'まちがえた問題',
   more: 'もう{{count}}問',
   empty: {

@@ -3,12 +3,12 @@ export const sync = {
   status: {
     syncing: '同期中…',
     offline: 'オフライン・接続待ち',
-    failed: '同期オフ・再接続中',
-    switchedOff: '同期オフ・端末にのみ保存',
+    failed: '一時的に同期オフ\n再試行しています',
+    switchedOff: '同期オフ・端末に保存',
     noAccount: '同期オフ・iCloud未設定',
     notConfigured: '同期オフ・このバージョンでは使えません',
-    accountChanged: '同期オフ・iCloudのアカウントが変わりました',
-    cloudDataDeleted: '同期オフ・クラウド削除済み',
+    accountChanged: '同期オフ\niCloudアカウント変更',
+    cloudDataDeleted: '同期オフ\nクラウドから削除済み',
   },
   lastSyncedToday: '最終同期：今日 {{time}}',
   lastSyncedOn: '最終同期：{{date}} {{time}}',
@@ -21,13 +21,13 @@ export const sync = {
     first: {
       title: '学習記録をリセットしますか？',
       message:
-        '学習の進み具合、ブックマーク、中断中の学習、模試の結果、統計を、同期しているすべての端末から消去します。',
+        '学習の進み具合、ブックマーク、中断中の学習、模試の結果、統計を、この端末と、同期したすべての端末から消去します。',
       kept: 'Pro、各種設定、今日使った無料枠、次の無料模試までの日数は変わりません。',
       confirm: '次へ',
     },
     second: {
       title: '本当に消去しますか？',
-      message: '同期中のすべての端末で記録が消えます。元には戻せません。',
+      message: 'この端末と同期先から消えます。\n元には戻せません。',
       confirm: '学習記録を消去する',
     },
     done: '学習記録をリセットしました',

@@ -16,7 +16,7 @@ export const topics = {
         'この形式の問題はすべて解答済みです。「未解答のみ」をオフにすると、もう一度練習できます。',
       allowanceUsed: '今日の新しい問題は終了したため、解いたことのある問題だけを出題します。',
       limited_other: '今日の新しい問題は残り{{count}}問です。\n続きは0時から解けます。',
-      usesAllowance: '今日の残り{{remaining}}問から最大{{count}}問を使用',
+      usesAllowance: '新しい問題は最大{{count}}問（今日の残り{{remaining}}問）',
       replay: 'すべて習得済みです。解き直して定着させましょう。',
       order: '未解答、未習得の順に出題します',
     },
