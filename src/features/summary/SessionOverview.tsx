@@ -10,12 +10,11 @@ import { Card } from '../../components/Card';
 import { Celebration } from '../../components/Celebration';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Text } from '../../components/Text';
+import { useIsShortWindow } from '../../components/useIsShortWindow';
 import { useTranslation } from '../../locales/hooks';
 import { spacing } from '../../theme/tokens';
 import { DailyGoalMeter } from '../home/DailyGoalMeter';
 import { WeekStrip } from './WeekStrip';
-
-const RING_SIZE = 152;
 
 type SessionOverviewProps = Readonly<{
   sessionId: string;
@@ -40,10 +39,13 @@ export function SessionOverview({
   const { t } = useTranslation();
   const streakDays = useAppSelector(selectStreakDays);
   const reachedGoal = useAppSelector((state) => selectGoalReachedBySession(state, sessionId));
+  const shortWindow = useIsShortWindow();
+  const hasThreeDigits = answerCount > 99;
+  const ringSize = shortWindow && !hasThreeDigits ? 120 : 152;
 
   return (
     <>
-      <View style={styles.overview}>
+      <View style={[styles.overview, shortWindow && styles.compactOverview]}>
         <View
           accessible
           aria-label={t('summary.score', {
@@ -53,8 +55,11 @@ export function SessionOverview({
           })}
           style={styles.ring}
         >
-          <ProgressRing fraction={correctCount / answerCount} size={RING_SIZE}>
-            <Text variant={answerCount > 99 ? 'title' : 'display'} allowFontScaling={false}>
+          <ProgressRing fraction={correctCount / answerCount} size={ringSize}>
+            <Text
+              variant={shortWindow || hasThreeDigits ? 'title' : 'display'}
+              allowFontScaling={false}
+            >
               {correctCount}
               <Text
                 color="secondaryText"
@@ -66,11 +71,9 @@ export function SessionOverview({
               {scoreCaption}
             </Text>
           </ProgressRing>
-          {(reachedGoal || correctCount === answerCount) && (
-            <Celebration radius={RING_SIZE * 0.7} />
-          )}
+          {(reachedGoal || correctCount === answerCount) && <Celebration radius={ringSize * 0.7} />}
         </View>
-        <Text role="heading" variant="title" centered>
+        <Text role="heading" variant={shortWindow ? 'heading' : 'title'} centered>
           {reachedGoal ? t('summary.headline.goalReached') : headline}
         </Text>
         <Text color="secondaryText" centered>
@@ -87,6 +90,7 @@ export function SessionOverview({
 
 const styles = StyleSheet.create({
   overview: { alignItems: 'center', paddingTop: spacing.xxl },
+  compactOverview: { paddingTop: spacing.md },
   ring: { marginBottom: spacing.md },
   total: { fontSize: 18, lineHeight: undefined },
 });

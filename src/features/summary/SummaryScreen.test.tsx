@@ -31,6 +31,14 @@ it('leads from the wrong-answer list to the answer that was given', async () => 
   expect(screen.getByLabelText(/Distractor 1, your answer, wrong$/)).toBeOnTheScreen();
 });
 
+it('opens the explanation of a correct answer', async () => {
+  await finishWithWrongAnswer();
+
+  await pressButton(/^Stem q1-001/);
+
+  expect(screen.getByText('Explanation q1-001')).toBeOnTheScreen();
+});
+
 it('starts ten more', async () => {
   await finishWithWrongAnswer();
 

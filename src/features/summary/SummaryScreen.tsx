@@ -1,4 +1,6 @@
+import { partition } from 'es-toolkit/array/partition';
 import type { TFunction } from 'i18next';
+import Award from 'lucide-react-native/icons/award';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactNode } from 'react';
 
@@ -11,14 +13,18 @@ import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { useDeferredMount } from '../../components/useDeferredMount';
 import { getStudySeconds } from '../../domain/studyTime';
 import { useTranslation } from '../../locales/hooks';
 import type { StackScreenProps } from '../../navigation/routes';
 import { usePalette } from '../../theme/usePalette';
 import { useRouteSession } from '../session/useRouteSession';
-import { NewlyMasteredList } from './NewlyMasteredList';
+import { QuestionSection } from './QuestionSection';
 import { SessionOverview } from './SessionOverview';
 import { SummaryFooter } from './SummaryFooter';
+
+/** The summary is not virtualized, and a longer list would not be read. */
+const MAX_LISTED_CORRECT_COUNT = 20;
 
 function getHeadline(correctCount: number, answerCount: number, t: TFunction): string {
   if (correctCount === answerCount) return t('summary.headline.allCorrect');
@@ -36,14 +42,17 @@ export function SummaryScreen({ navigation, route }: StackScreenProps<'Summary'>
   const catalog = useAppSelector(selectCatalog);
   const session = useRouteSession(route.params.sessionId);
   const followUpPlan = useAppSelector((state) => session && selectFollowUpPlan(state, session));
+  const correctListMounted = useDeferredMount();
   if (!session || !followUpPlan) return null;
 
   const answers = session.answers.filter(({ itemId }) => catalog.hasItem(itemId));
-  const correctCount = answers.filter(({ correct }) => correct).length;
+  const correctAnswers = answers.filter(({ correct }) => correct);
+  const correctCount = correctAnswers.length;
   const wrongCount = answers.length - correctCount;
-  const masteredQuestions = answers
-    .filter(({ newlyMastered }) => newlyMastered)
-    .map(({ itemId }) => catalog.getQuestion(itemId));
+  const [masteredAnswers, otherCorrectAnswers] = partition(
+    correctAnswers,
+    ({ newlyMastered }) => newlyMastered,
+  );
 
   return (
     <Screen
@@ -70,7 +79,11 @@ export function SummaryScreen({ navigation, route }: StackScreenProps<'Summary'>
           detail={formatDuration(getStudySeconds(session), t)}
         />
       )}
-      {masteredQuestions.length > 0 && <NewlyMasteredList questions={masteredQuestions} />}
+      <QuestionSection
+        label={t('summary.newlyMastered', { count: masteredAnswers.length })}
+        icon={Award}
+        answers={masteredAnswers}
+      />
       {wrongCount > 0 && (
         <ListGroup>
           <ListRow
@@ -80,6 +93,13 @@ export function SummaryScreen({ navigation, route }: StackScreenProps<'Summary'>
             onPress={() => navigation.navigate('WrongAnswers', route.params)}
           />
         </ListGroup>
+      )}
+      {correctListMounted && otherCorrectAnswers.length <= MAX_LISTED_CORRECT_COUNT && (
+        <QuestionSection
+          label={t('summary.correctAnswers')}
+          icon={CorrectIcon}
+          answers={otherCorrectAnswers}
+        />
       )}
     </Screen>
   );

@@ -1,34 +1,41 @@
 import { useNavigation } from '@react-navigation/native';
-import Award from 'lucide-react-native/icons/award';
 import type { ReactNode } from 'react';
 
 import { useAppSelector } from '../../application/hooks';
 import { selectCatalog } from '../../application/selectors/records';
 import { IconTile } from '../../components/IconTile';
+import type { IconComponent } from '../../components/iconType';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SectionLabel } from '../../components/SectionLabel';
-import type { Question } from '../../content/types';
-import { useLanguage, useTranslation } from '../../locales/hooks';
+import type { SessionAnswer } from '../../domain/session';
+import { useLanguage } from '../../locales/hooks';
 import { getAreaColor } from '../../theme/tokens';
 
-export function NewlyMasteredList({
-  questions,
-}: Readonly<{ questions: readonly Question[] }>): ReactNode {
-  const { t } = useTranslation();
+type QuestionSectionProps = Readonly<{
+  label: string;
+  icon: IconComponent;
+  answers: readonly SessionAnswer[];
+}>;
+
+/** Lists the questions of `answers`, or renders nothing when there are none. */
+export function QuestionSection({ label, icon, answers }: QuestionSectionProps): ReactNode {
   const language = useLanguage();
   const navigation = useNavigation();
   const catalog = useAppSelector(selectCatalog);
+  if (answers.length === 0) return null;
+
+  const questions = answers.map(({ itemId }) => catalog.getQuestion(itemId));
   return (
     <>
-      <SectionLabel>{t('summary.newlyMastered', { count: questions.length })}</SectionLabel>
+      <SectionLabel>{label}</SectionLabel>
       <ListGroup>
         {questions.map(({ id, areaId, stem }) => (
           <ListRow
             key={id}
-            leading={<IconTile icon={Award} color={getAreaColor(areaId)} />}
+            leading={<IconTile icon={icon} color={getAreaColor(areaId)} />}
             title={stem[language]}
-            titleLineLimit={1}
+            titleLineLimit={2}
             subtitle={catalog.getArea(areaId).name[language]}
             onPress={() => navigation.navigate('QuestionDetail', { questionId: id })}
           />
