@@ -73,17 +73,19 @@ export const returningLearner = combineScenarios(
   withUsageToday({ newQuestions: 8, newCards: 6, answerCount: 14 }),
 );
 
+const secondDay = withHistory({
+  firstDayAgo: 1,
+  lastDayAgo: 0,
+  newItemsPerDay: { question: 10, card: 0 },
+});
+
 const examCandidate = combineScenarios(withPastMockResults(), returningLearner, withExamDate(38));
 
 export const STUDY_SCENARIOS = {
   firstDay: () => ({}),
   returning: combineScenarios(examCandidate, withPausedQuiz('choice', 'pccs-hues', 2)),
   pro: combineScenarios(examCandidate, withPro()),
-  nothingDue: withHistory({
-    firstDayAgo: 1,
-    lastDayAgo: 0,
-    newItemsPerDay: { question: 10, card: 0 },
-  }),
+  nothingDue: secondDay,
   goalReached: withHistory({ firstDayAgo: 20, lastDayAgo: 0, newItemsPerDay: NEW_ITEMS_PER_DAY }),
   allDone: withHistory({
     firstDayAgo: 0,
@@ -93,6 +95,10 @@ export const STUDY_SCENARIOS = {
   allowanceUsed: combineScenarios(
     monthOfHistory,
     withUsageToday({ newQuestions: 30, newCards: 20, answerCount: 50 }),
+  ),
+  allowanceUsedNothingDue: combineScenarios(
+    secondDay,
+    withUsageToday({ newQuestions: 30, answerCount: 10 }),
   ),
   allowanceLow: withUsageToday({ newQuestions: 23 }),
   allowanceReachedMidway: combineScenarios(

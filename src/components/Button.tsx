@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radius.button,
   },
-  flex: { flex: 1, alignSelf: 'stretch' },
+  flex: { flex: 1, alignSelf: 'stretch', paddingHorizontal: 6 },
   label: { flexShrink: 1 },
 });

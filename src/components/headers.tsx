@@ -11,6 +11,7 @@ import { ProgressBar } from './ProgressBar';
 import { Row } from './Row';
 import { screenStyles } from './Screen';
 import { Text } from './Text';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 /** `children` is shown at the end of the header. */
 type HeaderProps = Readonly<{ title: string; children?: ReactNode }>;
@@ -30,10 +31,11 @@ export function TabHeader({ title, children }: HeaderProps): ReactNode {
 export function BackHeader({ title, children }: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const narrow = useIsNarrowWindow();
   return (
     <Row gap={0} style={[screenStyles.column, styles.bar]}>
       <IconButton icon={ChevronLeft} label={t('common.back')} onPress={navigation.goBack} />
-      <Text role="heading" variant="heading" style={styles.flexible}>
+      <Text role="heading" variant={narrow ? 'subheading' : 'heading'} style={styles.flexible}>
         {title}
       </Text>
       {children}

@@ -21,6 +21,8 @@ test.describe('at 320×568', () => {
     app,
     page,
   }) => {
+    // The longest stem fits 568 points, but not what the system bars leave of them.
+    await page.setViewportSize({ width: 320, height: 496 });
     await app.openScenario('longStem');
     await startShortSession(app);
     const stem = page.getByTestId('question-stem');

@@ -82,6 +82,6 @@ test('deleting the cloud data switches sync off on the other device', async ({ d
   await deviceA.pressButton('Delete cloud data');
   await deviceA.pressButton('Delete from the cloud');
 
-  await expect(getSyncSwitch(deviceB)).toContainText('Sync off · your cloud data was deleted');
+  await expect(getSyncSwitch(deviceB)).toContainText('Sync off · cloud data deleted');
   await expect(getSyncSwitch(deviceB)).not.toBeChecked();
 });

@@ -8,6 +8,7 @@ const HOME_SCENARIOS = [
   'goalReached',
   'allDone',
   'allowanceUsed',
+  'allowanceUsedNothingDue',
   'severalPaused',
   'pro',
   'wholeRange',
@@ -143,6 +144,16 @@ test('review: tabs and question detail', async ({ app }) => {
   await app.captureScreen('review-wrong');
   await app.page.getByRole('button').first().click();
   await app.captureScreen('review-questionDetail');
+});
+
+test('review: one bookmark', async ({ app }) => {
+  await app.openScenario('firstDay');
+  await startShortSession(app);
+  await app.pressButton(app.t('question.addBookmark'));
+  await app.pressButton(app.t('common.close'));
+  await app.openTab(app.t('common.tabs.Review'));
+  await app.openTab(app.getTextPattern('review.tabs.bookmarked'));
+  await app.captureScreen('review-bookmarked');
 });
 
 test('review: large backlog', async ({ app }) => {

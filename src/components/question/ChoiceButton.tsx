@@ -57,7 +57,8 @@ export const ChoiceButton = memo(function ChoiceButton({
   const upcoming = useIsUpcomingQuestion();
   const palette = usePalette();
   const { background, accent, icon } = APPEARANCES[state];
-  const textVariant = useIsShortWindow() && columnCount === 1 ? 'detail' : 'body';
+  const shortWindow = useIsShortWindow();
+  const textVariant = shortWindow && columnCount === 1 ? 'detail' : 'body';
   const letter = 'ABCD'.charAt(displayIndex);
   const revealed = state !== 'idle' && state !== 'selected';
   const spokenLabel =
@@ -74,13 +75,20 @@ export const ChoiceButton = memo(function ChoiceButton({
       onPress={() => onChoose?.(choiceIndex)}
       style={[
         styles.button,
+        shortWindow && styles.compactButton,
         columnCount === 2 && styles.halfWidth,
         accent && styles.accentedButton,
         { backgroundColor: palette[background], borderColor: palette[accent ?? 'outline'] },
       ]}
     >
       <ChoiceBadge letter={letter} accent={accent} icon={icon} />
-      <View style={[styles.content, swatches && styles.swatchContent]}>
+      <View
+        style={[
+          styles.content,
+          !shortWindow && styles.paddedContent,
+          swatches && styles.swatchContent,
+        ]}
+      >
         {swatches && <SwatchStrip colors={swatches} style={styles.swatches} />}
         {(!swatches || revealed) && (
           <Text
@@ -110,6 +118,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: CHOICE_PADDING + 1,
     paddingVertical: spacing.xs,
   },
+  compactButton: { minHeight: sizes.touchTarget },
   // Two fit on a line beside their gap, and grow to fill it.
   halfWidth: { width: '40%' },
   accentedButton: {
@@ -118,6 +127,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs - 1,
   },
   content: { flex: 1 },
+  paddedContent: { paddingVertical: 3 },
   // The swatches shrink to make room for their name, so that the options keep their positions.
   swatchContent: { minHeight: 82, paddingVertical: 2 },
   swatches: { flexGrow: 1, minHeight: 38, marginVertical: 2 },

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
+import { hasAnnotatedFigure } from '../../content/annotatedFigure';
 import type { Question } from '../../content/types';
 import { useLanguage, useTranslation } from '../../locales/hooks';
 import { usePalette } from '../../theme/usePalette';
@@ -18,7 +19,9 @@ export function Explanation({ question }: Readonly<{ question: Question }>): Rea
   const { explanationFigure } = question;
   return (
     <>
-      {explanationFigure && <ZoomableFigure figure={explanationFigure} />}
+      {explanationFigure && !hasAnnotatedFigure(question) && (
+        <ZoomableFigure figure={explanationFigure} />
+      )}
       <Text>{question.explanation[language]}</Text>
       <Divider />
       <Row accessible style={styles.basisRow}>

@@ -30,12 +30,13 @@ export function MasteryDots({
 }
 
 const useStyles = createStylesHook((palette) => ({
+  // An outlined dot would read as a correct mark in Japanese.
   dot: {
-    width: 9,
-    height: 9,
+    width: 5,
+    height: 5,
+    margin: 2,
     borderRadius: radius.pill,
-    borderWidth: 1,
-    borderColor: palette.outlineStrong,
+    backgroundColor: palette.outlineStrong,
   },
-  filledDot: { backgroundColor: palette.success, borderColor: palette.success },
+  filledDot: { width: 9, height: 9, margin: 0, backgroundColor: palette.success },
 }));

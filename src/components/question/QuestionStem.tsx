@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { hasAnnotatedFigure } from '../../content/annotatedFigure';
 import type { Question } from '../../content/types';
 import { useLanguage } from '../../locales/hooks';
 import { Text } from '../Text';
@@ -10,11 +11,15 @@ import { ZoomableFigure } from './ZoomableFigure';
 
 const LONG_STEM_WIDTH_EM = 50;
 
-export function QuestionStem({ question }: Readonly<{ question: Question }>): ReactNode {
+type QuestionStemProps = Readonly<{ question: Question; revealed?: boolean }>;
+
+export function QuestionStem({ question, revealed }: QuestionStemProps): ReactNode {
   const stem = question.stem[useLanguage()];
   const shortWindow = useIsShortWindow();
   const regularVariant = estimateTextWidthEm(stem) > LONG_STEM_WIDTH_EM ? 'longStem' : 'stem';
   const upcoming = useIsUpcomingQuestion();
+  const figure =
+    revealed && hasAnnotatedFigure(question) ? question.explanationFigure : question.figure;
   return (
     <>
       <Text
@@ -24,7 +29,7 @@ export function QuestionStem({ question }: Readonly<{ question: Question }>): Re
       >
         {stem}
       </Text>
-      {question.figure && <ZoomableFigure figure={question.figure} />}
+      {figure && <ZoomableFigure figure={figure} />}
     </>
   );
 }

@@ -65,6 +65,35 @@ describe('figures', () => {
   });
 });
 
+describe('a second hue circle in the explanation', () => {
+  function buildHueCircle(caption: string, marked: string[]) {
+    const hues = ['1', '2', '3'].map((name) => ({ name, color: '#CB2E46' }));
+    return {
+      kind: 'hueCircle',
+      system: 'pccs',
+      hues,
+      marked,
+      labels: 'all',
+      caption: buildText(caption),
+    };
+  }
+
+  it.each([
+    ['replaces the first when it has all its marks', ['1', '2'], ['Reason']],
+    ['follows the first when it lacks one of its marks', ['2'], ['Stem figure', 'Reason']],
+  ])('%s', async (_title, marked, expectedCaptions) => {
+    await openQuestion({
+      figure: buildHueCircle('Stem figure', ['1']),
+      explanationFigure: buildHueCircle('Reason', marked),
+    });
+
+    await pressButton(/Key$/);
+
+    const captions = screen.getAllByText(/^(Stem figure|Reason)$/);
+    expect(captions.map(({ props }) => props.children)).toEqual(expectedCaptions);
+  });
+});
+
 it('marks a correct answer in Japanese with a circle and no check mark', async () => {
   await openQuestion({}, 'ja');
 

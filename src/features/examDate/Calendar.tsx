@@ -7,14 +7,14 @@ import { chunk } from 'es-toolkit/array/chunk';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useLanguage, useTranslation } from '../../locales/hooks';
-import { spacing } from '../../theme/tokens';
+import { sizes, spacing } from '../../theme/tokens';
 import { CalendarDay } from './CalendarDay';
 
 /** The largest scale at which a weekday name fits its column on a small phone. */
@@ -46,9 +46,12 @@ export function Calendar({ today, selectedDate, onSelect }: CalendarProps): Reac
     year: monthStart.getFullYear(),
   });
   useAnnouncement(title);
+  // On a narrow window it extends into the sheet's padding, so that each day is a touch target.
+  const contentWidth = useWindowDimensions().width - 2 * spacing.edge;
+  const marginHorizontal = Math.min(0, (contentWidth - daysInWeek * sizes.touchTarget) / 2);
 
   return (
-    <View style={styles.calendar}>
+    <View style={{ marginHorizontal }}>
       <Row>
         <IconButton
           icon={ChevronLeft}
@@ -96,8 +99,6 @@ export function Calendar({ today, selectedDate, onSelect }: CalendarProps): Reac
 }
 
 const styles = StyleSheet.create({
-  // Extends into the sheet's padding, so that seven 44-point cells fit a 320-point screen.
-  calendar: { marginHorizontal: -14 },
   weekdays: { paddingVertical: spacing.xs },
   flexible: { flex: 1 },
 });

@@ -53,7 +53,7 @@ const useStyles = createStylesHook((palette) => ({
     minHeight: sizes.touchTarget,
     borderRadius: radius.option,
   },
-  today: { backgroundColor: palette.primaryContainer },
+  today: { borderWidth: 1, borderColor: palette.primary },
   selected: { backgroundColor: palette.primary },
   disabled: { opacity: 0.35 },
 }));

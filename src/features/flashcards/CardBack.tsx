@@ -10,8 +10,8 @@ import { useLanguage } from '../../locales/hooks';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { figureColors, radius, spacing } from '../../theme/tokens';
 
-/** A share of the window's height, which leaves the answer in view on a small phone. */
-const FIGURE_HEIGHT_RATIO = 0.29;
+/** A share of the window's height, which leaves the answer in view. */
+const FIGURE_HEIGHT_RATIOS = { regular: 0.34, compact: 0.29 };
 
 const TEXT_VARIANTS = {
   regular: { title: 'heading', answer: 'longStem', description: 'body' },
@@ -24,7 +24,7 @@ type CardBackProps = Readonly<{ card: Flashcard; size: keyof typeof TEXT_VARIANT
 export const CardBack = memo(function CardBack({ card, size }: CardBackProps): ReactNode {
   const styles = useStyles();
   const language = useLanguage();
-  const maxFigureHeight = useWindowDimensions().height * FIGURE_HEIGHT_RATIO;
+  const maxFigureHeight = useWindowDimensions().height * FIGURE_HEIGHT_RATIOS[size];
   const variants = TEXT_VARIANTS[size];
   const textOnly = card.swatchHex === null && !card.figure;
 
@@ -36,7 +36,13 @@ export const CardBack = memo(function CardBack({ card, size }: CardBackProps): R
           <FigureView figure={card.figure} language={language} maxHeight={maxFigureHeight} />
         </View>
       )}
-      <View style={[styles.texts, textOnly && size === 'regular' && styles.spaciousTexts]}>
+      <View
+        style={[
+          styles.texts,
+          size === 'compact' && styles.compactTexts,
+          textOnly && size === 'regular' && styles.spaciousTexts,
+        ]}
+      >
         <Row style={styles.titleRow}>
           <Text
             variant={variants.title}
@@ -82,6 +88,7 @@ const useStyles = createStylesHook((palette) => ({
     backgroundColor: figureColors.background,
   },
   texts: { gap: 6, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  compactTexts: { gap: spacing.xs, paddingHorizontal: spacing.sm },
   spaciousTexts: { gap: spacing.lg },
   titleRow: { flexWrap: 'wrap', alignItems: 'baseline' },
   wrapping: { flexShrink: 1 },

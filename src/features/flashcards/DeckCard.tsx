@@ -67,7 +67,7 @@ export function DeckCard({ summary, pausedCounts, onPress }: DeckCardProps): Rea
               total={totalCount}
               style={styles.progress}
             />
-            <Text variant="label" color="secondaryText">
+            <Text variant="label" color="secondaryText" style={styles.masteredLabel}>
               {masteredLabel}
             </Text>
           </Row>
@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
   body: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   titleRow: { paddingRight: sizes.touchTarget - spacing.md },
   titles: { flexShrink: 1 },
+  masteredLabel: { minWidth: 76, textAlign: 'right' },
   progress: { flex: 1 },
   listButton: { position: 'absolute', top: STRIP_HEIGHT + spacing.md, right: spacing.xs },
 });

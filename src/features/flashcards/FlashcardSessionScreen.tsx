@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../components/Screen';
 import type { StackScreenProps } from '../../navigation/routes';
-import { durations, spacing } from '../../theme/tokens';
+import { durations } from '../../theme/tokens';
 import { BlockedSession } from '../session/BlockedSession';
 import { usePauseOnLeave } from '../session/usePauseOnLeave';
 import { useRouteSession } from '../session/useRouteSession';
@@ -34,9 +34,7 @@ export function FlashcardSessionScreen({
   if (step.type === 'blocked') {
     return (
       <Screen header={header}>
-        <View style={styles.blocked}>
-          <BlockedSession itemKind="card" onUnlock={showNextStep} onClose={navigation.goBack} />
-        </View>
+        <BlockedSession itemKind="card" onUnlock={showNextStep} onClose={navigation.goBack} />
       </Screen>
     );
   }
@@ -54,6 +52,5 @@ export function FlashcardSessionScreen({
 }
 
 const styles = StyleSheet.create({
-  blocked: { paddingTop: spacing.lg },
   body: { flex: 1, overflow: 'hidden' },
 });

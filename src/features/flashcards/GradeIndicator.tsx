@@ -14,7 +14,7 @@ import { SWIPE_THRESHOLD } from './swipe';
 const FADE_DISTANCES = [SWIPE_THRESHOLD / 3, SWIPE_THRESHOLD - 1, SWIPE_THRESHOLD];
 const FADE_OPACITIES = [0, 0.55, 1];
 
-/** Each label is on the trailing corner, which stays in the window during the swipe. */
+/** Each label is below the swatch, on the trailing corner, which stays in the window during the swipe. */
 const VARIANTS = {
   gotIt: { direction: 1, color: 'success', Icon: CorrectIcon, alignItems: 'flex-start' },
   again: { direction: -1, color: 'warning', Icon: RotateCcw, alignItems: 'flex-end' },
@@ -58,7 +58,12 @@ export const GradeIndicator = memo(function GradeIndicator({
 });
 
 const styles = StyleSheet.create({
-  outline: { borderWidth: 3, borderRadius: radius.leadCard, pointerEvents: 'none' },
+  outline: {
+    justifyContent: 'flex-end',
+    borderWidth: 3,
+    borderRadius: radius.leadCard,
+    pointerEvents: 'none',
+  },
   badge: {
     margin: spacing.xs,
     paddingHorizontal: spacing.md,

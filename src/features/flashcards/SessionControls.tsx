@@ -1,3 +1,4 @@
+import Award from 'lucide-react-native/icons/award';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { Activity, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +9,7 @@ import { Button } from '../../components/Button';
 import { Celebration } from '../../components/Celebration';
 import { CorrectIcon } from '../../components/CorrectIcon';
 import { Footer } from '../../components/Footer';
+import { Pill } from '../../components/Pill';
 import { Row } from '../../components/Row';
 import { screenStyles } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -40,12 +42,14 @@ export function SessionControls({ item, cardSession }: SessionControlsProps): Re
     <>
       <Row gap={0} style={[screenStyles.column, styles.hintRow]}>
         {masteredCardId !== null ? (
-          <View key={masteredCardId} style={styles.hint}>
-            <Text variant="detail" color="success" bold centered numberOfLines={2}>
-              {t('flashcards.session.mastered', {
+          <View key={masteredCardId} style={[styles.hint, styles.centered]}>
+            <Pill
+              icon={Award}
+              color="success"
+              label={t('flashcards.session.mastered', {
                 name: getFlashcard(masteredCardId).front[language],
               })}
-            </Text>
+            />
             <Celebration radius={CELEBRATION_RADIUS} />
           </View>
         ) : (
@@ -90,5 +94,6 @@ export function SessionControls({ item, cardSession }: SessionControlsProps): Re
 const styles = StyleSheet.create({
   hintRow: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
   hint: { flex: 1, marginLeft: sizes.touchTarget },
+  centered: { alignItems: 'center' },
   reportSlot: { width: sizes.touchTarget },
 });

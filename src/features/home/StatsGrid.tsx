@@ -17,6 +17,7 @@ import {
 import { Card } from '../../components/Card';
 import type { IconComponent } from '../../components/iconType';
 import { Text } from '../../components/Text';
+import { useIsNarrowWindow } from '../../components/useIsNarrowWindow';
 import { getAccuracyPercent } from '../../domain/statistics';
 import { formatStudyTime } from '../../locales/format';
 import { useLanguage, useTranslation } from '../../locales/hooks';
@@ -85,6 +86,7 @@ type StatTileProps = Readonly<{
 function StatTile({ testID, icon: Icon, label, value }: StatTileProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
+  const narrow = useIsNarrowWindow();
   const text = value ?? '–';
   const fontSize = getStatFontSize(text, useWindowDimensions());
   return (
@@ -92,7 +94,7 @@ function StatTile({ testID, icon: Icon, label, value }: StatTileProps): ReactNod
       testID={testID}
       accessible
       aria-label={`${label}, ${value ?? t('home.stats.none')}`}
-      style={styles.tile}
+      style={[styles.tile, narrow && styles.narrowTile]}
     >
       <Icon size={TILE_ICON_SIZE} color={palette.primary} />
       <View style={styles.texts}>
@@ -123,5 +125,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: TILE_PADDING,
     paddingVertical: spacing.sm,
   },
+  narrowTile: { gap: 6, paddingLeft: 10 },
   texts: { flex: 1, alignSelf: 'flex-start', marginRight: -TILE_PADDING / 2 },
 });

@@ -14,20 +14,20 @@ import { spacing } from '../../theme/tokens';
 import { DailyGoalMeter } from './DailyGoalMeter';
 import { StudyButton } from './StudyButton';
 
-const NARROW_WINDOW_WIDTH = 380;
+const LARGE_WHEEL_MIN_WIDTH = 380;
 
 export function TodayCard(): ReactNode {
   const { t } = useTranslation();
-  const narrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const compact = useWindowDimensions().width < LARGE_WHEEL_MIN_WIDTH;
   const status = useAppSelector(selectTodayStatus);
   const dueCount = useAppSelector(selectDueQuestionCount);
   return (
     <Card variant="lead">
       <Row gap={spacing.md}>
-        <MasteryWheel size={narrow ? 88 : 112} />
+        <MasteryWheel size={compact ? 88 : 112} />
         <View style={styles.details}>
           <View>
-            <Text role="heading" variant={narrow ? 'subheading' : 'heading'}>
+            <Text role="heading" variant={compact ? 'subheading' : 'heading'}>
               {t(`home.status.${status}.title`, { count: dueCount })}
             </Text>
             <Text variant="detail" color="secondaryText">

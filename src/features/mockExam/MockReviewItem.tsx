@@ -60,7 +60,7 @@ export const MockReviewItem = memo(function MockReviewItem({
           </Row>
           <QuestionTopic question={question} />
         </View>
-        <QuestionStem question={question} />
+        <QuestionStem question={question} revealed />
         {revised && <Note>{t('mockExam.review.revised')}</Note>}
         <ChoiceList question={question} order={choiceOrder} chosen={answer?.chosen} revealed />
         <SectionLabel>{t('question.explanation')}</SectionLabel>

@@ -45,12 +45,14 @@ export function NavigatorSheet({
       onClose={onClose}
       footer={<Button label={t('mockExam.submit.label')} onPress={onSubmit} />}
     >
-      <Row style={styles.legend}>
+      <Row gap={spacing.md} style={styles.legend}>
         <LegendEntry label={t('mockExam.navigator.answered', { count: counts.answered })}>
           <View style={[styles.legendMarker, styles.answered, { borderColor: palette.primary }]} />
         </LegendEntry>
         <LegendEntry label={t('mockExam.navigator.unanswered', { count: counts.unanswered })}>
-          <View style={[styles.legendMarker, styles.unanswered]} />
+          <View
+            style={[styles.legendMarker, styles.unanswered, { borderColor: palette.mutedText }]}
+          />
         </LegendEntry>
         <LegendEntry label={t('mockExam.navigator.flagged', { count: counts.flagged })}>
           <Flag size={14} color={palette.warning} />

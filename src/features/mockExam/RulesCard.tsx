@@ -9,12 +9,14 @@ import { IconTile } from '../../components/IconTile';
 import type { IconComponent } from '../../components/iconType';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { useIsShortWindow } from '../../components/useIsShortWindow';
 import { MOCK_EXAM } from '../../domain/mockExam';
 import { useTranslation } from '../../locales/hooks';
 import { areaColors, radius, spacing } from '../../theme/tokens';
 
 export function RulesCard(): ReactNode {
   const { t } = useTranslation();
+  const shortWindow = useIsShortWindow();
   const { questionCount, durationMinutes, passPercent } = MOCK_EXAM;
   return (
     <Card variant="lead">
@@ -32,7 +34,9 @@ export function RulesCard(): ReactNode {
           <View key={backgroundColor} style={[styles.areaSegment, { backgroundColor }]} />
         ))}
       </Row>
-      <Text color="secondaryText">{t('mockExam.rules.description')}</Text>
+      <Text variant={shortWindow ? 'detail' : 'body'} color="secondaryText">
+        {t('mockExam.rules.description')}
+      </Text>
     </Card>
   );
 }
@@ -40,9 +44,10 @@ export function RulesCard(): ReactNode {
 type RuleProps = Readonly<{ icon: IconComponent; value: string; label: string }>;
 
 function Rule({ icon, value, label }: RuleProps): ReactNode {
+  const shortWindow = useIsShortWindow();
   return (
     <View accessible aria-label={`${value} ${label}`} style={styles.rule}>
-      <IconTile icon={icon} />
+      {!shortWindow && <IconTile icon={icon} />}
       <Text variant="title" centered style={styles.value}>
         {value}
       </Text>

@@ -7,13 +7,13 @@ import { ProgressRing } from '../../components/ProgressRing';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useIsNarrowWindow } from '../../components/useIsNarrowWindow';
 import { getPassScore } from '../../domain/mockResult';
 import type { MockResult } from '../../domain/session';
 import { useTranslation } from '../../locales/hooks';
 import { spacing } from '../../theme/tokens';
 import { getVerdict } from './verdict';
 
-const NARROW_WINDOW_WIDTH = 360;
 /** The verdict moves below the ring when less than this, times the font scale, is left beside it. */
 const MIN_VERDICT_WIDTH = 120;
 
@@ -28,8 +28,8 @@ function formatPassMargin({ score, total }: MockResult, t: TFunction): string {
 export function ScoreCard({ result }: Readonly<{ result: MockResult }>): ReactNode {
   const { score, total, percent, passed } = result;
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const narrow = width < NARROW_WINDOW_WIDTH;
+  const { fontScale } = useWindowDimensions();
+  const narrow = useIsNarrowWindow();
   const { labelKey, color } = getVerdict(result);
   const scoreLabel = t('mockExam.result.score', { score, total, percent });
   useAnnouncement(`${scoreLabel}. ${t('mockExam.result.estimate')}: ${t(labelKey)}`);

@@ -48,7 +48,7 @@ describe('the mock result', () => {
     await openResult({ records: buildUsageRecords({ newQuestions: 30 }) });
 
     await pressButton('Drill weak areas');
-    await pressButton('Practice the ones you have seen');
+    await pressButton('Practice seen questions');
 
     expect(getStem()).toHaveTextContent('Stem q7-002');
   });

@@ -24,7 +24,7 @@ export function ProScreen({ navigation }: StackScreenProps<'Pro'>): ReactNode {
   const { t } = useTranslation();
   const shortWindow = useIsShortWindow();
   const wheelSize = shortWindow ? 64 : 156;
-  // On a short window the terms below the price are out of view.
+  // A short window has no room for the price and its terms. The Buy button still shows the price.
   const offerTagline = t(shortWindow ? 'pro.terms' : 'pro.tagline');
   const isPro = useAppSelector(selectIsPro);
   const [openedAsPro] = useState(isPro);
@@ -59,7 +59,7 @@ export function ProScreen({ navigation }: StackScreenProps<'Pro'>): ReactNode {
           </Text>
         </View>
         <BenefitList purchased={isPro} />
-        {!isPro && (
+        {!isPro && !shortWindow && (
           <View>
             {price.status === 'loading' && (
               <ActivityIndicator aria-label={t('pro.priceLoading')} style={styles.priceIndicator} />

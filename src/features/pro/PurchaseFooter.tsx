@@ -49,7 +49,8 @@ export function PurchaseFooter({ price, onReloadPrice }: PurchaseFooterProps): R
               ? t('pro.buy', { price: price.text })
               : t('pro.buyWithoutPrice')
           }
-          loading={runningSource === 'store'}
+          variant={pendingStatus === 'awaitingApproval' ? 'tonal' : 'primary'}
+          loading={runningSource === 'store' || price.status === 'loading'}
           disabled={
             price.status === 'loading' ||
             runningSource === 'restore' ||

@@ -75,8 +75,7 @@ function OutcomeRow({
         <Text variant="subheading" color={color}>
           {t(correct ? 'quiz.correct' : 'quiz.wrong')}
         </Text>
-        {/* Empty dots beside a wrong answer would read as correct marks in Japanese. */}
-        {correct && <MasteryDots consecutiveCorrect={progress.consecutiveCorrect} />}
+        <MasteryDots consecutiveCorrect={progress.consecutiveCorrect} />
       </Row>
       <Text variant="detail" color="secondaryText">
         {intervalDays === 1

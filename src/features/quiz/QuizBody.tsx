@@ -41,7 +41,7 @@ export const QuizBody = memo(function QuizBody({
     <ScrollView ref={scrollView} contentContainerStyle={[screenStyles.content, styles.content]}>
       <FadeInView style={styles.stem}>
         <QuestionTopic question={question} />
-        <QuestionStem question={question} />
+        <QuestionStem question={question} revealed={revealed} />
       </FadeInView>
       {!revealed && question.type === 'recall' && <RecallHint />}
       {!upcoming && (

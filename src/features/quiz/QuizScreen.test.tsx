@@ -84,7 +84,7 @@ describe('feedback', () => {
 
     await pressButton('I’m not sure');
 
-    expect(screen.getByText('Comes back tomorrow')).toBeOnTheScreen();
+    expect(screen.getByText('Back tomorrow')).toBeOnTheScreen();
   });
 
   it('is withheld, with an error, when the answer cannot be saved', async () => {

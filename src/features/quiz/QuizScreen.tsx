@@ -25,8 +25,9 @@ export function QuizScreen({ navigation, route }: StackScreenProps<'Quiz'>): Rea
   }
 
   if (!session || step.type !== 'item') {
+    const progress = session && { value: session.answers.length, total: session.itemIds.length };
     return (
-      <Screen header={<CloseHeader onClose={navigation.goBack} />}>
+      <Screen header={<CloseHeader onClose={navigation.goBack} progress={progress} />}>
         {step.type === 'blocked' && (
           <BlockedSession itemKind="question" onUnlock={showNextStep} onClose={navigation.goBack} />
         )}

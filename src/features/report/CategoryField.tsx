@@ -34,5 +34,10 @@ export function CategoryField({ control }: Readonly<{ control: Control<ReportDra
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  option: { flexBasis: '40%', flexGrow: 1, justifyContent: 'center' },
+  option: {
+    flexBasis: '40%',
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+  },
 });

@@ -10,6 +10,7 @@ import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/Toast';
+import { useIsShortWindow } from '../../components/useIsShortWindow';
 import { getItemKind } from '../../content/catalog';
 import { findDraftError, hasComment, type ReportDraft } from '../../domain/reportDraft';
 import { useTranslation } from '../../locales/hooks';
@@ -25,6 +26,7 @@ type ReportSheetProps = Readonly<{ itemId: string; onClose: () => void }>;
 export function ReportSheet({ itemId, onClose }: ReportSheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const shortWindow = useIsShortWindow();
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const itemKind = getItemKind(useAppSelector(selectCatalog), itemId);
@@ -74,7 +76,7 @@ export function ReportSheet({ itemId, onClose }: ReportSheetProps): ReactNode {
       footer={footer}
       onClose={hasComment(draft) ? () => setConfirmingDiscard(true) : onClose}
     >
-      <Row spread accessible style={styles.idRow}>
+      <Row spread accessible style={!shortWindow && styles.idRow}>
         <Text variant="detail" color="secondaryText">
           {t(`report.idLabels.${itemKind}`)}
         </Text>

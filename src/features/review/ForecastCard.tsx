@@ -60,6 +60,6 @@ export function ForecastCard(): ReactNode {
 const useStyles = createStylesHook((palette) => ({
   chart: { flexDirection: 'row', alignItems: 'flex-end', marginHorizontal: -spacing.xs },
   column: { flex: 1, alignItems: 'center', gap: spacing.xs },
-  bar: { width: '78%', borderRadius: 6, backgroundColor: applyOpacity(palette.primary, 0.22) },
+  bar: { width: '78%', borderRadius: 6, backgroundColor: applyOpacity(palette.primary, 0.35) },
   todayBar: { backgroundColor: palette.primary },
 }));

@@ -41,7 +41,7 @@ export function QuestionDetailScreen({ route }: StackScreenProps<'QuestionDetail
       }
     >
       <QuestionTopic question={question} />
-      <QuestionStem question={question} />
+      <QuestionStem question={question} revealed />
       {question.type === 'choice' && (
         <ChoiceList
           question={question}

@@ -29,11 +29,11 @@ export function DiscardSheet({
       onClose={onClose}
       footer={
         <>
-          <Button label={t('session.discard.confirm')} onPress={() => guardTap(onDiscard)} />
+          <Button label={t('session.discard.resume')} onPress={() => guardTap(onResume)} />
           <Button
-            label={t('session.discard.resume')}
+            label={t('session.discard.confirm')}
             variant="tonal"
-            onPress={() => guardTap(onResume)}
+            onPress={() => guardTap(onDiscard)}
           />
           <Button label={t('common.cancel')} variant="text" onPress={() => guardTap(onClose)} />
         </>

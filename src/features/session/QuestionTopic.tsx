@@ -4,6 +4,7 @@ import { useAppSelector } from '../../application/hooks';
 import { selectProgressById } from '../../application/selectors/records';
 import { MasteryDots } from '../../components/question/MasteryDots';
 import { TopicLine } from '../../components/question/TopicLine';
+import { useIsNarrowWindow } from '../../components/useIsNarrowWindow';
 import type { Question } from '../../content/types';
 import { useTranslation } from '../../locales/hooks';
 import { useSourceName } from './useSourceName';
@@ -20,11 +21,11 @@ export function QuestionTopic({
   const consecutiveCorrect = useAppSelector(
     (state) => selectProgressById(state).get(id)?.consecutiveCorrect ?? 0,
   );
+  const topicName = useIsNarrowWindow()
+    ? subtopicName
+    : t('question.topic', { areaName, subtopicName });
   return (
-    <TopicLine
-      areaId={areaId}
-      label={areaOnly ? areaName : t('question.topic', { areaName, subtopicName })}
-    >
+    <TopicLine areaId={areaId} label={areaOnly ? areaName : topicName}>
       <MasteryDots consecutiveCorrect={consecutiveCorrect} />
     </TopicLine>
   );

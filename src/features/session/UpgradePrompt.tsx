@@ -16,6 +16,7 @@ import { spacing } from '../../theme/tokens';
 
 type UpgradePromptProps = Readonly<{
   itemKind: ItemKind;
+  note?: string;
   /** Something to study that needs no allowance. */
   alternative?: Readonly<{ label: string; onPress: () => void }>;
   /** Called when Pro or a new day lifts the limit. Continue what was blocked, and unmount the prompt. */
@@ -25,6 +26,7 @@ type UpgradePromptProps = Readonly<{
 
 export function UpgradePrompt({
   itemKind,
+  note,
   alternative,
   onUnlock,
   onClose,
@@ -69,6 +71,11 @@ export function UpgradePrompt({
         <Text color="secondaryText" centered>
           {t(`upgrade.${itemKind}.message`, { limit })}
         </Text>
+        {note !== undefined && (
+          <Text variant="detail" color="secondaryText" bold centered>
+            {note}
+          </Text>
+        )}
       </View>
     </Sheet>
   );

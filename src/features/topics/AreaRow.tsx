@@ -11,6 +11,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsNarrowWindow } from '../../components/useIsNarrowWindow';
 import type { Topic } from '../../domain/session';
 import type { Coverage } from '../../domain/statistics';
 import { useLanguage, useTranslation } from '../../locales/hooks';
@@ -30,6 +31,7 @@ export const AreaRow = memo(function AreaRow({
   const language = useLanguage();
   const palette = usePalette();
   const styles = useStyles();
+  const narrow = useIsNarrowWindow();
   const [expanded, setExpanded] = useState(false);
   const areaName = area.name[language];
   const Chevron = expanded ? ChevronUp : ChevronDown;
@@ -77,7 +79,7 @@ export const AreaRow = memo(function AreaRow({
             key={subtopic.id}
             aria-label={getRowLabel(subtopic.name[language], subtopicCoverage)}
             onPress={() => onOpen({ areaId: area.id, subtopic: subtopic.id })}
-            style={styles.subtopicRow}
+            style={[styles.subtopicRow, narrow && styles.narrowSubtopicRow]}
           >
             <Text style={styles.name}>{subtopic.name[language]}</Text>
             <MasteredCount {...subtopicCoverage} />
@@ -126,4 +128,5 @@ const useStyles = createStylesHook((palette) => ({
     paddingVertical: spacing.xs,
     backgroundColor: palette.surfaceInset,
   },
+  narrowSubtopicRow: { gap: spacing.xs, paddingLeft: spacing.lg },
 }));

@@ -64,7 +64,7 @@ it('offers the seen questions of a partly seen topic at allowance 0', async () =
   await renderApp({ records });
   await openModePicker();
 
-  await pressButton('Practice the ones you have seen');
+  await pressButton('Practice seen questions');
   await pressButton('Start · 1 question');
 
   expect(getStem()).toHaveTextContent('Stem q1-004');
