@@ -29,7 +29,7 @@ it('says that 7 questions are served when 20 are requested with 7 left', async (
 
   await pressControl('radio', '20');
 
-  expect(screen.getByText(/^Only 7 new questions are left today/)).toBeOnTheScreen();
+  expect(screen.getByText(/^7 new questions left today/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Start · 7 questions' })).toBeEnabled();
 });
 
