@@ -18,7 +18,7 @@ import { revealItem, submitAnswer } from './answerThunks';
 import { selectStorageStatus } from './deviceSlice';
 import { selectQuestionAllowance } from './selectors/questions';
 import { selectOverallTotals } from './selectors/statistics';
-import { startSession } from './sessionThunks';
+import { advanceSession, startSession } from './sessionThunks';
 
 const QUESTION_IDS = buildContent().questions.map(({ id }) => id);
 
@@ -176,6 +176,16 @@ describe('saving', () => {
 
   it('writes as many keys with 100 stored records as with 14,000', () => {
     expect([countAnswerWrites(100), countAnswerWrites(14_000)]).toEqual([9, 9]);
+  });
+
+  it('saves the next cursor with the answer, so that Next writes nothing', () => {
+    const { store, services, submitAnswerAtIndex, getRecords } = startQuiz();
+    submitAnswerAtIndex(0);
+    const setSpy = jest.spyOn(services.keyValueStore, 'set');
+
+    store.dispatch(advanceSession(getRecords().sessions.first().id));
+
+    expect(setSpy).not.toHaveBeenCalled();
   });
 
   it('keeps all or none of answer 5 after a kill at any write', () => {

@@ -2,7 +2,7 @@ import { applyGrade, applyReveal, canReveal, type ItemRecords } from '../domain/
 import { applyDailyGoal } from '../domain/dailyGoal';
 import { isNew, setBookmark } from '../domain/progress';
 import { addAnswer, findAnswer, type Session, type SessionAnswer } from '../domain/session';
-import { finishIfComplete } from '../domain/sessionStep';
+import { advanceCursor } from '../domain/sessionStep';
 import { addTotals } from '../domain/statistics';
 import type { EditTime } from '../domain/time';
 import { MAIN_ID, type RecordChanges } from '../storage/collections';
@@ -102,7 +102,7 @@ export function submitAnswer(
     const increment = { answerCount: 1, correctCount: correct ? 1 : 0 };
     const changes = {
       ...graded.itemChanges,
-      sessions: { [sessionId]: finishIfComplete(graded.session, state.catalog.hasItem) },
+      sessions: { [sessionId]: advanceCursor(graded.session, state.catalog.hasItem) },
       stats: { [MAIN_ID]: addTotals(selectStats(state), deviceId, increment) },
     };
     return dispatch(saveAndQueueRecords(changes)) ? 'saved' : 'ignored';

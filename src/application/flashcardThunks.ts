@@ -6,7 +6,7 @@ import {
 } from '../domain/flashcardSession';
 import { isNew, type Progress } from '../domain/progress';
 import { addAnswer, type Session } from '../domain/session';
-import { finishIfComplete, getPendingItems, type PendingItem } from '../domain/sessionStep';
+import { advanceCursor, getPendingItems, type PendingItem } from '../domain/sessionStep';
 import { gradeItem } from './answerThunks';
 import { getEditTime, saveAndQueueRecords } from './recordThunks';
 import { selectProgressOrDefault } from './selectors/records';
@@ -50,7 +50,7 @@ export function gradeCard(
     if (!graded) return null;
 
     const gradedSession = correct ? graded.session : appendRepeat(graded.session, itemId);
-    const sessions = { [sessionId]: finishIfComplete(gradedSession, hasItem) };
+    const sessions = { [sessionId]: advanceCursor(gradedSession, hasItem) };
     const saved = dispatch(saveAndQueueRecords({ ...graded.itemChanges, sessions }));
     const newlyMastered = gradedSession.answers.at(-1)?.newlyMastered === true;
     return saved ? { itemId, index, correct, newlyMastered, previousProgress } : null;

@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+
 import {
   createSession,
   discardSession,
@@ -65,8 +67,12 @@ export function advanceSession(sessionId: string): AppThunk<SessionStep> {
   return (dispatch, getState, { clock }) => {
     const session = selectSession(getState(), sessionId);
     const step = selectNextStep(getState(), sessionId, clock.now());
-    if (!session || session.state === 'finished') return step;
-    const sessions = { [sessionId]: applyStep(session, step) };
+    if (!session) return step;
+    const updatedSession = applyStep(session, step);
+    // An answer is saved with the cursor of the next item, so most steps need no write.
+    if (isEqual(updatedSession, session)) return step;
+
+    const sessions = { [sessionId]: updatedSession };
     // Another device derives the cursor from the answers, so only finishing is uploaded.
     dispatch(
       step.type === 'complete'

@@ -64,7 +64,10 @@ export function getSessionCounts(
   return { answeredCount, totalCount, nextPosition: Math.min(answeredCount + 1, totalCount) };
 }
 
-export function finishIfComplete(session: Session, isInBundle: ItemPredicate): Session {
-  const complete = getPendingItems(session, isInBundle).length === 0;
-  return complete ? applyStep(session, { type: 'complete' }) : session;
+/** Moves `cursor` to the first pending item, or finishes a session that has none. */
+export function advanceCursor(session: Session, isInBundle: ItemPredicate): Session {
+  const [nextItem] = getPendingItems(session, isInBundle);
+  return nextItem
+    ? { ...session, cursor: nextItem.index }
+    : applyStep(session, { type: 'complete' });
 }

@@ -1,6 +1,6 @@
 import Award from 'lucide-react-native/icons/award';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { Activity, type ReactNode } from 'react';
+import { Activity, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
@@ -31,6 +31,7 @@ type SessionControlsProps = Readonly<{ item: PendingItem; cardSession: CardSessi
 export function SessionControls({ item, cardSession }: SessionControlsProps): ReactNode {
   const { flippedIndexes, masteredCardId, flipCard, submitGrade } = cardSession;
   const flipped = flippedIndexes.includes(item.index);
+  const deferredFlipped = useDeferredValue(flipped);
   const { t } = useTranslation();
   const language = useLanguage();
   const { getFlashcard } = useAppSelector(selectCatalog);
@@ -58,7 +59,7 @@ export function SessionControls({ item, cardSession }: SessionControlsProps): Re
           </Text>
         )}
         <View style={styles.reportSlot}>
-          <Activity mode={flipped ? 'visible' : 'hidden'}>
+          <Activity mode={flipped && deferredFlipped ? 'visible' : 'hidden'}>
             <ReportButton itemId={item.itemId} />
           </Activity>
         </View>
