@@ -29,7 +29,7 @@ export function QuestionList({
       data={questionIds}
       keyExtractor={(questionId) => questionId}
       initialNumToRender={7}
-      windowSize={5}
+      windowSize={3}
       contentContainerStyle={screenStyles.content}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
