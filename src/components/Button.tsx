@@ -7,6 +7,7 @@ import { usePalette } from '../theme/usePalette';
 import type { IconComponent } from './iconType';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 type ButtonColors = Readonly<{ background: ColorRole | null; foreground: ColorRole }>;
 
@@ -41,6 +42,7 @@ export function Button({
   flex,
 }: ButtonProps): ReactNode {
   const palette = usePalette();
+  const narrow = useIsNarrowWindow();
   const { background, foreground } = disabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
   const backgroundColor = background && variant !== 'text' ? palette[background] : undefined;
   return (
@@ -53,7 +55,13 @@ export function Button({
     >
       {loading && <ActivityIndicator size={18} color={palette[foreground]} />}
       {Icon && !loading && <Icon size={18} color={palette[foreground]} />}
-      <Text variant="subheading" color={foreground} centered style={styles.label}>
+      <Text
+        variant={flex && narrow ? 'body' : 'subheading'}
+        bold
+        color={foreground}
+        centered
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { MASTERY_CORRECT_COUNT } from '../../domain/progress';
 import { useTranslation } from '../../locales/hooks';
 import { createStylesHook } from '../../theme/createStylesHook';
-import { radius } from '../../theme/tokens';
+import { applyOpacity, radius } from '../../theme/tokens';
 import { Row } from '../Row';
 
 export function MasteryDots({
@@ -32,11 +32,10 @@ export function MasteryDots({
 const useStyles = createStylesHook((palette) => ({
   // An outlined dot would read as a correct mark in Japanese.
   dot: {
-    width: 5,
-    height: 5,
-    margin: 2,
+    width: 9,
+    height: 9,
     borderRadius: radius.pill,
-    backgroundColor: palette.outlineStrong,
+    backgroundColor: applyOpacity(palette.outlineStrong, 0.5),
   },
-  filledDot: { width: 9, height: 9, margin: 0, backgroundColor: palette.success },
+  filledDot: { backgroundColor: palette.success },
 }));

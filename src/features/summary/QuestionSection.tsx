@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useAppSelector } from '../../application/hooks';
 import { selectCatalog } from '../../application/selectors/records';
+import { AreaIcon } from '../../components/AreaIcon';
 import { IconTile } from '../../components/IconTile';
 import type { IconComponent } from '../../components/iconType';
 import { ListGroup } from '../../components/ListGroup';
@@ -14,7 +15,8 @@ import { getAreaColor } from '../../theme/tokens';
 
 type QuestionSectionProps = Readonly<{
   label: string;
-  icon: IconComponent;
+  /** Defaults to the icon of each question's area. */
+  icon?: IconComponent;
   answers: readonly SessionAnswer[];
 }>;
 
@@ -33,7 +35,13 @@ export function QuestionSection({ label, icon, answers }: QuestionSectionProps):
         {questions.map(({ id, areaId, stem }) => (
           <ListRow
             key={id}
-            leading={<IconTile icon={icon} color={getAreaColor(areaId)} />}
+            leading={
+              icon ? (
+                <IconTile icon={icon} color={getAreaColor(areaId)} />
+              ) : (
+                <AreaIcon areaId={areaId} />
+              )
+            }
             title={stem[language]}
             titleLineLimit={2}
             subtitle={catalog.getArea(areaId).name[language]}

@@ -95,11 +95,7 @@ export function SummaryScreen({ navigation, route }: StackScreenProps<'Summary'>
         </ListGroup>
       )}
       {correctListMounted && otherCorrectAnswers.length <= MAX_LISTED_CORRECT_COUNT && (
-        <QuestionSection
-          label={t('summary.correctAnswers')}
-          icon={CorrectIcon}
-          answers={otherCorrectAnswers}
-        />
+        <QuestionSection label={t('summary.correctAnswers')} answers={otherCorrectAnswers} />
       )}
     </Screen>
   );

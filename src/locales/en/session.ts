@@ -14,7 +14,7 @@ export const session = {
     wrong: 'Wrong answers',
     bookmarked: 'Bookmarks',
   },
-  blocked: { title: 'Session paused', message: 'Your answers are saved. Resume from Home.' },
+  blocked: { title: 'Session paused', message: 'Your answers are saved.\nResume from Home.' },
   discard: {
     title: 'Discard the paused session?',
     message:
