@@ -11,6 +11,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { FadeInView } from '../../components/FadeInView';
 import { Screen } from '../../components/Screen';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useDeferredMount } from '../../components/useDeferredMount';
 import { getSessionDeck, listFirstAnswers } from '../../domain/flashcardSession';
 import type { Session } from '../../domain/session';
 import { useTranslation } from '../../locales/hooks';
@@ -40,6 +41,7 @@ export function FlashcardSummary({ session, header }: FlashcardSummaryProps): Re
   );
   const headline = getHeadline(correctAnswers.length, answers.length, t);
   useAnnouncement(headline);
+  const sectionsMounted = useDeferredMount();
 
   return (
     <Screen
@@ -63,9 +65,13 @@ export function FlashcardSummary({ session, header }: FlashcardSummaryProps): Re
             headline={headline}
             detail={t(`common.decks.${deck}`)}
           />
-          <SummarySection outcome="missed" answers={missedAnswers} />
-          <SummarySection outcome="mastered" answers={masteredAnswers} />
-          <SummarySection outcome="known" answers={knownAnswers} />
+          {sectionsMounted && (
+            <>
+              <SummarySection outcome="missed" answers={missedAnswers} />
+              <SummarySection outcome="mastered" answers={masteredAnswers} />
+              <SummarySection outcome="known" answers={knownAnswers} />
+            </>
+          )}
         </FadeInView>
       )}
     </Screen>
