@@ -1,7 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
 
+import { useAppSelector } from '../../application/hooks';
+import { selectCatalog } from '../../application/selectors/records';
 import { CloseHeader } from '../../components/headers';
 import { Screen } from '../../components/Screen';
+import { getSessionCounts } from '../../domain/sessionStep';
 import type { StackScreenProps } from '../../navigation/routes';
 import { BlockedSession } from '../session/BlockedSession';
 import { usePauseOnLeave } from '../session/usePauseOnLeave';
@@ -12,6 +15,7 @@ import { QuizQuestion } from './QuizQuestion';
 
 export function QuizScreen({ navigation, route }: StackScreenProps<'Quiz'>): ReactNode {
   const { sessionId } = route.params;
+  const { hasItem } = useAppSelector(selectCatalog);
   const session = useRouteSession(sessionId);
   const { step, advanceStep } = useSessionStep(sessionId);
   usePauseOnLeave(sessionId);
@@ -25,7 +29,8 @@ export function QuizScreen({ navigation, route }: StackScreenProps<'Quiz'>): Rea
   }
 
   if (!session || step.type !== 'item') {
-    const progress = session && { value: session.answers.length, total: session.itemIds.length };
+    const counts = session && getSessionCounts(session, hasItem);
+    const progress = counts && { value: counts.answeredCount, total: counts.totalCount };
     return (
       <Screen header={<CloseHeader onClose={navigation.goBack} progress={progress} />}>
         {step.type === 'blocked' && (
