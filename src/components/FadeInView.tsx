@@ -10,7 +10,7 @@ import Animated, {
 import { durations } from '../theme/tokens';
 
 /** A fade is not motion, so it also runs under reduced motion. */
-const FADE_TIMING = { duration: durations.feedback, reduceMotion: ReduceMotion.Never };
+export const FADE_TIMING = { duration: durations.feedback, reduceMotion: ReduceMotion.Never };
 
 type FadeInViewProps = ViewProps & Readonly<{ hidden?: boolean }>;
 

@@ -2,13 +2,13 @@ import { memo, useDeferredValue, useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
-  ReduceMotion,
   useAnimatedStyle,
   useReducedMotion,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
 
+import { FADE_TIMING } from '../../components/FadeInView';
 import { useDeferredMount } from '../../components/useDeferredMount';
 import type { Flashcard } from '../../content/types';
 import type { PendingItem } from '../../domain/sessionStep';
@@ -25,7 +25,6 @@ export const DEPTH_OFFSET = 7;
 
 const DEPTH_SCALE_STEP = 0.05;
 const TILT_DEGREES_PER_POINT = 0.04;
-const FADE_TIMING = { duration: durations.feedback, reduceMotion: ReduceMotion.Never };
 
 export type StackPosition = Readonly<{
   /** The number of ungraded cards above this one. */
